@@ -1,0 +1,41 @@
+import { bearing } from '@turf/bearing';
+import { destination } from '@turf/destination';
+import { distance } from '@turf/distance';
+
+/** WGS84 degrees. */
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+export const toLonLat = ({ lon, lat }: Position): [number, number] => [lon, lat];
+
+export function distanceM(from: Position, to: Position): number {
+  return distance(toLonLat(from), toLonLat(to), { units: 'meters' });
+}
+
+/** Whole degrees from true north, 0 to 359. */
+export function bearingDeg(from: Position, to: Position): number {
+  return (Math.round(bearing(toLonLat(from), toLonLat(to))) + 360) % 360;
+}
+
+/** A map can be panned round the world, and a bearing can cross the date line. */
+export function wrapPosition({ lat, lon }: Position): Position {
+  return { lat, lon: Math.abs(lon) <= 180 ? lon : ((((lon + 180) % 360) + 360) % 360) - 180 };
+}
+
+export function positionAt(from: Position, towardsDeg: number, rangeM: number): Position {
+  const { coordinates } = destination(toLonLat(from), rangeM, towardsDeg, { units: 'meters' }).geometry;
+  const [lon, lat] = coordinates as [number, number];
+  return wrapPosition({ lat, lon });
+}
+
+/** `56.25000, -3.50000`: five decimals are about a metre. */
+export function formatPosition({ lat, lon }: Position): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
+/** `850 m`, `2.1 km` */
+export function formatLength(lengthM: number): string {
+  return Math.round(lengthM) < 1000 ? `${Math.round(lengthM)} m` : `${(lengthM / 1000).toFixed(1)} km`;
+}

@@ -1,0 +1,16 @@
+export const SPECIES_LANGUAGES = ['en', 'de', 'es', 'fr', 'pl'] as const;
+export type SpeciesLanguage = (typeof SPECIES_LANGUAGES)[number];
+
+export interface Settings {
+  onlineTiles: boolean;
+  keepAwake: boolean;
+  speciesLanguage: SpeciesLanguage;
+  csvStyle: 'standard' | 'excel';
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  onlineTiles: true,
+  keepAwake: false,
+  speciesLanguage: 'en',
+  csvStyle: 'standard',
+};

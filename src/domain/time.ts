@@ -1,0 +1,46 @@
+/** An instant in UTC milliseconds, with the UTC offset in force where it was recorded. */
+export interface Moment {
+  at: number;
+  offsetMin: number;
+}
+
+export const MINUTE_MS = 60_000;
+
+const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+
+const pad = (value: number): string => String(value).padStart(2, '0');
+
+/** Read with the UTC getters, this is what the surveyor's watch showed, wherever the device is now. */
+const wallClock = ({ at, offsetMin }: Moment): Date => new Date(at + offsetMin * MINUTE_MS);
+
+/** `+02:00` */
+export function formatOffset(offsetMin: number): string {
+  const size = Math.abs(offsetMin);
+  return `${offsetMin < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
+}
+
+/** `2027-05-12T08:00:00+02:00` */
+export function formatIso(moment: Moment): string {
+  return wallClock(moment).toISOString().slice(0, 19) + formatOffset(moment.offsetMin);
+}
+
+/** `08:00`, or `08:00:14` with seconds. */
+export function formatClock(moment: Moment, { seconds = false } = {}): string {
+  return formatIso(moment).slice(11, seconds ? 19 : 16);
+}
+
+/** `12 May 2027`; given the present, `Today` or `12 May` where that is enough. */
+export function formatDay(moment: Moment, present?: Moment): string {
+  const date = wallClock(moment);
+  const dayAndMonth = `${date.getUTCDate()} ${MONTHS[date.getUTCMonth()]}`;
+  if (!present || wallClock(present).getUTCFullYear() !== date.getUTCFullYear()) {
+    return `${dayAndMonth} ${date.getUTCFullYear()}`;
+  }
+  return formatIso(present).slice(0, 10) === formatIso(moment).slice(0, 10) ? 'Today' : dayAndMonth;
+}
+
+/** `1:12:08` */
+export function formatElapsed(durationMs: number): string {
+  const seconds = Math.max(0, Math.floor(durationMs / 1000));
+  return `${Math.floor(seconds / 3600)}:${pad(Math.floor(seconds / 60) % 60)}:${pad(seconds % 60)}`;
+}

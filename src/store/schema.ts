@@ -1,0 +1,206 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
+
+import type { HeightBand } from '../domain/bands';
+import type { RecordValues } from '../domain/draft';
+import { BEHAVIOURS } from '../domain/observation';
+import type { SpeciesRef } from '../domain/species/ref';
+import { TRAVEL_MODES } from '../domain/survey';
+import type { TrackSummary } from '../domain/track';
+
+// Columns are snake_case in SQL. After a change here, run `npm run migrations`.
+
+const CASCADE = { onDelete: 'cascade' } as const;
+const words = () => text().notNull().default('');
+const projectId = () =>
+  text()
+    .notNull()
+    .references(() => projects.id, CASCADE);
+const surveyId = () =>
+  text()
+    .notNull()
+    .references(() => surveys.id, CASCADE);
+const ON_EARTH = sql`lat between -90 and 90 and lon between -180 and 180`;
+
+export const projects = sqliteTable(
+  'projects',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    site: words(),
+    hubHeightM: real(),
+    rotorDiameterM: real(),
+    bands: text({ mode: 'json' }).$type<HeightBand[]>().notNull(),
+    targetSpecies: text({ mode: 'json' }).$type<SpeciesRef[]>().notNull().default([]),
+    createdAt: integer().notNull(),
+    updatedAt: integer().notNull(),
+  },
+  () => [
+    check('project_name', sql`name <> ''`),
+    check('blades_clear_the_ground', sql`hub_height_m > rotor_diameter_m / 2`),
+  ],
+);
+
+export const surveys = sqliteTable(
+  'surveys',
+  {
+    key: integer().primaryKey({ autoIncrement: true }),
+    id: text().notNull().unique(),
+    projectId: projectId(),
+    kind: text({ enum: ['transect'] })
+      .notNull()
+      .default('transect'),
+    status: text({ enum: ['active', 'finished'] }).notNull(),
+    name: text().notNull(),
+    observer: words(),
+    route: words(),
+    travel: text({ enum: TRAVEL_MODES }).notNull().default('walked'),
+    weather: words(),
+    windDirDeg: integer(),
+    windSpeedMs: real(),
+    startedAt: integer().notNull(),
+    offsetMin: integer().notNull(),
+    finishedAt: integer(),
+    updatedAt: integer().notNull(),
+  },
+  (table) => [
+    index('surveys_by_project').on(table.projectId, table.startedAt),
+    uniqueIndex('one_active_survey')
+      .on(table.status)
+      .where(sql`status = 'active'`),
+    check('survey_status', sql`status = iif(finished_at is null, 'active', 'finished')`),
+    check('survey_travel', sql`travel in ('walked', 'driven')`),
+    check('survey_wind', sql`wind_dir_deg between 0 and 359 and wind_speed_ms >= 0`),
+  ],
+);
+
+export const periods = sqliteTable(
+  'periods',
+  {
+    surveyId: surveyId(),
+    number: integer().notNull(),
+    startedAt: integer().notNull(),
+    startOffsetMin: integer().notNull(),
+    endedAt: integer(),
+    endOffsetMin: integer(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.surveyId, table.number] }),
+    uniqueIndex('one_open_period')
+      .on(table.surveyId)
+      .where(sql`ended_at is null`),
+    check('period_order', sql`ended_at >= started_at`),
+  ],
+);
+
+/** WITHOUT ROWID, which the migration script adds: Drizzle cannot say it. */
+export const fixes = sqliteTable(
+  'fixes',
+  {
+    surveyKey: integer()
+      .notNull()
+      .references(() => surveys.key, CASCADE),
+    at: integer().notNull(),
+    period: integer().notNull(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    accuracyM: real().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.surveyKey, table.at] }), check('fix_position', ON_EARTH)],
+);
+
+/** Derived from the fixes, so that no list has to read them. */
+export const tracks = sqliteTable('tracks', {
+  surveyKey: integer()
+    .primaryKey()
+    .references(() => surveys.key, CASCADE),
+  summary: text({ mode: 'json' }).$type<TrackSummary>().notNull(),
+});
+
+export const observations = sqliteTable(
+  'observations',
+  {
+    id: text().primaryKey(),
+    surveyId: surveyId(),
+    speciesId: text().notNull(),
+    speciesKey: integer(),
+    scientificName: words(),
+    commonName: words(),
+    count: integer().notNull(),
+    lat: real().notNull(),
+    lon: real().notNull(),
+    source: text({ enum: ['gps', 'manual'] }).notNull(),
+    accuracyM: real(),
+    observerLat: real(),
+    observerLon: real(),
+    directionDeg: integer(),
+    bandId: text(),
+    bandLabel: text(),
+    bandMinM: real(),
+    bandMaxM: real(),
+    heightM: real(),
+    behaviour: text({ enum: BEHAVIOURS }),
+    distanceM: real(),
+    ageSex: words(),
+    notes: words(),
+    observedAt: integer().notNull(),
+    offsetMin: integer().notNull(),
+    updatedAt: integer().notNull(),
+  },
+  (table) => [
+    index('observations_by_survey').on(table.surveyId, table.observedAt),
+    check('observation_species', sql`scientific_name <> '' or common_name <> ''`),
+    check('observation_count', sql`typeof(count) = 'integer' and count between 1 and 10000`),
+    check('observation_position', ON_EARTH),
+    check('observation_source', sql`source = 'gps' or (source = 'manual' and accuracy_m is null)`),
+    check('observation_direction', sql`direction_deg between 0 and 359`),
+    check('observation_height', sql`height_m between 0 and 2000`),
+    check('observation_distance', sql`distance_m >= 0`),
+  ],
+);
+
+export const drafts = sqliteTable('drafts', {
+  id: text().primaryKey(),
+  surveyId: surveyId(),
+  editing: integer({ mode: 'boolean' }).notNull(),
+  parked: integer({ mode: 'boolean' }).notNull(),
+  observedAt: integer().notNull(),
+  offsetMin: integer().notNull(),
+  values: text({ mode: 'json' }).$type<RecordValues>().notNull(),
+});
+
+/** The user's own list. Its id is `speciesId()`, so a species is on it once. */
+export const species = sqliteTable('species', {
+  id: text().primaryKey(),
+  key: integer(),
+  scientificName: words(),
+  commonName: words(),
+  code: words(),
+  addedAt: integer().notNull(),
+});
+
+export const exportRecords = sqliteTable('export_records', {
+  id: text().primaryKey(),
+  projectId: projectId(),
+  surveyId: text().references(() => surveys.id, { onDelete: 'set null' }),
+  format: text({ enum: ['csv', 'kml'] }).notNull(),
+  /** Relative, because iOS moves an app's folder when it is updated. */
+  filePath: text().notNull(),
+  sizeBytes: integer().notNull(),
+  createdAt: integer().notNull(),
+  offsetMin: integer().notNull(),
+});
+
+export const settings = sqliteTable('settings', {
+  name: text().primaryKey(),
+  value: text({ mode: 'json' }).notNull(),
+});

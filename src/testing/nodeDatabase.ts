@@ -1,0 +1,38 @@
+import Sqlite from 'better-sqlite3';
+import { sql } from 'drizzle-orm';
+
+import type { SqlConnection } from '../domain/platform';
+import { openDatabase, type Database } from '../store/database';
+
+export function nodeConnection(path = ':memory:'): SqlConnection & { close(): void } {
+  const handle = new Sqlite(path);
+  // The driver's errors come from outside Jest's sandbox, where they would not be an `Error`.
+  const run = <T>(work: () => T): Promise<T> =>
+    new Promise<T>((resolve) => resolve(work())).catch((error: Error) => {
+      throw new Error(error.message);
+    });
+  return {
+    exec: (text) => run(() => void handle.exec(text)),
+    query: (text, params) =>
+      run(() => {
+        const statement = handle.prepare(text);
+        // This driver binds every number as REAL, unlike the app's engines.
+        const bound = params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
+        if (statement.reader) return statement.raw().all(bound) as unknown[][];
+        statement.run(bound);
+        return [];
+      }),
+    close: () => void handle.close(),
+  };
+}
+
+/** The app's database on real SQLite, in memory unless given a path. */
+export function testDatabase(path?: string): Promise<Database> {
+  return openDatabase(nodeConnection(path));
+}
+
+/** From here on, a write that needs a new page fails as on a full disk. Returns the way to free space. */
+export async function fillDisk(db: Database): Promise<() => Promise<unknown>> {
+  await db.read((q) => q.run(sql`PRAGMA max_page_count = 1`));
+  return () => db.read((q) => q.run(sql`PRAGMA max_page_count = 1000000`));
+}
