@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import type { Database } from '../store/database';
+import { showBanner } from '../ui/overlays';
+import { useDatabase } from './DataProvider';
+
+/** A write. If it fails the banner says why, until a later one works. */
+export function useAction<Arg = void, Result = void>(
+  act: (db: Database, arg: Arg) => Promise<Result>,
+): UseMutationResult<Result, Error, Arg> {
+  const db = useDatabase();
+  return useMutation({
+    mutationFn: (arg: Arg) => act(db, arg),
+    onSuccess: () => showBanner(null),
+    onError: (error) => showBanner(`Not saved. ${error.message}`),
+  });
+}

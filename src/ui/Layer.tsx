@@ -1,0 +1,92 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Dialog } from './Dialog';
+import { Notice } from './Notice';
+import { hideToast, showBanner, useOverlays } from './overlays';
+import { Text } from './Text';
+import { radius, space, themedStyles } from './theme';
+import { Touchable } from './Touchable';
+
+/** The app itself, or one sheet. The top layer draws the banner, toast and dialog; screen readers skip the others. */
+export function Layer({ sheetId, children }: { sheetId?: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const onTop = useOverlays(({ sheets }) => sheets.at(-1) === sheetId);
+  const asking = useOverlays(({ question }) => question !== null);
+  return (
+    <View style={styles.fill}>
+      <View style={styles.fill} aria-hidden={asking || !onTop}>
+        {children}
+        {onTop && <Messages />}
+      </View>
+      {onTop && <Dialog />}
+    </View>
+  );
+}
+
+function Messages(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { banner, toast } = useOverlays();
+  return (
+    <>
+      {banner !== null && (
+        <View style={[styles.strip, { top: insets.top + space.xs }]}>
+          <Notice
+            kind="error"
+            message={banner}
+            action={{ label: 'Dismiss', onPress: () => showBanner(null) }}
+            style={styles.banner}
+          />
+        </View>
+      )}
+      {toast && (
+        <View style={[styles.strip, { bottom: insets.bottom + 88 }]}>
+          <View role="status" style={styles.toast}>
+            <Text variant="small" tone="onToast" numberOfLines={2} style={styles.fill}>
+              {toast.message}
+            </Text>
+            {toast.action && (
+              <Touchable
+                label={toast.action.label}
+                style={styles.toastAction}
+                onPress={() => {
+                  hideToast();
+                  toast.action?.onPress();
+                }}
+              >
+                <Text variant="heading" tone="toastAction">
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  fill: { flex: 1 },
+  strip: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: { width: '100%', maxWidth: 480, borderWidth: 1, borderColor: theme.danger },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: 480,
+    minHeight: 48,
+    paddingLeft: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: theme.toast,
+  },
+  toastAction: { justifyContent: 'center', paddingHorizontal: space.lg },
+}));

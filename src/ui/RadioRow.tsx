@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { radius, space, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  /** Small print at the end of the line. */
+  detail?: string;
+  /** Small print under the label. */
+  hint?: string;
+  selected: boolean;
+  onPress: () => void;
+  /** Six-digit hex. */
+  colour?: string;
+}
+
+/** One option per line. Put them in a `View` with `role="radiogroup"`. */
+export function RadioRow({ label, detail, hint, selected, onPress, colour }: Props): ReactElement {
+  const theme = useTheme();
+  const accent = colour ?? theme.action;
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      accessibilityHint={detail ?? hint}
+      aria-checked={selected}
+      onPress={onPress}
+      style={[styles.row, selected && { backgroundColor: `${accent}26` }]}
+    >
+      <View style={[styles.ring, { borderColor: accent }, colour !== undefined && styles.colouredRing]}>
+        {selected && <View style={[styles.dot, { backgroundColor: accent }]} />}
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Text variant="label">{label}</Text>
+          {detail !== undefined && (
+            <Text variant="caption" tone="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {hint !== undefined && (
+          <Text variant="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 6,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+  },
+  ring: {
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // A fixed colour keeps its contrast in the dark only against white.
+  colouredRing: { backgroundColor: '#ffffff' },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.xs,
+  },
+});

@@ -1,0 +1,112 @@
+import { useId, useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './Button';
+import { Layer } from './Layer';
+import { useOverlays } from './overlays';
+import { Text } from './Text';
+import { radius, space, themedStyles, useWide } from './theme';
+
+interface Props {
+  title: string;
+  /** Takes the place of the title and the Close button. */
+  header?: ReactNode;
+  /** A row of buttons that stays in reach, above the keyboard too. */
+  footer?: ReactNode;
+  /** False where the content scrolls itself. The sheet then takes its full height. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. It appears at once: the bird will not wait. */
+export function Sheet({
+  title,
+  header,
+  footer,
+  scroll = true,
+  scrollRef,
+  onClose,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  const id = useId();
+  useLayoutEffect(() => {
+    useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
+    return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
+  }, [id]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <Layer sheetId={id}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, wide && styles.wideScrim, { paddingTop: insets.top + 40 }]}
+        >
+          <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
+            <View style={styles.header}>
+              {header ?? (
+                <>
+                  <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
+                    {title}
+                  </Text>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </>
+              )}
+            </View>
+            {scroll ? (
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                style={styles.scroll}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+          <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        </KeyboardAvoidingView>
+      </Layer>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  fill: { flex: 1 },
+  scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
+  wideScrim: { alignItems: 'flex-start', paddingLeft: space.lg },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 480,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: theme.surface,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.xs,
+    paddingLeft: space.md,
+    paddingRight: space.xs,
+  },
+  scroll: { flexGrow: 0 },
+  content: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
+  footer: { flexDirection: 'row', gap: 10, padding: space.md, paddingTop: space.sm },
+}));
