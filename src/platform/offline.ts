@@ -1,0 +1,2 @@
+/** An installed app needs no preparing. */
+export function prepareForOffline(): void {}
