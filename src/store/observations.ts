@@ -1,5 +1,6 @@
 import { desc, eq } from 'drizzle-orm';
 
+import type { HeightBand } from '../domain/bands';
 import { zoneOfRecord, type MapPoint, type Observation } from '../domain/observation';
 import type { Database, Queries } from './database';
 import { drafts, observations, projects, surveys } from './schema';
@@ -39,14 +40,13 @@ export async function loadObservation(db: Database, id: string): Promise<Observa
 }
 
 /** Newest first. */
-export function loadObservations(db: Database, surveyId: string, limit = -1): Promise<Observation[]> {
+export function loadObservations(db: Database, surveyId: string): Promise<Observation[]> {
   return db.read((q) =>
     q
       .select()
       .from(observations)
       .where(eq(observations.surveyId, surveyId))
-      .orderBy(desc(observations.observedAt))
-      .limit(limit),
+      .orderBy(desc(observations.observedAt)),
   );
 }
 
@@ -71,4 +71,22 @@ export function loadMapPoints(db: Database, surveyId: string): Promise<MapPoint[
       zone: zoneOfRecord(row, turbine),
     }));
   });
+}
+
+/** The survey's newest record, with the project's bands as they are now. */
+export async function loadLastRecord(
+  db: Database,
+  surveyId: string,
+): Promise<{ observation: Observation; bands: HeightBand[] } | null> {
+  const [last] = await db.read((q) =>
+    q
+      .select({ observation: observations, bands: projects.bands })
+      .from(observations)
+      .innerJoin(surveys, eq(surveys.id, observations.surveyId))
+      .innerJoin(projects, eq(projects.id, surveys.projectId))
+      .where(eq(observations.surveyId, surveyId))
+      .orderBy(desc(observations.observedAt))
+      .limit(1),
+  );
+  return last ?? null;
 }

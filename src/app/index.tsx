@@ -1,0 +1,2 @@
+export { ProjectsScreen as default } from '../features/projects';
+export { CrashScreen as ErrorBoundary } from '../features/shell';

@@ -1,0 +1,2 @@
+export { ProjectFormScreen as default } from '../../features/projects';
+export { CrashScreen as ErrorBoundary } from '../../features/shell';

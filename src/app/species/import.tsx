@@ -1,0 +1,2 @@
+export { SpeciesImportScreen as default } from '../../features/speciesImport';
+export { CrashScreen as ErrorBoundary } from '../../features/shell';

@@ -1,0 +1,2 @@
+export { SpeciesScreen as default } from '../../features/species';
+export { CrashScreen as ErrorBoundary } from '../../features/shell';

@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TransectScreen } from '../../features/transect';
+
+export { CrashScreen as ErrorBoundary } from '../../features/shell';
+
+export default function Route(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <TransectScreen key={id} surveyId={id} />;
+}

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { distanceM, wrapPosition, type Position } from './geo';
+import { numberField } from './numbers';
+import type { Place } from './observation';
+
+export const MAX_DISTANCE_M = 20_000;
+
+export function placeAtFix({ lat, lon, accuracyM }: Position & { accuracyM: number }): Place {
+  return { lat, lon, accuracyM, source: 'gps', observerLat: lat, observerLon: lon };
+}
+
+export function observerOf(place: Place | null): Position | null {
+  if (place?.observerLat == null || place.observerLon === null) return null;
+  return { lat: place.observerLat, lon: place.observerLon };
+}
+
+/** The form's values for a bird placed by hand. With no observer, or one on another site, no distance is claimed. */
+export function placeByHand(
+  bird: Position,
+  observer: Position | null,
+): { place: Place; distanceM: number | null } {
+  const rangeM = observer && Math.round(distanceM(observer, bird));
+  return {
+    place: {
+      ...wrapPosition(bird),
+      source: 'manual',
+      accuracyM: null,
+      observerLat: observer?.lat ?? null,
+      observerLon: observer?.lon ?? null,
+    },
+    distanceM: rangeM !== null && rangeM <= MAX_DISTANCE_M ? rangeM : null,
+  };
+}
+
+/** `GPS ±4 m`, `manual` */
+export function formatSource({ source, accuracyM }: Place): string {
+  return source === 'gps' && accuracyM !== null ? `GPS ±${Math.round(accuracyM)} m` : source;
+}
+
+export const DISTANCE_RULE = { min: 0, max: MAX_DISTANCE_M, message: 'Distance must be from 0 to 20,000 m.' };
+
+export const coordinatesSchema = z.object({
+  lat: numberField({ min: -90, max: 90, message: 'Latitude must be decimal degrees from −90 to 90.' }),
+  lon: numberField({ min: -180, max: 180, message: 'Longitude must be decimal degrees from −180 to 180.' }),
+});
+
+export const sightLineSchema = z.object({
+  bearingDeg: numberField({ min: 0, max: 360, message: 'Bearing must be from 0 to 360°.' }),
+  rangeM: numberField(DISTANCE_RULE),
+});

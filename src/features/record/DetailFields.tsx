@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { bandForHeight, type HeightBand } from '../../domain/bands';
+import { parseDecimal } from '../../domain/numbers';
+import { TextField } from '../../ui/TextField';
+import { space } from '../../ui/theme';
+import type { FormPart } from './useRecordForm';
+
+export function DetailFields({
+  values,
+  errors,
+  change,
+  bands,
+}: FormPart & { bands: HeightBand[] }): ReactElement {
+  function changeHeight(heightM: string): void {
+    const height = parseDecimal(heightM);
+    const offered = bands.filter(({ retired }) => !retired);
+    change(height === null ? { heightM } : { heightM, band: bandForHeight(offered, height) ?? null });
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <TextField
+          label="Height (m)"
+          inputMode="decimal"
+          value={values.heightM}
+          onChangeText={changeHeight}
+          error={errors.heightM}
+          containerStyle={styles.fill}
+        />
+        <TextField
+          label="Distance (m)"
+          inputMode="decimal"
+          value={values.distanceM}
+          onChangeText={(distanceM) => change({ distanceM })}
+          error={errors.distanceM}
+          containerStyle={styles.fill}
+        />
+      </View>
+      <TextField
+        label="Age/sex"
+        autoCapitalize="none"
+        value={values.ageSex}
+        onChangeText={(ageSex) => change({ ageSex })}
+      />
+      <TextField label="Notes" multiline value={values.notes} onChangeText={(notes) => change({ notes })} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

@@ -1,0 +1,84 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
+
+import type { Draft } from '../../domain/draft';
+import { formatSource } from '../../domain/place';
+import type { Project } from '../../domain/project';
+import { isBlank } from '../../domain/recordForm';
+import type { SpeciesRef } from '../../domain/species/ref';
+import { formatClock } from '../../domain/time';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { DetailFields } from './DetailFields';
+import { FlightFields } from './FlightFields';
+import { PlaceNotice } from './PlaceNotice';
+import { PlaceSheet } from './PlaceSheet';
+import { SpeciesFields, type SpeciesFinder } from './SpeciesFields';
+import type { Recorder } from './useRecorder';
+import { useRecordForm } from './useRecordForm';
+
+interface Props {
+  draft: Draft;
+  recorder: Recorder;
+  project: Project;
+  finder: SpeciesFinder;
+  chips: SpeciesRef[];
+}
+
+export function RecordSheet({ draft: opened, recorder, project, finder, chips }: Props): ReactElement {
+  const [draft] = useState(opened);
+  const { save, park, discard, askToLeave, ...part } = useRecordForm(draft, recorder, finder.resolve);
+  const [placing, setPlacing] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const { values } = part;
+
+  function saveOrShowFault(): void {
+    const faults = Object.keys(save());
+    if (faults.length === 0) return;
+    if (faults.every((name) => name === 'heightM' || name === 'distanceM')) scroll.current?.scrollToEnd();
+    else scroll.current?.scrollTo({ y: 0 });
+  }
+
+  const nothingToLose = draft.editing ? values === draft.values : isBlank(values);
+  const time = formatClock({ at: draft.observedAt, offsetMin: draft.offsetMin }, { seconds: true });
+
+  return (
+    <Sheet
+      title={draft.editing ? 'Edit record' : 'New record'}
+      scrollRef={scroll}
+      // A stray touch beside the sheet must not throw a sighting away.
+      onClose={draft.editing && nothingToLose ? discard : askToLeave}
+      header={
+        <>
+          <Text
+            variant="small"
+            tone="muted"
+            style={styles.fill}
+          >{`${time} · ${values.place ? formatSource(values.place) : 'no position'}`}</Text>
+          <Button kind="plain" label="Place bird" onPress={() => setPlacing(true)} />
+          <Button kind="plain" label="Cancel" onPress={nothingToLose ? discard : askToLeave} />
+        </>
+      }
+      footer={
+        <>
+          {!draft.editing && <Button large kind="outline" label="Later" onPress={park} style={styles.fill} />}
+          <Button large label="Save" onPress={saveOrShowFault} style={styles.save} />
+        </>
+      }
+    >
+      <PlaceNotice {...part} observedAt={draft.observedAt} />
+      <SpeciesFields {...part} finder={finder} chips={chips} />
+      <FlightFields
+        {...part}
+        project={project}
+        keptBand={draft.values.band}
+        onMore={() => scroll.current?.scrollToEnd()}
+      />
+      <DetailFields {...part} bands={project.bands} />
+      {placing && <PlaceSheet {...part} onClose={() => setPlacing(false)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, save: { flex: 2.5 } });

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import type { Project } from '../../domain/project';
+import { useSpeciesChips, useSpeciesSearch } from '../species';
+import { RecordSheet } from './RecordSheet';
+import type { Recorder } from './useRecorder';
+
+/** Stays mounted behind the map, so that the species are ready before a form opens. */
+export function RecordSheets({
+  recorder,
+  project,
+}: {
+  recorder: Recorder;
+  project: Project;
+}): ReactElement | null {
+  const finder = useSpeciesSearch(project.id);
+  const chips = useSpeciesChips(project.id, recorder.surveyId);
+  const { open } = recorder;
+  return (
+    open && (
+      <RecordSheet
+        key={open.id}
+        draft={open}
+        recorder={recorder}
+        project={project}
+        finder={finder}
+        chips={chips}
+      />
+    )
+  );
+}

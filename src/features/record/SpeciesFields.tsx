@@ -1,0 +1,94 @@
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, Keyboard, StyleSheet, View } from 'react-native';
+
+import { MAX_COUNT } from '../../domain/observation';
+import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
+import { Chip } from '../../ui/Chip';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { FieldError, TextField } from '../../ui/TextField';
+import { space, target } from '../../ui/theme';
+import type { FormPart } from './useRecordForm';
+
+export interface SpeciesFinder {
+  search: (query: string, limit: number) => SpeciesRef[];
+  resolve: (text: string) => SpeciesRef;
+}
+
+const SUGGESTIONS = 8;
+
+/** Suggestions take the chips' own row, so nothing below moves while the user types. */
+export function SpeciesFields({
+  values,
+  errors,
+  change,
+  finder,
+  chips,
+}: FormPart & { finder: SpeciesFinder; chips: SpeciesRef[] }): ReactElement {
+  const query = values.species ? '' : values.speciesText.trim();
+  const offered = useMemo(() => (query ? finder.search(query, SUGGESTIONS) : chips), [query, finder, chips]);
+  const chosenId = values.species && speciesId(values.species);
+
+  function pick(species: SpeciesRef): void {
+    Keyboard.dismiss();
+    change({ species, speciesText: speciesName(species) });
+  }
+
+  return (
+    <>
+      <View style={styles.row}>
+        <TextField
+          label="Species"
+          hideLabel
+          placeholder="Species"
+          autoCorrect={false}
+          selectTextOnFocus
+          value={values.speciesText}
+          onChangeText={(speciesText) => change({ speciesText, species: null })}
+          containerStyle={styles.fill}
+          style={values.species && styles.picked}
+        />
+        <Stepper
+          label="Count"
+          value={values.count}
+          min={1}
+          max={MAX_COUNT}
+          invalid={!!errors.count}
+          onChange={(count) => change({ count })}
+        />
+      </View>
+      <FieldError message={errors.speciesText} />
+      <FieldError message={errors.count} />
+      <ScrollView
+        key={query}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
+        {offered.map((species) => (
+          <Chip
+            key={speciesId(species)}
+            label={speciesName(species)}
+            selected={speciesId(species) === chosenId}
+            onPress={() => pick(species)}
+          />
+        ))}
+        {offered.length === 0 && (
+          <Text variant="small" tone="muted">
+            {query ? 'No match. It will be saved as typed.' : 'Type a name, or initials such as “rk”.'}
+          </Text>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  picked: { fontWeight: '700' },
+  row: { flexDirection: 'row', gap: space.sm },
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
+  chips: { alignItems: 'center', gap: 6, minHeight: target.min, paddingHorizontal: space.md },
+});

@@ -1,0 +1,3 @@
+export { PointSheet } from './PointSheet';
+export { RecordSheets } from './RecordSheets';
+export { useRecorder, type Recorder } from './useRecorder';

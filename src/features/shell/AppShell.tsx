@@ -1,0 +1,53 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { DataProvider } from '../../data/DataProvider';
+import { database } from '../../platform/database';
+import { prepareForOffline } from '../../platform/offline';
+import type { Database } from '../../store/database';
+import { Layer } from '../../ui/Layer';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { TrackingController } from '../location';
+import { DatabaseTrouble } from './Trouble';
+import { useReturnToForm } from './useReturnToForm';
+
+export function AppShell(): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const [opened, setOpened] = useState<Database | Error>();
+  useEffect(() => {
+    prepareForOffline();
+    database().then(setOpened, setOpened);
+  }, []);
+
+  return (
+    <GestureHandlerRootView style={styles.ground}>
+      <StatusBar />
+      {!opened ? (
+        <ActivityIndicator aria-label="Opening your surveys" color={theme.action} style={styles.ground} />
+      ) : 'write' in opened ? (
+        <DataProvider db={opened}>
+          <TrackingController />
+          <Screens />
+        </DataProvider>
+      ) : (
+        <DatabaseTrouble error={opened} />
+      )}
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens(): ReactElement {
+  const styles = useStyles();
+  useReturnToForm();
+  return (
+    <Layer>
+      <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />
+    </Layer>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({ ground: { flex: 1, backgroundColor: theme.paper } }));
