@@ -16,3 +16,8 @@ export function compassPoint(deg: number): string {
 export function formatDirection(deg: number): string {
   return `${compassPoint(deg)} ${deg}°`;
 }
+
+/** Android's true heading is magnetic plus declination, unwrapped; exactly -1 means that it is unknown. */
+export function trueHeadingDeg(reported: number): number | null {
+  return reported === -1 ? null : (Math.round(reported) + 360) % 360;
+}

@@ -1,3 +1,5 @@
+import type { Fix } from './track';
+
 export type SqlValue = string | number | null;
 
 /** One open SQLite connection: expo-sqlite in the app, better-sqlite3 under Node. */
@@ -6,4 +8,23 @@ export interface SqlConnection {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives its rows as arrays. */
   query(sql: string, params: SqlValue[]): Promise<unknown[][]>;
+}
+
+export type LocationAccess = 'granted' | 'undecided' | 'denied' | 'approximate' | 'off';
+
+export interface LocationListener {
+  fixes(batch: Fix[]): Promise<void>;
+  access(access: LocationAccess): void;
+}
+
+/** A file being written. Paths are relative to the app's own folder. */
+export interface FileSink {
+  write(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface FileStore {
+  create(path: string): Promise<FileSink>;
+  /** A file or a folder; nothing happens if it is not there. */
+  remove(path: string): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { formatClock, formatDay, type Moment } from './time';
+
 export const TRAVEL_MODES = ['walked', 'driven'] as const;
 export type Travel = (typeof TRAVEL_MODES)[number];
 
@@ -37,4 +39,28 @@ export function effortMs(periods: readonly Period[], nowMs: number): number {
     (sum, { startedAt, endedAt }) => sum + Math.max(0, (endedAt ?? nowMs) - startedAt),
     0,
   );
+}
+
+export interface TimedSurvey extends Survey {
+  periods: Period[];
+}
+
+export function stateOf({
+  status,
+  periods,
+}: Pick<Survey, 'status'> & { periods: readonly Pick<Period, 'endedAt'>[] }): Survey['status'] | 'paused' {
+  return status === 'active' && periods.every(({ endedAt }) => endedAt !== null) ? 'paused' : status;
+}
+
+/** `Today 06:40 – now`, `12 May 05:30 – 08:30` */
+export function formatSpan(
+  { startedAt, offsetMin, finishedAt }: Survey,
+  endOffsetMin: number | null,
+  present: Moment,
+): string {
+  const start = { at: startedAt, offsetMin };
+  const from = `${formatDay(start, present)} ${formatClock(start)}`;
+  if (finishedAt === null) return `${from} – now`;
+  const end = { at: finishedAt, offsetMin: endOffsetMin ?? offsetMin };
+  return `${from} – ${formatDay(end) === formatDay(start) ? '' : `${formatDay(end, present)} `}${formatClock(end)}`;
 }

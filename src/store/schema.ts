@@ -15,7 +15,7 @@ import type { RecordValues } from '../domain/draft';
 import { BEHAVIOURS } from '../domain/observation';
 import type { SpeciesRef } from '../domain/species/ref';
 import { TRAVEL_MODES } from '../domain/survey';
-import type { TrackSummary } from '../domain/track';
+import type { TrackSummary } from '../domain/trackSummary';
 
 // Columns are snake_case in SQL. After a change here, run `npm run migrations`.
 

@@ -39,6 +39,7 @@ type Method = keyof typeof FIELDS;
 /** Puts the point where the bird was. The observer's own position is kept beside it. */
 export function PlaceSheet({ values, change, onClose }: FormPart & { onClose: () => void }): ReactElement {
   const { place } = values;
+  const { onlineTiles } = useSettings();
   // A doubtful fix is no base for a bearing or a distance.
   const observer = values.fixWarning ? null : observerOf(place);
   const methods = (Object.keys(FIELDS) as Method[]).filter((name) => observer || name !== 'Bearing');
@@ -80,7 +81,7 @@ export function PlaceSheet({ values, change, onClose }: FormPart & { onClose: ()
       </ChipRow>
       {method === 'Map' && (
         <View style={styles.map}>
-          <PlacePicker centre={onMap} observer={observer} onMove={setOnMap} />
+          <PlacePicker onlineTiles={onlineTiles} centre={onMap} observer={observer} onMove={setOnMap} />
         </View>
       )}
       <View style={styles.row}>

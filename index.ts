@@ -1,0 +1,3 @@
+// First, because the system unregisters a background task that is not defined when its fixes arrive.
+import './src/features/location/receiveFixes';
+import 'expo-router/entry';

@@ -1,0 +1,6 @@
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare module '*.css';

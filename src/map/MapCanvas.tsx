@@ -1,0 +1,80 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Images,
+  Layer,
+  Map,
+  TransformRequestManager,
+  type LayerProps,
+  type MapRef,
+  type PressEvent,
+} from '@maplibre/maplibre-react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { toLonLat } from '../domain/geo';
+import { NOTHING } from './features';
+import { MAP_IMAGES } from './images';
+import { BASE_STYLE, MAX_ZOOM, SOURCE_IDS } from './layers';
+import { REACH_PX, type CanvasProps } from './types';
+
+// OpenStreetMap's tile policy asks each app to name itself.
+TransformRequestManager.addHeader({ id: 'agent', name: 'User-Agent', value: 'OfflineBirdSurveyLogger' });
+
+export function MapCanvas({
+  layers,
+  data,
+  target,
+  start,
+  onUserMove,
+  onSettle,
+  onPressPoint,
+  onLongPress,
+}: CanvasProps): ReactElement {
+  const map = useRef<MapRef>(null);
+
+  async function press({ point: [x, y] }: PressEvent): Promise<void> {
+    const hits = await map.current?.queryRenderedFeatures(
+      [
+        [x - REACH_PX, y - REACH_PX],
+        [x + REACH_PX, y + REACH_PX],
+      ],
+      { layers: ['points'] },
+    );
+    if (hits?.[0]) onPressPoint?.(String(hits[0].properties?.id));
+  }
+
+  return (
+    <Map
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      mapStyle={BASE_STYLE}
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onPress={({ nativeEvent }) => press(nativeEvent)}
+      onLongPress={({ nativeEvent: { lngLat } }) => onLongPress?.({ lon: lngLat[0], lat: lngLat[1] })}
+      onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove()}
+      onRegionDidChange={({ nativeEvent: { center, zoom } }) =>
+        onSettle({ centre: { lon: center[0], lat: center[1] }, zoom })
+      }
+    >
+      <Camera
+        initialViewState={{ center: toLonLat(start.centre), zoom: start.zoom }}
+        center={toLonLat(target.centre)}
+        zoom={target.zoom}
+        duration={0}
+        maxZoom={MAX_ZOOM}
+      />
+      <Images images={MAP_IMAGES} />
+      {SOURCE_IDS.map((id) => (
+        <GeoJSONSource key={id} id={id} data={data[id] ?? NOTHING} />
+      ))}
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...(layer as LayerProps)} />
+      ))}
+    </Map>
+  );
+}

@@ -1,0 +1,106 @@
+import { Component, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatLength } from '../domain/geo';
+import { EmptyState } from '../ui/EmptyState';
+import { Text } from '../ui/Text';
+import { space, themedStyles, useTheme } from '../ui/theme';
+import { gridFeatures } from './features';
+import { mapLayers } from './layers';
+import { MapCanvas } from './MapCanvas';
+import { metresPerPixel } from './mercator';
+import type { Camera, CanvasProps } from './types';
+
+/** Europe, for a map that has nothing to show yet. */
+export const OVERVIEW: Camera = { centre: { lat: 52, lon: 8 }, zoom: 3 };
+const SCALE_PX = 96;
+
+interface Props extends Omit<CanvasProps, 'layers' | 'onSettle'> {
+  onlineTiles: boolean;
+  /** The height of whatever floats over the bottom edge. */
+  insetBottom?: number;
+  onSettle?: CanvasProps['onSettle'];
+  children?: ReactNode;
+}
+
+/** A map with its grid, scale bar and credit. */
+export function MapFrame({
+  onlineTiles,
+  insetBottom = 0,
+  data,
+  onSettle,
+  children,
+  ...canvas
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { dark } = useTheme();
+  const [camera, setCamera] = useState(canvas.start);
+  const layers = useMemo(() => mapLayers({ dark, tiles: onlineTiles }), [dark, onlineTiles]);
+  const grid = useMemo(() => gridFeatures(camera), [camera]);
+
+  const perPixel = metresPerPixel(camera.centre.lat, camera.zoom);
+  const magnitude = 10 ** Math.floor(Math.log10(perPixel * SCALE_PX));
+  const scaleM = magnitude * ([5, 2].find((step) => step * magnitude <= perPixel * SCALE_PX) ?? 1);
+
+  function settle(next: Camera): void {
+    setCamera(next);
+    onSettle?.(next);
+  }
+
+  return (
+    <View testID="map" style={styles.frame}>
+      <MapGuard>
+        <MapCanvas {...canvas} layers={layers} data={{ ...data, grid }} onSettle={settle} />
+      </MapGuard>
+      <View style={[styles.foot, { bottom: insetBottom + space.xs }]}>
+        <View style={[styles.scale, { width: scaleM / perPixel }]}>
+          <Text variant="caption" numberOfLines={1} allowFontScaling={false}>
+            {formatLength(scaleM).replace('.0', '')}
+          </Text>
+        </View>
+        {onlineTiles && (
+          <Text variant="caption" allowFontScaling={false} style={styles.credit}>
+            © OpenStreetMap contributors
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Recording goes on where the map cannot, as in a browser without WebGL. */
+class MapGuard extends Component<{ children: ReactNode }, { failed: boolean }> {
+  state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  render(): ReactNode {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <EmptyState title="The map cannot be drawn" message="Recording still works. Points are in the list." />
+    );
+  }
+}
+
+const useStyles = themedStyles((theme) => ({
+  frame: { flex: 1, backgroundColor: theme.tint },
+  foot: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'none',
+  },
+  scale: {
+    alignItems: 'center',
+    borderBottomWidth: 3,
+    borderColor: theme.ink,
+    backgroundColor: `${theme.surface}cc`,
+  },
+  credit: { paddingHorizontal: space.xs, backgroundColor: `${theme.surface}cc` },
+}));

@@ -1,0 +1,92 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Position } from '../domain/geo';
+import type { MapPoint } from '../domain/observation';
+import type { Fix, TrackFix } from '../domain/track';
+import { IconButton } from '../ui/Button';
+import { space } from '../ui/theme';
+import { pointFeatures, positionFeatures, trackFeatures } from './features';
+import { MapFrame, OVERVIEW } from './MapFrame';
+import { fit } from './mercator';
+import type { CanvasProps } from './types';
+
+interface Props {
+  track: readonly TrackFix[];
+  points: readonly MapPoint[];
+  /** The map follows it until the user moves the map. */
+  position?: Fix | null;
+  /** Where to open when there is nothing else to show. */
+  near?: Position | null;
+  selectedId?: string | null;
+  onlineTiles: boolean;
+  insetBottom?: number;
+  onPressPoint?: (id: string) => void;
+  onLongPress?: (position: Position) => void;
+}
+
+/** The bulk of the track is sent to the map again only once in this many fixes. */
+const TAIL_FIXES = 200;
+const FIT_PX = 250;
+
+export function SurveyMap({
+  track,
+  points,
+  position = null,
+  near,
+  selectedId,
+  ...frame
+}: Props): ReactElement {
+  function overview(): typeof OVERVIEW {
+    return (
+      fit(position ? [position] : [...track, ...points], FIT_PX) ??
+      fit(near ? [near] : [], FIT_PX) ??
+      OVERVIEW
+    );
+  }
+
+  const [start] = useState(overview);
+  const [target, setTarget] = useState<CanvasProps['target']>(start);
+  const [following, setFollowing] = useState(true);
+  const [followed, setFollowed] = useState(position);
+  const [settled, setSettled] = useState(track);
+
+  if (position !== followed) {
+    setFollowed(position);
+    if (position && following) setTarget(followed ? { centre: position } : overview());
+  }
+  const stillStarts = track[settled.length - 1]?.at === settled.at(-1)?.at;
+  if (!stillStarts || track.length - settled.length > TAIL_FIXES) setSettled(track);
+
+  const data = {
+    track: useMemo(() => trackFeatures(settled), [settled]),
+    tail: useMemo(() => trackFeatures(track.slice(Math.max(0, settled.length - 1))), [track, settled]),
+    position: useMemo(() => positionFeatures(position), [position]),
+    points: useMemo(() => pointFeatures(points), [points]),
+    selected: useMemo(
+      () => pointFeatures(points.filter(({ id }) => id === selectedId)),
+      [points, selectedId],
+    ),
+  };
+
+  function recentre(): void {
+    setFollowing(true);
+    setTarget({ ...overview() });
+  }
+
+  return (
+    <MapFrame {...frame} data={data} start={start} target={target} onUserMove={() => setFollowing(false)}>
+      {!following && (
+        <IconButton
+          raised
+          icon="locate"
+          label="Recentre"
+          onPress={recentre}
+          style={[styles.recentre, { bottom: (frame.insetBottom ?? 0) + 64 }]}
+        />
+      )}
+    </MapFrame>
+  );
+}
+
+const styles = StyleSheet.create({ recentre: { position: 'absolute', right: space.md } });

@@ -1,0 +1,75 @@
+import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
+
+import { toLonLat, type Position } from '../domain/geo';
+import type { MapPoint } from '../domain/observation';
+import { isRough, toSegments, type Fix, type TrackFix } from '../domain/track';
+import { MAX_ZOOM } from './layers';
+import { metresPerPixel, project, unproject, worldPx } from './mercator';
+import type { Camera } from './types';
+
+const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
+
+const point = (position: Position, properties: GeoJsonProperties): Feature => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'Point', coordinates: toLonLat(position) },
+});
+
+const line = (positions: Position[], properties: GeoJsonProperties = {}): Feature => ({
+  type: 'Feature',
+  properties,
+  geometry: { type: 'LineString', coordinates: positions.map(toLonLat) },
+});
+
+export const NOTHING = collection([]);
+
+export function pointFeatures(points: readonly MapPoint[]): FeatureCollection {
+  return collection(
+    points.map((bird) =>
+      point(bird, {
+        id: bird.id,
+        zone: bird.zone ?? 'none',
+        ...(bird.directionDeg !== null && { directionDeg: bird.directionDeg }),
+      }),
+    ),
+  );
+}
+
+export function positionFeatures(fix: (Position & Partial<Fix>) | null): FeatureCollection {
+  return fix
+    ? collection([point(fix, { radiusPx: (fix.accuracyM ?? 0) / metresPerPixel(fix.lat, MAX_ZOOM) })])
+    : NOTHING;
+}
+
+/** A line for each run of good or of rough steps. No line crosses from one segment to the next. */
+export function trackFeatures(fixes: readonly TrackFix[]): FeatureCollection {
+  const runs: { rough: boolean; fixes: Fix[] }[] = [];
+  for (const segment of toSegments(fixes)) {
+    segment.reduce((from, to) => {
+      const rough = isRough(from) || isRough(to);
+      const run = runs.at(-1);
+      if (run?.rough === rough && run.fixes.at(-1) === from) run.fixes.push(to);
+      else runs.push({ rough, fixes: [from, to] });
+      return to;
+    });
+  }
+  return collection(runs.map((run) => line(run.fixes, { rough: run.rough })));
+}
+
+const GRID_PX = 48;
+/** Lines each side of the centre: more than one drag can uncover. */
+const GRID_REACH = 40;
+
+/** Fixed to the ground, so that moving over it can be seen. */
+export function gridFeatures({ centre, zoom }: Camera): FeatureCollection {
+  const step = GRID_PX / worldPx(Math.floor(zoom));
+  const [x = 0, y = 0] = project(centre).map((value) => Math.round(value / step));
+  const at = (across: number, down: number): Position => unproject((x + across) * step, (y + down) * step);
+  const offsets = Array.from({ length: 2 * GRID_REACH + 1 }, (_, index) => index - GRID_REACH);
+  return collection(
+    offsets.flatMap((n) => [
+      line([at(n, -GRID_REACH), at(n, GRID_REACH)]),
+      line([at(-GRID_REACH, n), at(GRID_REACH, n)]),
+    ]),
+  );
+}

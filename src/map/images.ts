@@ -1,0 +1,18 @@
+import above from '../../assets/map/above.png';
+import arrowAbove from '../../assets/map/arrow-above.png';
+import arrowBelow from '../../assets/map/arrow-below.png';
+import arrowNone from '../../assets/map/arrow-none.png';
+import arrowRotor from '../../assets/map/arrow-rotor.png';
+import below from '../../assets/map/below.png';
+import rotor from '../../assets/map/rotor.png';
+
+/** Drawn at three times their size, by the names that the layers use. */
+export const MAP_IMAGES = {
+  above,
+  below,
+  rotor,
+  'arrow-above': arrowAbove,
+  'arrow-below': arrowBelow,
+  'arrow-none': arrowNone,
+  'arrow-rotor': arrowRotor,
+};

@@ -1,0 +1,41 @@
+import type { Position } from '../domain/geo';
+import type { Camera } from './types';
+
+const WORLD_PX = 512;
+const EQUATOR_M = 40_075_017;
+const RADIANS = Math.PI / 180;
+const WALKING_ZOOM = 15;
+
+/** From 0 to 1 across the world, with y downwards. */
+export function project({ lat, lon }: Position): [x: number, y: number] {
+  return [lon / 360 + 0.5, 0.5 - Math.asinh(Math.tan(lat * RADIANS)) / (2 * Math.PI)];
+}
+
+export function unproject(x: number, y: number): Position {
+  return { lon: (x - 0.5) * 360, lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS };
+}
+
+export const worldPx = (zoom: number): number => WORLD_PX * 2 ** zoom;
+
+export function metresPerPixel(lat: number, zoom: number): number {
+  return (EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
+}
+
+/** The camera that shows them all within a square of this many pixels, no closer than suits a walk. */
+export function fit(positions: readonly Position[], sizePx: number): Camera | null {
+  if (positions.length === 0) return null;
+  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const [x, y] of positions.map(project)) {
+    [left, top, right, bottom] = [
+      Math.min(left, x),
+      Math.min(top, y),
+      Math.max(right, x),
+      Math.max(bottom, y),
+    ];
+  }
+  const zoom = Math.log2(sizePx / WORLD_PX / Math.max(right - left, bottom - top));
+  return {
+    centre: unproject((left + right) / 2, (top + bottom) / 2),
+    zoom: Math.max(0, Math.min(WALKING_ZOOM, zoom)),
+  };
+}
