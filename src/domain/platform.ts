@@ -28,3 +28,11 @@ export interface FileStore {
   /** A file or a folder; nothing happens if it is not there. */
   remove(path: string): Promise<void>;
 }
+
+/** The ways in which a file can leave the device, always by the user's hand. */
+export interface Sharing {
+  /** A browser downloads; a phone opens its share sheet. */
+  verb: 'Share' | 'Download';
+  share(path: string): Promise<void>;
+  email?(paths: string[], subject: string): Promise<void>;
+}

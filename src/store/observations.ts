@@ -1,7 +1,7 @@
 import { desc, eq } from 'drizzle-orm';
 
 import type { HeightBand } from '../domain/bands';
-import { zoneOfRecord, type MapPoint, type Observation } from '../domain/observation';
+import type { Observation } from '../domain/observation';
 import type { Database, Queries } from './database';
 import { drafts, observations, projects, surveys } from './schema';
 
@@ -48,29 +48,6 @@ export function loadObservations(db: Database, surveyId: string): Promise<Observ
       .where(eq(observations.surveyId, surveyId))
       .orderBy(desc(observations.observedAt)),
   );
-}
-
-export function loadMapPoints(db: Database, surveyId: string): Promise<MapPoint[]> {
-  const { id, lat, lon, directionDeg, bandMinM, bandMaxM } = observations;
-  return db.read(async (q) => {
-    const [turbine] = await q
-      .select({ hubHeightM: projects.hubHeightM, rotorDiameterM: projects.rotorDiameterM })
-      .from(surveys)
-      .innerJoin(projects, eq(projects.id, surveys.projectId))
-      .where(eq(surveys.id, surveyId));
-    if (!turbine) return [];
-    const rows = await q
-      .select({ id, lat, lon, directionDeg, bandMinM, bandMaxM })
-      .from(observations)
-      .where(eq(observations.surveyId, surveyId));
-    return rows.map((row) => ({
-      id: row.id,
-      lat: row.lat,
-      lon: row.lon,
-      directionDeg: row.directionDeg,
-      zone: zoneOfRecord(row, turbine),
-    }));
-  });
 }
 
 /** The survey's newest record, with the project's bands as they are now. */

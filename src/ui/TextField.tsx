@@ -66,12 +66,6 @@ export function FieldError({ message }: { message?: string }): ReactElement | nu
   ) : null;
 }
 
-/** The first message in a form field's `state.meta.errors`. */
-export function firstError(errors: readonly unknown[]): string | undefined {
-  const [error] = errors as ({ message: string } | string | undefined)[];
-  return typeof error === 'string' ? error : error?.message;
-}
-
 const useStyles = themedStyles((theme) => ({
   field: { gap: space.xs },
   input: {

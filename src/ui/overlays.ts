@@ -66,3 +66,13 @@ export async function confirm({
 }: Omit<Question<string>, 'choices'> & { label: string; danger?: boolean }): Promise<boolean> {
   return (await choose({ ...question, choices: [{ label, danger, value: 'yes' }] })) !== null;
 }
+
+/** Typed text is never lost without this question. */
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    label: 'Discard',
+    danger: true,
+    cancelLabel: 'Keep editing',
+  });
+}

@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useProject } from '../../data/useProject';
+import { useSaveSettings, useSettings } from '../../data/useSettings';
+import { useStoreQuery } from '../../data/useStoreQuery';
+import { countOf } from '../../domain/numbers';
+import { countDrafts } from '../../store/drafts';
+import { loadExports, loadSurveysInScope } from '../../store/exports';
+import { drafts, exportRecords } from '../../store/schema';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Chip, ChipRow } from '../../ui/Chip';
+import { layout } from '../../ui/layout';
+import { Missing } from '../../ui/Missing';
+import { Notice } from '../../ui/Notice';
+import { RadioRow } from '../../ui/RadioRow';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { ExportFiles } from './ExportFiles';
+import { ScopeChoice } from './ScopeChoice';
+import { useExport } from './useExport';
+
+const FORMATS = { CSV: ['csv'], KML: ['kml'], Both: ['csv', 'kml'] } as const;
+type Choice = keyof typeof FORMATS;
+
+export function ExportScreen({
+  projectId,
+  surveyId: given,
+}: {
+  projectId: string;
+  surveyId?: string;
+}): ReactElement {
+  const project = useProject(projectId);
+  const { csvStyle } = useSettings();
+  const saveSettings = useSaveSettings();
+  const [surveyId, setSurveyId] = useState(given);
+  const [choice, setChoice] = useState<Choice>('CSV');
+  const { run, cancel, percent, made } = useExport();
+  const surveys =
+    useStoreQuery(['export-scope', projectId], [], (db) => loadSurveysInScope(db, { projectId }), {
+      gcTime: 0,
+    }).data ?? [];
+  const draftCount = useStoreQuery(['draft-count', projectId, surveyId], [drafts], (db) =>
+    countDrafts(db, { projectId, surveyId }),
+  ).data;
+  const past =
+    useStoreQuery(['exports', projectId], [exportRecords], (db) => loadExports(db, projectId)).data ?? [];
+  if (!project) return <Missing what="project" loading={project === undefined} />;
+
+  const fresh = past.filter(({ id }) => made?.some((record) => record.id === id));
+  const earlier = past.filter((record) => !fresh.includes(record));
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={project.name}
+      back={`/project/${projectId}`}
+      footer={
+        <View style={[layout.fill, layout.stack]}>
+          {made?.length === 0 && <Notice message="Nothing to export: there are no points here yet." />}
+          {fresh.length > 0 && <ExportFiles records={fresh} subject={project.name} />}
+          {percent === null ? (
+            <Button
+              large
+              label="Export"
+              onPress={() => run({ project, surveyId, formats: FORMATS[choice] })}
+            />
+          ) : (
+            <Notice
+              kind="info"
+              message={`Writing… ${percent}%`}
+              action={{ label: 'Cancel', onPress: cancel }}
+            />
+          )}
+        </View>
+      }
+    >
+      {!!draftCount && (
+        <Notice
+          message={`${countOf(draftCount, 'parked sighting')} will be left out. Open the transect to complete ${draftCount === 1 ? 'it' : 'them'}.`}
+        />
+      )}
+      <ScopeChoice surveys={surveys} surveyId={surveyId} onChange={setSurveyId} />
+      <Card title="Format">
+        <ChipRow label="Format">
+          {(Object.keys(FORMATS) as Choice[]).map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              selected={name === choice}
+              onPress={() => setChoice(name)}
+              style={layout.fill}
+            />
+          ))}
+        </ChipRow>
+        {choice !== 'KML' && (
+          <View role="radiogroup" aria-label="Table style">
+            <RadioRow
+              label="Standard"
+              hint="For R, GIS and collision models"
+              selected={csvStyle === 'standard'}
+              onPress={() => saveSettings({ csvStyle: 'standard' })}
+            />
+            <RadioRow
+              label="Excel"
+              hint="Opens by double click, in this device’s number format"
+              selected={csvStyle === 'excel'}
+              onPress={() => saveSettings({ csvStyle: 'excel' })}
+            />
+          </View>
+        )}
+      </Card>
+      {earlier.length > 0 && (
+        <Text variant="heading" role="heading" aria-level={2}>
+          Past exports
+        </Text>
+      )}
+      {earlier.map((record) => (
+        <ExportFiles key={record.id} records={[record]} subject={project.name} />
+      ))}
+    </Screen>
+  );
+}

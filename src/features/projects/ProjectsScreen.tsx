@@ -1,0 +1,108 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { useAction } from '../../data/useAction';
+import { useStoreQuery } from '../../data/useStoreQuery';
+import { countOf } from '../../domain/numbers';
+import { formatClock, formatDay } from '../../domain/time';
+import { now } from '../../platform/device';
+import { files } from '../../platform/files';
+import { loadProjects, type ProjectSummary } from '../../store/projects';
+import { projects, surveys } from '../../store/schema';
+import { deleteProjectAndFiles } from '../../transfer/exportFiles';
+import { Badge } from '../../ui/Badge';
+import { Button, IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { layout } from '../../ui/layout';
+import { confirm } from '../../ui/overlays';
+import { Screen } from '../../ui/Screen';
+import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+
+export function ProjectsScreen(): ReactElement {
+  const summaries = useStoreQuery(['projects'], [projects, surveys], loadProjects).data;
+  return (
+    <Screen
+      title="Projects"
+      layout="column"
+      actions={<IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
+      footer={
+        <Button
+          large
+          icon="plus"
+          label="Create"
+          onPress={() => router.push('/project/new')}
+          style={layout.fill}
+        />
+      }
+    >
+      <FlatList
+        data={summaries}
+        contentContainerStyle={layout.list}
+        renderItem={({ item }) => <ProjectCard project={item} />}
+        ListEmptyComponent={
+          summaries && (
+            <EmptyState
+              title="No projects yet"
+              message="Make one for each wind-farm site. Everything you record stays on this device, and needs no signal."
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
+
+function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
+  const remove = useAction((db) => deleteProjectAndFiles(db, files, project.id)).mutate;
+  // In a browser, letting go of a swipe is also a click.
+  const [swiping, setSwiping] = useState(false);
+  const present = now();
+  const last = { ...present, at: project.lastActivityAt };
+  const transects = countOf(project.transectCount, 'transect');
+
+  async function askToDelete(): Promise<void> {
+    const message = `This removes its ${transects}, all their points and tracks, and its exported files. It cannot be undone.`;
+    if (await confirm({ title: `Delete “${project.name}”?`, message, label: 'Delete', danger: true }))
+      remove();
+  }
+
+  return (
+    <SwipeToDelete onDelete={askToDelete} onSwiping={setSwiping}>
+      <Card style={layout.centredRow}>
+        <Touchable
+          label={project.name}
+          accessibilityHint={transects}
+          onPress={() => swiping || router.push(`/project/${project.id}`)}
+          style={layout.fill}
+        >
+          <View style={layout.centredRow}>
+            <Text variant="heading" numberOfLines={2} style={layout.shrink}>
+              {project.name}
+            </Text>
+            {project.active && <Badge strong label="active" />}
+          </View>
+          {project.site ? (
+            <Text variant="small" tone="muted" numberOfLines={2}>
+              {project.site}
+            </Text>
+          ) : null}
+          <Text
+            variant="small"
+            tone="muted"
+          >{`${transects} · ${formatDay(last, present)} ${formatClock(last)}`}</Text>
+        </Touchable>
+        <IconButton
+          icon="trash"
+          tone="muted"
+          label="Delete"
+          accessibilityHint={project.name}
+          onPress={askToDelete}
+        />
+      </Card>
+    </SwipeToDelete>
+  );
+}

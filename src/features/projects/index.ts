@@ -1,0 +1,3 @@
+export { ProjectFormScreen } from './ProjectFormScreen';
+export { ProjectScreen } from './ProjectScreen';
+export { ProjectsScreen } from './ProjectsScreen';

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSaveSettings, useSettings } from '../../data/useSettings';
+import { Card } from '../../ui/Card';
+import { Row, SwitchRow } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+export function SettingsScreen(): ReactElement {
+  const settings = useSettings();
+  const save = useSaveSettings();
+  return (
+    <Screen title="Settings" back="/">
+      <Card>
+        <Row
+          label="Species list"
+          detail="Your own names and codes, language, import"
+          onPress={() => router.push('/species')}
+        />
+        <Row
+          label="Location"
+          detail="Whether the app may use the GPS"
+          onPress={() => router.push('/permissions')}
+        />
+      </Card>
+      <Card>
+        <SwitchRow
+          label="Online map tiles"
+          detail="OpenStreetMap sees which area the map shows. Off draws a grid."
+          value={settings.onlineTiles}
+          onChange={(onlineTiles) => save({ onlineTiles })}
+        />
+        <SwitchRow
+          label="Keep the screen awake"
+          detail="During a transect. It uses more battery."
+          value={settings.keepAwake}
+          onChange={(keepAwake) => save({ keepAwake })}
+        />
+      </Card>
+      <Card title="Your findings stay here">
+        <Text tone="muted">
+          There is no account, cloud backup or analytics. A lost device takes its records with it, so export
+          often.
+        </Text>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useProject } from '../../data/useProject';
+import { useSettings } from '../../data/useSettings';
+import { useStoreQuery } from '../../data/useStoreQuery';
+import { useSurvey } from '../../data/useSurvey';
+import type { Project } from '../../domain/project';
+import { formatSpan, stateOf, type TimedSurvey } from '../../domain/survey';
+import { now } from '../../platform/device';
+import { loadMapPoints } from '../../store/history';
+import { observations } from '../../store/schema';
+import { Badge } from '../../ui/Badge';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { Missing } from '../../ui/Missing';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { space, target, themedStyles, useWide } from '../../ui/theme';
+import { PointSheet, RecordSheets, useRecorder } from '../record';
+import { DetailsSheet } from './DetailsSheet';
+import { MapTools } from './MapTools';
+import { PointList } from './PointList';
+import { TransectHeader } from './TransectHeader';
+import { TransectMap } from './TransectMap';
+import { useLifecycle } from './useLifecycle';
+
+export function TransectScreen({ surveyId }: { surveyId: string }): ReactElement {
+  const survey = useSurvey(surveyId);
+  const project = useProject(survey?.projectId);
+  return survey && project ? (
+    <Transect survey={survey} project={project} />
+  ) : (
+    <Missing what="transect" loading={survey !== null} />
+  );
+}
+
+function Transect({ survey, project }: { survey: TimedSurvey; project: Project }): ReactElement {
+  const styles = useStyles();
+  const wide = useWide();
+  const bottom = useSafeAreaInsets().bottom + space.md;
+  const { keepAwake } = useSettings();
+  const recorder = useRecorder(survey.id);
+  const { pause, carryOn, finish } = useLifecycle(survey.id);
+  const points = useStoreQuery(
+    ['points', survey.id, project.updatedAt],
+    [observations],
+    (db) => loadMapPoints(db, project, survey.id),
+    { gcTime: 0 },
+  ).data;
+  const [sheet, setSheet] = useState<'list' | 'details' | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const state = stateOf(survey);
+  const finished = state === 'finished';
+  const pointCount = points?.length ?? 0;
+  const showList = (): void => setSheet('list');
+  const closeSheet = (): void => setSheet(null);
+
+  function select(id: string): void {
+    closeSheet();
+    setSelectedId(id);
+  }
+
+  const list = <PointList surveyId={survey.id} turbine={project} onPress={select} />;
+
+  return (
+    <Screen
+      layout="fill"
+      back={`/project/${project.id}`}
+      title={survey.name}
+      subtitle={formatSpan(survey, survey.periods.at(-1)?.endOffsetMin ?? null, now())}
+      header={
+        finished ? undefined : <TransectHeader survey={survey} pointCount={pointCount} onList={showList} />
+      }
+      actions={
+        finished ? <Badge label="finished" /> : <Button kind="outline" label="Finish" onPress={finish} />
+      }
+    >
+      <View style={layout.split}>
+        {wide && <View style={[layout.side, styles.list]}>{list}</View>}
+        <View style={layout.fill}>
+          {points && (
+            <TransectMap
+              survey={survey}
+              points={points}
+              selectedId={selectedId}
+              insetBottom={bottom + target.main}
+              onPressPoint={select}
+              onLongPress={finished ? undefined : recorder.addPointAt}
+            />
+          )}
+          <MapTools
+            survey={survey}
+            pointCount={pointCount}
+            recorder={recorder}
+            onList={wide ? null : showList}
+            onDetails={() => setSheet('details')}
+            onPause={pause}
+          />
+          <View style={[styles.actions, { bottom }]}>
+            {state === 'active' && recorder.sameAgain && (
+              <Button large kind="outline" label="Same again" onPress={recorder.sameAgain} />
+            )}
+            {state === 'active' && (
+              <Button large icon="plus" label="Add point" onPress={recorder.addPoint} style={styles.main} />
+            )}
+            {finished && (
+              <Button
+                large
+                kind="outline"
+                label="Export"
+                onPress={() => router.push(`/project/${project.id}/export?survey=${survey.id}`)}
+                style={styles.lesser}
+              />
+            )}
+            {state !== 'active' && (
+              <Button
+                large
+                label={finished ? 'Continue transect' : 'Resume'}
+                onPress={carryOn}
+                style={styles.main}
+              />
+            )}
+          </View>
+        </View>
+      </View>
+      {sheet === 'list' && (
+        <Sheet title="Points" scroll={false} onClose={closeSheet}>
+          {list}
+        </Sheet>
+      )}
+      {sheet === 'details' && <DetailsSheet survey={survey} onClose={closeSheet} />}
+      {selectedId && (
+        <PointSheet observationId={selectedId} recorder={recorder} onClose={() => setSelectedId(null)} />
+      )}
+      <RecordSheets recorder={recorder} project={project} />
+      {keepAwake && state === 'active' && <KeepAwake />}
+    </Screen>
+  );
+}
+
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+const useStyles = themedStyles((theme) => ({
+  list: { backgroundColor: theme.surface },
+  actions: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 10,
+    pointerEvents: 'box-none',
+  },
+  main: { flex: 1, maxWidth: 420 },
+  lesser: { minWidth: 104 },
+}));

@@ -1,0 +1,30 @@
+import { countOf } from '../../domain/numbers';
+import { formatClock, formatDay } from '../../domain/time';
+import { now } from '../../platform/device';
+import type { Ending, Loose } from '../../store/surveys';
+import { choose } from '../../ui/overlays';
+
+/** Raises unfinished drafts, and offers an earlier end for a transect that was left running. */
+export async function askToFinish(
+  { survey, draftCount, idleSince }: Loose,
+  title: string,
+  lead: string,
+): Promise<Ending | null> {
+  const since = idleSince && `${formatDay(idleSince, now())} ${formatClock(idleSince)}`;
+  const lines = [
+    lead,
+    draftCount > 0 && `${countOf(draftCount, 'parked sighting')} will be in no export until completed.`,
+    since && `The last record or movement was ${since}. Ending there keeps the idle time out of your effort.`,
+  ];
+  const answer = await choose({
+    title,
+    message: lines.filter(Boolean).join('\n\n'),
+    choices: since
+      ? [
+          { label: 'End at last activity', value: 'then' },
+          { label: 'Finish now', value: 'now' },
+        ]
+      : [{ label: 'Finish', value: 'now' }],
+  });
+  return answer && { id: survey.id, end: answer === 'then' && idleSince ? idleSince : now() };
+}

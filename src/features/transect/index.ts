@@ -1,0 +1,2 @@
+export { TransectScreen } from './TransectScreen';
+export { useStartTransect } from './useLifecycle';
