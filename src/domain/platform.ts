@@ -36,3 +36,10 @@ export interface Sharing {
   share(path: string): Promise<void>;
   email?(paths: string[], subject: string): Promise<void>;
 }
+
+/** A file that the user chose. Its size is known before any of it is read. */
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  read(): Promise<Uint8Array>;
+}

@@ -6,6 +6,7 @@ import { formatSource } from '../../domain/place';
 import type { Project } from '../../domain/project';
 import { isBlank } from '../../domain/recordForm';
 import type { SpeciesRef } from '../../domain/species/ref';
+import type { SpeciesFinder } from '../../domain/species/search';
 import { formatClock } from '../../domain/time';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
@@ -14,7 +15,7 @@ import { DetailFields } from './DetailFields';
 import { FlightFields } from './FlightFields';
 import { PlaceNotice } from './PlaceNotice';
 import { PlaceSheet } from './PlaceSheet';
-import { SpeciesFields, type SpeciesFinder } from './SpeciesFields';
+import { SpeciesFields } from './SpeciesFields';
 import type { Recorder } from './useRecorder';
 import { useRecordForm } from './useRecordForm';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Project } from '../../domain/project';
-import { useSpeciesChips, useSpeciesSearch } from '../species';
+import { useSurveySpecies } from '../species';
 import { RecordSheet } from './RecordSheet';
 import type { Recorder } from './useRecorder';
 
@@ -13,19 +13,10 @@ export function RecordSheets({
   recorder: Recorder;
   project: Project;
 }): ReactElement | null {
-  const finder = useSpeciesSearch(project.id);
-  const chips = useSpeciesChips(project.id, recorder.surveyId);
+  const species = useSurveySpecies(project, recorder.surveyId);
   const { open } = recorder;
   return (
-    open && (
-      <RecordSheet
-        key={open.id}
-        draft={open}
-        recorder={recorder}
-        project={project}
-        finder={finder}
-        chips={chips}
-      />
-    )
+    open &&
+    species && <RecordSheet key={open.id} draft={open} recorder={recorder} project={project} {...species} />
   );
 }

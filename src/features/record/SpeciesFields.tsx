@@ -3,17 +3,13 @@ import { ScrollView, Keyboard, StyleSheet, View } from 'react-native';
 
 import { MAX_COUNT } from '../../domain/observation';
 import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
+import type { SpeciesFinder } from '../../domain/species/search';
 import { Chip } from '../../ui/Chip';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { FieldError, TextField } from '../../ui/TextField';
 import { space, target } from '../../ui/theme';
 import type { FormPart } from './useRecordForm';
-
-export interface SpeciesFinder {
-  search: (query: string, limit: number) => SpeciesRef[];
-  resolve: (text: string) => SpeciesRef;
-}
 
 const SUGGESTIONS = 8;
 

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAction } from '../../data/useAction';
+import { useProject } from '../../data/useProject';
+import { useStoreQuery } from '../../data/useStoreQuery';
+import { countOf } from '../../domain/numbers';
+import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
+import { now } from '../../platform/device';
+import { setTargetSpecies } from '../../store/projects';
+import { assignSpecies, loadFreeText, type FreeText } from '../../store/recordedSpecies';
+import { observations } from '../../store/schema';
+import { IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { layout } from '../../ui/layout';
+import { Missing } from '../../ui/Missing';
+import { confirm } from '../../ui/overlays';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { SpeciesPicker } from './SpeciesPicker';
+
+const without = (targets: SpeciesRef[], species: SpeciesRef): SpeciesRef[] =>
+  targets.filter((target) => speciesId(target) !== speciesId(species));
+
+export function ProjectSpeciesScreen({ projectId }: { projectId: string }): ReactElement {
+  const project = useProject(projectId);
+  const changeTargets = useAction((db, change: (targets: SpeciesRef[]) => SpeciesRef[]) =>
+    setTargetSpecies(db, projectId, change, now().at),
+  ).mutate;
+  if (!project) return <Missing what="project" loading={project === undefined} />;
+
+  return (
+    <Screen title="Species" subtitle={project.name} back={`/project/${projectId}`}>
+      <Card title="Target species">
+        <Text variant="small" tone="muted">
+          They come first on the record form, in this order.
+        </Text>
+        <SpeciesPicker
+          onPick={(species) => changeTargets((targets) => [...without(targets, species), species])}
+        />
+        <View>
+          {project.targetSpecies.map((species) => (
+            <View key={speciesId(species)} style={layout.centredRow}>
+              <Text style={layout.fill}>{speciesName(species)}</Text>
+              <IconButton
+                icon="close"
+                tone="muted"
+                label={`Remove ${speciesName(species)}`}
+                onPress={() => changeTargets((targets) => without(targets, species))}
+              />
+            </View>
+          ))}
+        </View>
+      </Card>
+      <TypedNames projectId={projectId} />
+    </Screen>
+  );
+}
+
+function TypedNames({ projectId }: { projectId: string }): ReactElement {
+  const names = useStoreQuery(['free-text', projectId], [observations], (db) =>
+    loadFreeText(db, projectId),
+  ).data;
+  const [open, setOpen] = useState<FreeText>();
+  const assign = useAction((db, [from, to]: [FreeText, SpeciesRef]) =>
+    assignSpecies(db, projectId, from.id, to, now().at),
+  ).mutate;
+
+  async function askToAssign(from: FreeText, to: SpeciesRef): Promise<void> {
+    const title = `Change ${countOf(from.recordCount, 'record')} to ${speciesName(to)}?`;
+    if (await confirm({ title, message: `The typed name “${from.name}” is replaced.`, label: 'Assign' }))
+      assign([from, to], { onSuccess: () => setOpen(undefined) });
+  }
+
+  return (
+    <Card title="Typed names">
+      <Text variant="small" tone="muted">
+        {names?.length
+          ? 'Tap one to give all its records a species.'
+          : 'Names saved as free text appear here, to be given a species.'}
+      </Text>
+      {names?.map((typed) => (
+        <Row
+          key={typed.id}
+          label={typed.name}
+          detail={countOf(typed.recordCount, 'record')}
+          onPress={() => setOpen(typed)}
+        />
+      ))}
+      {open && (
+        <Sheet title={`Which species is “${open.name}”?`} onClose={() => setOpen(undefined)}>
+          <SpeciesPicker onPick={(species) => askToAssign(open, species)} />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

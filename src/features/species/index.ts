@@ -1,0 +1,3 @@
+export { ProjectSpeciesScreen } from './ProjectSpeciesScreen';
+export { SpeciesScreen } from './SpeciesScreen';
+export { useSurveySpecies } from './useSpecies';

@@ -1,0 +1,1 @@
+export { SpeciesImportScreen } from './SpeciesImportScreen';

@@ -1,0 +1,62 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { dsvFormat } from 'd3-dsv';
+
+const MAX_BYTES = 50_000_000;
+export const MAX_ROWS = 100_000;
+/** The rows in which a title and a header are looked for. */
+export const LEAD_ROWS = 20;
+const SAMPLE_CHARACTERS = 20_000;
+
+export interface Row {
+  /** As a spreadsheet would number it. */
+  number: number;
+  cells: string[];
+}
+
+export function refuseIfTooLarge(sizeBytes: number): void {
+  if (sizeBytes > MAX_BYTES) throw new Error('The file is over the limit of 50 MB.');
+}
+
+export const tooManyRows = (): Error => new Error('The list is over the limit of 100,000 rows.');
+
+function decode(bytes: Uint8Array, encoding: string): string {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch (cause) {
+    throw new Error(
+      `The file is not ${encoding.toUpperCase()} text. Choose its encoding: Excel often saves Windows-1252.`,
+      { cause },
+    );
+  }
+}
+
+function parse(text: string, separator: string): Row[] {
+  let kept = 0;
+  return dsvFormat(separator).parseRows(text, (raw, index) => {
+    const cells = raw.map((cell) => cell.trim());
+    if (!cells.some(Boolean)) return null;
+    if (++kept > MAX_ROWS + LEAD_ROWS) throw tooManyRows();
+    return { number: index + 1, cells };
+  });
+}
+
+/** The one that splits the most rows. A list of single names has none, though a name may hold a comma. */
+function findSeparator(sample: string): string {
+  const scored = ['\t', ';', ','].map((separator) => {
+    const rows = parse(sample, separator);
+    return { separator, share: rows.filter(({ cells }) => cells.length > 1).length / rows.length };
+  });
+  return scored.filter(({ share }) => share >= 0.5).sort((a, b) => b.share - a.share)[0]?.separator ?? '\t';
+}
+
+/** The rows that are not empty. */
+export function readTable(bytes: Uint8Array, encoding: string): Row[] {
+  refuseIfTooLarge(bytes.length);
+  const text = decode(bytes, encoding);
+  if (text.includes('\0'))
+    throw new Error(
+      `The file is not ${encoding.toUpperCase()} text. Save a workbook as CSV first, or choose the UTF-16 encoding.`,
+    );
+  return parse(text, findSeparator(text.slice(0, SAMPLE_CHARACTERS)));
+}
