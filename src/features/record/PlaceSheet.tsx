@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
+import { useSettings } from '../../data/useSettings';
 import {
   bearingDeg,
   distanceM,

@@ -1,0 +1,124 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { csvParse } from 'd3-dsv';
+
+import { expect, test as base } from './fixtures';
+
+export const START = { latitude: 56.25, longitude: -3.5, accuracy: 4 };
+
+/** Does what a surveyor does, through the controls that a surveyor sees. */
+function surveyor(page, context, testInfo) {
+  const button = (name) => page.getByRole('button', { name, exact: true });
+  const radio = (name) => page.getByRole('radio', { name, exact: true });
+  const field = (name) => page.getByRole('textbox', { name, exact: true });
+  const dial = page.getByRole('slider', { name: 'Direction' });
+  const map = page.getByTestId('map');
+
+  const app = {
+    button,
+    radio,
+    field,
+    dial,
+    map,
+    text: (text) => page.getByText(text).filter({ visible: true }),
+    async press(...names) {
+      for (const name of names) await button(name).click();
+    },
+    /** The first visit, after which the signal is gone. */
+    async install() {
+      await page.goto('/');
+      await page.waitForFunction(() => navigator.serviceWorker.controller);
+      await expect(button('Create')).toBeVisible();
+      await context.setOffline(true);
+    },
+    async createProject(name = 'Carn Ridge') {
+      await app.press('Create');
+      await field('Name').fill(name);
+      await field('Hub height (m)').fill('100');
+      await field('Rotor diameter (m)').fill('120');
+      await app.press('Save');
+      await expect(button('Start transect')).toBeVisible();
+    },
+    /** Steps of about 110 m to the north. A changing accuracy shows that the app has the fix. */
+    async walkTo(step) {
+      await context.setGeolocation({ ...START, latitude: START.latitude + step / 1000, accuracy: 4 + step });
+      await expect(app.text(`±${4 + step} m`)).toBeVisible();
+    },
+    async startTransect() {
+      await app.press('Start transect');
+      await expect(button('Add point')).toBeVisible();
+      await app.walkTo(0);
+    },
+    async onTransect() {
+      await app.install();
+      await app.createProject();
+      await app.startTransect();
+    },
+    aimWest: () => dial.click({ position: { x: 12, y: 68 } }),
+    async describe({ species = 'Red kite', notes = '' } = {}) {
+      await field('Species').fill(species);
+      await app.aimWest();
+      await radio('rotor zone').click();
+      await radio('soaring').click();
+      if (notes) await field('Notes').fill(notes);
+    },
+    async save() {
+      await app.press('Save');
+      await expect(dial).toBeHidden();
+    },
+    async record(bird) {
+      await app.press('Add point');
+      await app.describe(bird);
+      await app.save();
+    },
+    async finish() {
+      await app.press('Finish');
+      await page.getByRole('dialog').getByRole('button', { name: 'Finish', exact: true }).click();
+      await expect(button('Continue transect')).toBeVisible();
+    },
+    async confirmDelete() {
+      await expect(button('Cancel')).toBeVisible();
+      await app.press('Delete');
+    },
+    /** From a screen with an Export button; gives the path of the download. */
+    async exportAs(format) {
+      if (!page.url().includes('/export')) await app.press('Export');
+      await radio(format).click();
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export')]);
+      const path = testInfo.outputPath(download.suggestedFilename());
+      await download.saveAs(path);
+      return path;
+    },
+    async finishAndReadCsv() {
+      await app.finish();
+      return csvParse(readFileSync(await app.exportAs('CSV'), 'utf8'));
+    },
+    /** Counts the map's pixels that have the rotor zone's colour. */
+    async rotorPixels() {
+      const png = (await map.screenshot()).toString('base64');
+      return page.evaluate(async (data) => {
+        const image = await createImageBitmap(
+          new Blob([Uint8Array.from(atob(data), (c) => c.charCodeAt(0))]),
+        );
+        const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+        canvas.drawImage(image, 0, 0);
+        const pixels = new Uint32Array(canvas.getImageData(0, 0, image.width, image.height).data.buffer);
+        return pixels.filter((pixel) => pixel === 0xff005ed5).length;
+      }, png);
+    },
+  };
+  return app;
+}
+
+export function readWithGdal(path) {
+  return JSON.parse(execFileSync('ogr2ogr', ['-f', 'GeoJSON', '/vsistdout/', path], { encoding: 'utf8' }))
+    .features;
+}
+
+export const test = base.extend({
+  permissions: [['geolocation'], { scope: 'test' }],
+  geolocation: START,
+  app: ({ page, context }, provide, testInfo) => provide(surveyor(page, context, testInfo)),
+});
+
+export { expect };
