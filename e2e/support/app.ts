@@ -91,7 +91,7 @@ function surveyor(page, context, testInfo) {
     },
     async finishAndReadCsv() {
       await app.finish();
-      return csvParse(readFileSync(await app.exportAs('CSV'), 'utf8'));
+      return [...csvParse(readFileSync(await app.exportAs('CSV'), 'utf8'))];
     },
     /** Counts the map's pixels that have the rotor zone's colour. */
     async rotorPixels() {

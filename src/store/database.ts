@@ -40,6 +40,7 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       const rows = await connection.query(sql, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    undefined,
     { casing: 'snake_case' },
   );
 
