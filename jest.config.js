@@ -2,6 +2,11 @@ const phone = (platform) => {
   const { transform, watchPlugins: _plugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   return {
     ...preset,
+    displayName: platform,
+    // The preset's own entries are for an icon package that is not installed.
+    moduleNameMapper: Object.fromEntries(
+      Object.entries(preset.moduleNameMapper).filter(([name]) => !name.includes('vector-icons')),
+    ),
     transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(.pnpm|', `(${ES_MODULES}|`),

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, START, test } from './support/app';
 
@@ -88,7 +88,9 @@ for (const look of LOOKS) {
       await check('points');
       await app.button('Red Kite ×1').first().click();
       await check('point');
-      await app.press('Close', 'Finish');
+      await app.press('Delete');
+      await check('delete');
+      await app.press('Cancel', 'Close', 'Finish');
       await check('finish');
       await app.press('Finish');
       await check('finished');

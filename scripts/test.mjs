@@ -18,7 +18,7 @@ const CHECKS = {
   lint: ['eslint', '--max-warnings', '0', '.'],
   format: ['prettier', '--check', '.'],
   types: ['tsc', '--noEmit'],
-  'import rules': ['depcruise', 'index.ts', 'src'],
+  'import rules': ['npm', 'run', 'imports'],
   'dead code': ['knip'],
   'unit, store, screen and manifest tests': ['jest', '--json', '--outputFile', jestReport],
   'Hermes bundles': ['expo', 'export', '-p', 'android', '-p', 'ios', '--output-dir', '.expo/hermes'],

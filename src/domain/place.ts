@@ -4,7 +4,7 @@ import { distanceM, wrapPosition, type Position } from './geo';
 import { numberField } from './numbers';
 import type { Place } from './observation';
 
-export const MAX_DISTANCE_M = 20_000;
+const MAX_DISTANCE_M = 20_000;
 
 export function placeAtFix({ lat, lon, accuracyM }: Position & { accuracyM: number }): Place {
   return { lat, lon, accuracyM, source: 'gps', observerLat: lat, observerLon: lon };

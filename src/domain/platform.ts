@@ -18,7 +18,7 @@ export interface LocationListener {
 }
 
 /** A file being written. Paths are relative to the app's own folder. */
-export interface FileSink {
+interface FileSink {
   write(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,7 +1,7 @@
 import { formatClock, formatDay, type Moment } from './time';
 
 export const TRAVEL_MODES = ['walked', 'driven'] as const;
-export type Travel = (typeof TRAVEL_MODES)[number];
+type Travel = (typeof TRAVEL_MODES)[number];
 
 export interface Survey {
   id: string;

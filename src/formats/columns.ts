@@ -22,7 +22,7 @@ export const COLUMNS = [
 ] as const;
 
 /** The first four columns, which all the points of a transect share. */
-export type TransectCells = [project: string, site: string, transect: string, observer: string];
+type TransectCells = [project: string, site: string, transect: string, observer: string];
 
 /** The other fifteen, then the band's limits. */
 export type PointRow = [

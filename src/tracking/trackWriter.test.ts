@@ -1,7 +1,7 @@
 import { mkdtempSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { fixWarning, toSegments } from '../domain/track';
 import { EMPTY_TRACK, extendTrack } from '../domain/trackSummary';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Dialog } from './Dialog';
@@ -9,6 +9,9 @@ import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
+/** A phone gives each sheet a window of its own, which hides the rest already. */
+const HIDE_COVERED = Platform.OS === 'web';
+
 /** The app itself, or one sheet. The top layer draws the banner, toast and dialog; screen readers skip the others. */
 export function Layer({ sheetId, children }: { sheetId?: string; children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -16,7 +19,7 @@ export function Layer({ sheetId, children }: { sheetId?: string; children: React
   const asking = useOverlays(({ question }) => question !== null);
   return (
     <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={asking || !onTop}>
+      <View style={styles.fill} aria-hidden={HIDE_COVERED && (asking || !onTop)}>
         {children}
         {onTop && <Messages />}
       </View>
@@ -43,7 +46,7 @@ function Messages(): ReactElement {
       )}
       {toast && (
         <View style={[styles.strip, { bottom: insets.bottom + 88 }]}>
-          <View role="status" style={styles.toast}>
+          <View role="status" style={[styles.toast, !toast.action && styles.untouchable]}>
             <Text variant="small" tone="onToast" numberOfLines={2} style={styles.fill}>
               {toast.message}
             </Text>
@@ -88,5 +91,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.card,
     backgroundColor: theme.toast,
   },
+  untouchable: { pointerEvents: 'none' },
   toastAction: { justifyContent: 'center', paddingHorizontal: space.lg },
 }));

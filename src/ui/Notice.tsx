@@ -45,5 +45,5 @@ const useStyles = themedStyles((theme) => ({
   message: { flex: 1, paddingVertical: space.sm, paddingRight: space.xs },
   warning: { backgroundColor: theme.warningGround },
   error: { backgroundColor: theme.dangerGround },
-  info: { backgroundColor: theme.tint },
+  info: { backgroundColor: theme.surface, borderWidth: 1, borderColor: theme.line },
 }));

@@ -69,8 +69,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // A fixed colour keeps its contrast in the dark only against white.
-  colouredRing: { backgroundColor: '#ffffff' },
+  // A fixed colour needs a light edge to be seen in the dark.
+  colouredRing: { boxShadow: '0 0 0 1px #ffffff' },
   dot: { width: 10, height: 10, borderRadius: 5 },
   words: { flex: 1 },
   line: {

@@ -108,6 +108,6 @@ const useStyles = themedStyles((theme) => ({
   },
   indent: { width: space.lg },
   content: { flexGrow: 1, gap: space.md, padding: space.md },
-  bottom: { backgroundColor: theme.surface },
+  bottom: { backgroundColor: theme.surface, borderTopWidth: 1, borderColor: theme.line },
   footer: { flexDirection: 'row', gap: 10, padding: space.md },
 }));

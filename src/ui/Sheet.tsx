@@ -35,6 +35,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const id = useId();
+  const covered = useOverlays(
+    ({ sheets, question }) => question !== null || sheets.slice(0, -1).includes(id),
+  );
   useLayoutEffect(() => {
     useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
     return () => useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
@@ -46,6 +49,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       <Layer sheetId={id}>

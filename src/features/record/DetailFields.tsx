@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { bandForHeight, type HeightBand } from '../../domain/bands';
 import { parseDecimal } from '../../domain/numbers';
+import { layout } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
-import { space } from '../../ui/theme';
 import type { FormPart } from './useRecordForm';
 
 export function DetailFields({
@@ -21,14 +21,14 @@ export function DetailFields({
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={layout.row}>
         <TextField
           label="Height (m)"
           inputMode="decimal"
           value={values.heightM}
           onChangeText={changeHeight}
           error={errors.heightM}
-          containerStyle={styles.fill}
+          containerStyle={layout.fill}
         />
         <TextField
           label="Distance (m)"
@@ -36,7 +36,7 @@ export function DetailFields({
           value={values.distanceM}
           onChangeText={(distanceM) => change({ distanceM })}
           error={errors.distanceM}
-          containerStyle={styles.fill}
+          containerStyle={layout.fill}
         />
       </View>
       <TextField
@@ -49,5 +49,3 @@ export function DetailFields({
     </>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: space.sm }, fill: { flex: 1 } });

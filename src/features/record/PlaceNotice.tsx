@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { placeAtFix } from '../../domain/place';
 import { MINUTE_MS } from '../../domain/time';
-import { fixWarning } from '../../domain/track';
+import { fixWarning, FRESH_MS, type Fix } from '../../domain/track';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { FieldError } from '../../ui/TextField';
@@ -38,14 +38,26 @@ export function PlaceNotice(props: Props): ReactElement | null {
   );
 }
 
-function BetterFix({ observedAt, change }: Props): ReactElement | null {
-  const fix = useCurrentFix();
-  if (!fix || fixWarning(fix, observedAt) || fix.at - observedAt > SAME_SPOT_MS) return null;
+function BetterFix({ values, observedAt, change }: Props): ReactElement | null {
+  const latest = useCurrentFix();
+  const fix =
+    latest && !fixWarning(latest, observedAt) && latest.at - observedAt <= SAME_SPOT_MS ? latest : null;
+  const adopt = (better: Fix): void => change({ place: placeAtFix(better), fixWarning: null });
+
+  // A first fix just after the tap is as good as one just before it.
+  const first = !values.place && fix && fix.at - observedAt <= FRESH_MS ? fix : null;
+  const adoptFirst = useEffectEvent(adopt);
+  useEffect(() => {
+    if (first) adoptFirst(first);
+  }, [first]);
+
   return (
-    <Button
-      kind="outline"
-      label={`Use new fix (±${Math.round(fix.accuracyM)} m)`}
-      onPress={() => change({ place: placeAtFix(fix), fixWarning: null })}
-    />
+    fix && (
+      <Button
+        kind="outline"
+        label={`Use new fix (±${Math.round(fix.accuracyM)} m)`}
+        onPress={() => adopt(fix)}
+      />
+    )
   );
 }

@@ -43,7 +43,8 @@ export function PointSheet({ observationId, recorder, onClose }: Props): ReactEl
 
   const edit = (): void => {
     onClose();
-    recorder.edit(record);
+    // iOS will not present a sheet in the same frame as it dismisses one.
+    requestAnimationFrame(() => recorder.edit(record));
   };
 
   return (

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 
 import type { Draft } from '../../domain/draft';
 import { formatSource } from '../../domain/place';
@@ -9,6 +9,7 @@ import type { SpeciesRef } from '../../domain/species/ref';
 import type { SpeciesFinder } from '../../domain/species/search';
 import { formatClock } from '../../domain/time';
 import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { DetailFields } from './DetailFields';
@@ -55,7 +56,7 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
           <Text
             variant="small"
             tone="muted"
-            style={styles.fill}
+            style={layout.fill}
           >{`${time} · ${values.place ? formatSource(values.place) : 'no position'}`}</Text>
           <Button kind="plain" label="Place bird" onPress={() => setPlacing(true)} />
           <Button kind="plain" label="Cancel" onPress={nothingToLose ? discard : askToLeave} />
@@ -63,8 +64,8 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
       }
       footer={
         <>
-          {!draft.editing && <Button large kind="outline" label="Later" onPress={park} style={styles.fill} />}
-          <Button large label="Save" onPress={saveOrShowFault} style={styles.save} />
+          {!draft.editing && <Button large kind="outline" label="Later" onPress={park} style={layout.fill} />}
+          <Button large label="Save" onPress={saveOrShowFault} style={layout.main} />
         </>
       }
     >
@@ -81,5 +82,3 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 }, save: { flex: 2.5 } });

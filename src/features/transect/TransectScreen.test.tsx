@@ -13,7 +13,8 @@ import * as header from './TransectHeader';
 
 const [[, backgroundTask]] = defineTask.mock.calls;
 const PATIENT = { timeout: 10_000 };
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }, PATIENT));
+const press = async (role, name) =>
+  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENT)).at(-1));
 const deliverFix = () =>
   backgroundTask({
     data: {

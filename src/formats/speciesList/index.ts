@@ -1,6 +1,5 @@
 import { mapInSlices } from '../../domain/slices';
 import type { SpeciesNames } from '../../domain/species/listed';
-import { normaliseName } from '../../domain/species/ref';
 import { findBody, guessColumns, type Columns } from './layout';
 import { MAX_ROWS, readTable, tooManyRows, type Row } from './table';
 
@@ -66,7 +65,7 @@ export async function readSpeciesList(
   const seen = new Set<string>();
   await mapInSlices(body, (row) => {
     const names = namesIn(row, columns);
-    const identity = normaliseName(names.scientificName || names.commonName);
+    const identity = (names.scientificName || names.commonName).toLowerCase();
     if (!identity) list.skipped.push({ row: row.number, reason: 'no name' });
     else if (seen.has(identity)) list.skipped.push({ row: row.number, reason: 'repeat of an earlier row' });
     else list.species.push(names);
