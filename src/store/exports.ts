@@ -1,6 +1,7 @@
 import { count, desc, eq, sql } from 'drizzle-orm';
 
 import type { Survey } from '../domain/survey';
+import { formatOffset } from '../domain/time';
 import type { PointRow } from '../formats/columns';
 import type { Database } from './database';
 import { jsonRows } from './jsonRows';
@@ -15,11 +16,26 @@ export interface Scope {
 
 const BATCH_ROWS = 1000;
 
-const POINT_COLUMNS = sql`
-  strftime('%Y-%m-%dT%H:%M:%S', observed_at / 1000 + offset_min * 60, 'unixepoch')
-    || printf('%s%02d:%02d', iif(offset_min < 0, '-', '+'), abs(offset_min) / 60, abs(offset_min) % 60),
-  scientific_name, common_name, count, round(lat, 7), round(lon, 7), accuracy_m, source, direction_deg, band_label,
-  height_m, behaviour, distance_m, age_sex, notes, band_min_m, band_max_m, observed_at, row_number`;
+/** SQLite writes a whole number several times faster than a real one, so coordinates cross as whole centimetres. */
+const DEGREE = 1e7;
+const scaled = (column: string): string => `cast(round(${column} * ${DEGREE}) as integer)`;
+const whole = (column: string): string =>
+  `iif(${column} = cast(${column} as integer), cast(${column} as integer), ${column})`;
+
+const POINT_COLUMNS = sql.raw(`
+  strftime('%Y-%m-%dT%H:%M:%S', observed_at / 1000 + offset_min * 60, 'unixepoch'),
+  scientific_name, common_name, count, ${scaled('lat')}, ${scaled('lon')}, ${whole('accuracy_m')}, source, direction_deg,
+  band_label, ${whole('height_m')}, behaviour, ${whole('distance_m')}, age_sex, notes,
+  ${whole('band_min_m')}, ${whole('band_max_m')}, observed_at, row_number, offset_min`);
+
+type RawPoint = [...PointRow, observedAt: number, rowNumber: number, offsetMin: number];
+
+function finishRow(row: RawPoint): PointRow {
+  row[0] += formatOffset(row[19]);
+  row[4] /= DEGREE;
+  row[5] /= DEGREE;
+  return row as unknown as PointRow;
+}
 
 /** Oldest first, each with its number of points. */
 export function loadSurveysInScope(
@@ -48,10 +64,8 @@ export async function* streamPoints(db: Database, surveyId: string): AsyncGenera
   let after = sql``;
   for (;;) {
     const select = sql`select *, rowid as row_number from observations where survey_id = ${surveyId} ${after} order by observed_at, rowid limit ${BATCH_ROWS}`;
-    const rows = await db.read((q) =>
-      jsonRows<[...PointRow, observedAt: number, rowNumber: number]>(q, POINT_COLUMNS, select),
-    );
-    yield rows as unknown[] as PointRow[];
+    const rows = await db.read((q) => jsonRows<RawPoint>(q, POINT_COLUMNS, select));
+    yield rows.map(finishRow);
     const last = rows[BATCH_ROWS - 1];
     if (!last) return;
     after = sql`and (observed_at, rowid) > (${last[17]}, ${last[18]})`;

@@ -34,12 +34,17 @@ async function writeFile(files: FileStore, path: string, chunks: AsyncIterable<s
   const encoder = new TextEncoder();
   const sink = await files.create(path);
   let sizeBytes = 0;
+  let writing = Promise.resolve();
   try {
     for await (const chunk of chunks) {
       const bytes = encoder.encode(chunk);
       sizeBytes += bytes.length;
-      await sink.write(bytes);
+      await writing;
+      // The next chunk is made while this one is written; a failure is met at the next await.
+      writing = sink.write(bytes);
+      writing.catch(() => undefined);
     }
+    await writing;
   } catch (error) {
     await sink.close().catch(() => undefined);
     throw error;

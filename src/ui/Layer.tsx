@@ -10,7 +10,7 @@ import { radius, space, themedStyles } from './theme';
 import { Touchable } from './Touchable';
 
 /** A phone gives each sheet a window of its own, which hides the rest already. */
-const HIDE_COVERED = Platform.OS === 'web';
+export const HIDE_COVERED = Platform.OS === 'web';
 
 /** The app itself, or one sheet. The top layer draws the banner, toast and dialog; screen readers skip the others. */
 export function Layer({ sheetId, children }: { sheetId?: string; children: ReactNode }): ReactElement {

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
-import { Layer } from './Layer';
+import { HIDE_COVERED, Layer } from './Layer';
 import { useOverlays } from './overlays';
 import { Text } from './Text';
 import { radius, space, themedStyles, useWide } from './theme';
@@ -49,7 +49,7 @@ export function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      aria-hidden={covered}
+      aria-hidden={HIDE_COVERED && covered}
       onRequestClose={onClose}
     >
       <Layer sheetId={id}>
