@@ -161,6 +161,14 @@ test('a bird is moved on the map', async ({ app, page }) => {
   await expect(app.field('Distance (m)')).toHaveValue(/^\d{2,3}$/);
 });
 
+test('Save stays in reach in the room that a keyboard leaves', async ({ app, page }) => {
+  await app.press('Add point');
+  await page.setViewportSize({ width: 360, height: 330 });
+  await app.field('Notes').fill('typing');
+  await expect(app.field('Notes')).toBeInViewport();
+  await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('Undo brings a deleted point back', async ({ app }) => {
   await app.record();
   await app.press('1 point', 'Red Kite ×1', 'Delete');

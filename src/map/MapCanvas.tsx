@@ -5,11 +5,12 @@ import {
   Layer,
   Map,
   TransformRequestManager,
+  type CameraRef,
   type LayerProps,
   type MapRef,
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toLonLat } from '../domain/geo';
@@ -32,6 +33,13 @@ export function MapCanvas({
   onLongPress,
 }: CanvasProps): ReactElement {
   const map = useRef<MapRef>(null);
+  const camera = useRef<CameraRef>(null);
+  const [ready, setReady] = useState(false);
+
+  // Not by props, which would ignore a return to the same place after the user has panned away.
+  useEffect(() => {
+    if (ready) camera.current?.jumpTo({ center: toLonLat(target.centre), zoom: target.zoom });
+  }, [ready, target]);
 
   async function press({ point: [x, y] }: PressEvent): Promise<void> {
     const hits = await map.current?.queryRenderedFeatures(
@@ -54,6 +62,7 @@ export function MapCanvas({
       compass={false}
       touchRotate={false}
       touchPitch={false}
+      onDidFinishLoadingStyle={() => setReady(true)}
       onPress={({ nativeEvent }) => press(nativeEvent)}
       onLongPress={({ nativeEvent: { lngLat } }) => onLongPress?.({ lon: lngLat[0], lat: lngLat[1] })}
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onUserMove()}
@@ -63,9 +72,7 @@ export function MapCanvas({
     >
       <Camera
         initialViewState={{ center: toLonLat(start.centre), zoom: start.zoom }}
-        center={toLonLat(target.centre)}
-        zoom={target.zoom}
-        duration={0}
+        ref={camera}
         maxZoom={MAX_ZOOM}
       />
       <Images images={MAP_IMAGES} />

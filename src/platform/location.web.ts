@@ -3,7 +3,7 @@ import { FRESH_MS } from '../domain/track';
 import { toFix } from './toFix';
 
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
-const SILENCE_MS = 5000;
+const SILENCE_MS = 10_000;
 /** A browser does not say that it is giving only the neighbourhood; the accuracy does. */
 const APPROXIMATE_M = 1000;
 
@@ -45,10 +45,9 @@ export function startFixes(): Promise<void> {
     let watch = geolocation.watchPosition(receive, refuse, OPTIONS);
     const timer = setInterval(() => {
       if (Date.now() - heardAt < SILENCE_MS) return;
-      // Opened before the old one closes, so that the receiver stays on.
-      const silent = watch;
+      // Closed first: Chromium gives a second watch nothing until the position changes.
+      geolocation.clearWatch(watch);
       watch = geolocation.watchPosition(receive, refuse, OPTIONS);
-      geolocation.clearWatch(silent);
     }, SILENCE_MS);
     stop = () => {
       clearInterval(timer);

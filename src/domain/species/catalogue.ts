@@ -44,6 +44,9 @@ function finder(namesOf: (entry: CatalogueEntry) => string[]): (name: string) =>
 export const byScientificName = finder(scientificNames);
 export const byCommonName = finder(commonNames);
 
+const epithetStem = (scientificName: string): string =>
+  normaliseName(scientificName).replace(/^.* |(us|um|a|is|e|ii?)$/g, '');
+
 /** The scientific name decides, unless the common name is that of one of its forms, as Red Grouse is. */
 export function findInCatalogue({
   scientificName,
@@ -53,7 +56,10 @@ export function findInCatalogue({
   if (!scientificName) return named ?? byScientificName(commonName);
   const parent = `${normaliseName(scientificName)} `;
   const isForm = named && scientificNames(named).some((name) => normaliseName(name).startsWith(parent));
-  return isForm ? named : byScientificName(scientificName);
+  if (isForm) return named;
+  // A genus that the catalogue does not know of: the same common name and epithet are the same bird.
+  const movedGenus = named && epithetStem(named.scientificName) === epithetStem(scientificName);
+  return byScientificName(scientificName) ?? (movedGenus ? named : undefined);
 }
 
 export interface SpeciesLookup {

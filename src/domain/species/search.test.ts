@@ -57,6 +57,12 @@ test('a scientific name outweighs a common one, except for a form of the same sp
   ).toBeUndefined();
 });
 
+test('an unfamiliar genus does not make a second species', () => {
+  expect(findInCatalogue({ commonName: 'Red Kite', scientificName: 'Falco milvus' }).scientificName).toBe(
+    'Milvus milvus',
+  );
+});
+
 test('lookup gives the key and both names, or null', async () => {
   expect(await catalogueLookup('en').lookup('red kite')).toEqual({
     key: expect.any(Number),

@@ -19,6 +19,7 @@ test.each([
   ['in Polish', `Nazwa polska,Nazwa łacińska\n${ROWS}`],
   ['in Spanish', `Nombre común,Nombre científico\n${ROWS}`],
   ['with no header', ROWS],
+  ['with a rule and a total below', `${CLEAN}-----\n2\n`],
   ['with a title and no header', `Carn Ridge\n${ROWS}`],
   ['in another order', 'No.;Species;Name\n1;Milvus milvus;Red Kite\n2;Buteo buteo;Mäusebussard'],
 ])('I1: reads a list %s', async (_, text) => {

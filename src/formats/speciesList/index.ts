@@ -21,6 +21,8 @@ export interface ReadOptions {
 }
 
 const MAX_NAME = 200;
+/** A rule of dashes or a total is no name. */
+const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/;
 
 function namesIn({ number, cells }: Row, columns: Columns): SpeciesNames {
   // A quotation mark that is never closed swallows the rows after it into one cell.
@@ -66,7 +68,7 @@ export async function readSpeciesList(
   await mapInSlices(body, (row) => {
     const names = namesIn(row, columns);
     const identity = (names.scientificName || names.commonName).toLowerCase();
-    if (!identity) list.skipped.push({ row: row.number, reason: 'no name' });
+    if (!LETTER.test(identity)) list.skipped.push({ row: row.number, reason: 'no name' });
     else if (seen.has(identity)) list.skipped.push({ row: row.number, reason: 'repeat of an earlier row' });
     else list.species.push(names);
     seen.add(identity);
