@@ -63,7 +63,7 @@ export async function buildSpeciesIndex(
 ): Promise<SpeciesIndex> {
   const own = new Map(list.map((species) => [species.key, species]));
   // European species, the translated ones, come before those of other continents.
-  const place = (entry: CatalogueEntry): number => (own.has(entry.key) ? 0 : entry.names ? 1 : 2);
+  const place = (entry: CatalogueEntry): number => (own.has(entry.key) ? 0 : 2) + (entry.names ? 0 : 1);
   const known = await mapInSlices(
     [...CATALOGUE].sort((a, b) => place(a) - place(b)),
     (entry) => catalogueEntry(entry, own.get(entry.key), language),

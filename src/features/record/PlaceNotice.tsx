@@ -13,8 +13,8 @@ import type { FormPart } from './useRecordForm';
 const SAME_SPOT_MS = 2 * MINUTE_MS;
 
 const WARNINGS = {
-  stale: 'Poor GPS: the last fix is over 30 s old.',
-  inaccurate: 'Poor GPS: the fix is worse than 30 m.',
+  stale: 'Poor GPS: over 30 s old.',
+  inaccurate: 'Poor GPS: worse than 30 m.',
 };
 
 type Props = FormPart & { observedAt: number };
