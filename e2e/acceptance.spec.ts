@@ -27,8 +27,8 @@ test('2. Record offline', async ({ app, page }) => {
   await app.record();
   await expect.poll(app.rotorPixels).toBeGreaterThan(50);
   await page.reload();
- await expect(app.button('1 point')).toBeVisible();
- await expect.poll(app.rotorPixels).toBeGreaterThan(50);
+  await expect(app.button('1 point')).toBeVisible();
+  await expect.poll(app.rotorPixels).toBeGreaterThan(50);
   expect(await app.finishAndReadCsv()).toMatchObject([
     {
       species_common: 'Red Kite',
