@@ -20,6 +20,7 @@ function surveyor(page, context, testInfo) {
     field,
     dial,
     map,
+    switch: (name) => page.getByRole('switch', { name }),
     text: (text) => page.getByText(text).filter({ visible: true }),
     async press(...names) {
       for (const name of names) await button(name).click();
@@ -93,8 +94,34 @@ function surveyor(page, context, testInfo) {
       await app.finish();
       return [...csvParse(readFileSync(await app.exportAs('CSV'), 'utf8'))];
     },
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    /** Answers the file picker that this button opens. */
+    async pick(label, name, contents) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(label)]);
+      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) });
+    },
+    async importLayer(name, contents) {
+      await app.pick('Import', name, contents);
+      await app.confirmImport();
+    },
+    async confirmImport() {
+      await page.getByRole('dialog').getByRole('button', { name: 'Import' }).click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+    /** From the Site tab. It looks north from the start. */
+    async addVantagePoint({ visibleKm2 = '' } = {}) {
+      await app.press('Add', 'Vantage point', 'Position');
+      await field('Latitude (°)').fill(String(START.latitude));
+      await field('Longitude (°)').fill(String(START.longitude));
+      await app.press('Place here');
+      await field('Visible area (km²)').fill(visibleKm2);
+      await app.press('Save');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
     /** Counts the map's pixels that have the rotor zone's colour. */
-    async rotorPixels() {
+    rotorPixels: async () => (await app.mapColours()).d55e00 ?? 0,
+    /** How many of the map's pixels have each colour. */
+    async mapColours() {
       const png = (await map.screenshot()).toString('base64');
       return page.evaluate(async (data) => {
         const image = await createImageBitmap(
@@ -102,8 +129,13 @@ function surveyor(page, context, testInfo) {
         );
         const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
         canvas.drawImage(image, 0, 0);
-        const pixels = new Uint32Array(canvas.getImageData(0, 0, image.width, image.height).data.buffer);
-        return pixels.filter((pixel) => pixel === 0xff005ed5).length;
+        const pixels = new DataView(canvas.getImageData(0, 0, image.width, image.height).data.buffer);
+        const counts = {};
+        for (let at = 0; at < pixels.byteLength; at += 4) {
+          const colour = (pixels.getUint32(at) >>> 8).toString(16).padStart(6, '0');
+          counts[colour] = (counts[colour] ?? 0) + 1;
+        }
+        return counts;
       }, png);
     },
   };

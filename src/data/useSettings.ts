@@ -4,11 +4,8 @@ import { loadSettings, saveSettings } from '../store/settings';
 import { useAction } from './useAction';
 import { useStoreQuery } from './useStoreQuery';
 
-/** Until the user's choice has been read, nothing may ask for a tile. */
-const WHILE_LOADING: Settings = { ...DEFAULT_SETTINGS, onlineTiles: false };
-
 export function useSettings(): Settings {
-  return useStoreQuery(['settings'], [settings], loadSettings).data ?? WHILE_LOADING;
+  return useStoreQuery(['settings'], [settings], loadSettings).data ?? DEFAULT_SETTINGS;
 }
 
 export function useSaveSettings(): (changes: Partial<Settings>) => void {

@@ -10,6 +10,16 @@ export interface Position {
 
 export const toLonLat = ({ lon, lat }: Position): [number, number] => [lon, lat];
 
+export const fromLonLat = ([lon = NaN, lat = NaN]: readonly number[]): Position => ({ lat, lon });
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+export const isOnEarth = ({ lat, lon }: Position): boolean => Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+
+export function isWithin({ lat, lon }: Position, [west, south, east, north]: Bounds): boolean {
+  return west <= lon && lon <= east && south <= lat && lat <= north;
+}
+
 export function distanceM(from: Position, to: Position): number {
   return distance(toLonLat(from), toLonLat(to), { units: 'meters' });
 }

@@ -48,6 +48,20 @@ export function numberText(value: number | null): string {
   return value === null ? '' : String(value);
 }
 
+/** `850 kB`, `12.5 MB`, `4 GB` */
+export function formatBytes(sizeBytes: number): string {
+  if (sizeBytes < 1e6) return `${Math.ceil(sizeBytes / 1e3)} kB`;
+  return sizeBytes < 1e9 ? `${roundTo(sizeBytes / 1e6, 1)} MB` : `${roundTo(sizeBytes / 1e9, 1)} GB`;
+}
+
+export function roundTo(value: number, decimals: number): number {
+  return Math.round(value * 10 ** decimals) / 10 ** decimals;
+}
+
+export function sumOf<Item>(items: readonly Item[], valueOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + valueOf(item), 0);
+}
+
 /** `1 point`, `1,200 points` */
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;

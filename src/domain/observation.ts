@@ -1,5 +1,6 @@
 import { zoneOf, type Turbine, type Zone } from './bands';
 import type { Position } from './geo';
+import { speciesName } from './species/ref';
 
 export const BEHAVIOURS = [
   'direct flight',
@@ -63,10 +64,6 @@ export function zoneOfRecord(
 }
 
 /** `Red Kite ×2` */
-export function titleOf({
-  commonName,
-  scientificName,
-  count,
-}: Pick<Observation, 'commonName' | 'scientificName' | 'count'>): string {
-  return `${commonName || scientificName} ×${count}`;
+export function titleOf(record: Pick<Observation, 'commonName' | 'scientificName' | 'count'>): string {
+  return `${speciesName(record)} ×${record.count}`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { distanceM, wrapPosition, type Position } from './geo';
+import { fromGrid, type Grid } from './grids';
+import { distanceM, isWithin, wrapPosition, type Position } from './geo';
 import { numberField } from './numbers';
 import type { Place } from './observation';
 
@@ -44,6 +45,18 @@ export const coordinatesSchema = z.object({
   lat: numberField({ min: -90, max: 90, message: 'Latitude must be decimal degrees from −90 to 90.' }),
   lon: numberField({ min: -180, max: 180, message: 'Longitude must be decimal degrees from −180 to 180.' }),
 });
+
+const METRES = { min: -1e7, max: 2e7, message: 'Give it in metres, with all its digits.' };
+
+export function gridSchema(grid: Grid): z.ZodType<Position, { easting: string; northing: string }> {
+  return z
+    .object({ easting: numberField(METRES), northing: numberField(METRES) })
+    .transform(({ easting, northing }) => fromGrid(grid)([easting, northing]))
+    .refine((position) => isWithin(position, grid.area), {
+      path: ['northing'],
+      message: `That lies outside the ${grid.name}.`,
+    });
+}
 
 export const sightLineSchema = z.object({
   bearingDeg: numberField({ min: 0, max: 360, message: 'Bearing must be from 0 to 360°.' }),

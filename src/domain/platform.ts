@@ -10,6 +10,11 @@ export interface SqlConnection {
   query(sql: string, params: SqlValue[]): Promise<unknown[][]>;
 }
 
+/** A SQLite file other than the app's own. A browser holds it in memory, and writes it back only if told to. */
+export interface SqlFile extends SqlConnection {
+  close(options?: { save: boolean }): Promise<void>;
+}
+
 export type LocationAccess = 'granted' | 'undecided' | 'denied' | 'approximate' | 'off';
 
 export interface LocationListener {
@@ -25,6 +30,10 @@ interface FileSink {
 
 export interface FileStore {
   create(path: string): Promise<FileSink>;
+  /** An empty database if the file is not there. */
+  openSql(path: string): Promise<SqlFile>;
+  /** The largest file that can be taken in: of any kind, and to be opened by `openSql`. */
+  limits: { anyBytes: number; sqlBytes: number };
   /** A file or a folder; nothing happens if it is not there. */
   remove(path: string): Promise<void>;
 }
@@ -41,5 +50,6 @@ export interface Sharing {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
-  read(): Promise<Uint8Array>;
+  /** All of it, unless told which part. */
+  read(offset?: number, length?: number): Promise<Uint8Array<ArrayBuffer>>;
 }

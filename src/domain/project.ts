@@ -1,3 +1,4 @@
+import type { AnalysisArea } from './site';
 import type { HeightBand, Turbine } from './bands';
 import type { SpeciesRef } from './species/ref';
 
@@ -8,6 +9,9 @@ export interface Project extends Turbine {
   /** Lowest first. */
   bands: HeightBand[];
   targetSpecies: SpeciesRef[];
+  /** The grid in which positions are also shown and typed. */
+  gridEpsg: number | null;
+  analysisArea: AnalysisArea | null;
   createdAt: number;
   updatedAt: number;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { defaultBands, formatRange, type HeightBand } from './bands';
+import { defaultBands, formatRange, type HeightBand, type Turbine } from './bands';
 import { numberField, numberText, optionalNumberField } from './numbers';
 import { MAX_HEIGHT_M } from './observation';
 import type { Project } from './project';
@@ -12,7 +12,7 @@ const turbineFields = {
   rotorDiameterM: optionalNumberField({ min: 1, max: 500, message: 'Rotor diameter must be 1 to 500 m.' }),
 };
 
-const clearsGround = ({ hubHeightM, rotorDiameterM }: z.output<z.ZodObject<typeof turbineFields>>): boolean =>
+export const clearsGround = ({ hubHeightM, rotorDiameterM }: Turbine): boolean =>
   hubHeightM === null || rotorDiameterM === null || hubHeightM > rotorDiameterM / 2;
 
 const bandSchema = z
@@ -106,6 +106,16 @@ export function projectValues(project: Project | null, newId: () => string): Pro
     ...turbine,
     bands: project?.bands.map(bandValues) ?? rotorBands(turbine, newId),
   };
+}
+
+/** Bands that were the defaults follow the new rotor, as they do on the form. */
+export function withTurbine(project: Project, { hubHeightM, rotorDiameterM }: Turbine): ProjectDetails {
+  const before = projectValues(project, String);
+  const typed = { hubHeightM: numberText(hubHeightM), rotorDiameterM: numberText(rotorDiameterM) };
+  const bands = followsRotor(before)
+    ? rotorBands(typed, (index) => before.bands[index]?.id ?? '')
+    : before.bands;
+  return projectSchema.parse({ ...before, ...typed, bands });
 }
 
 export function describeBand(values: BandValues): string {

@@ -3,6 +3,9 @@ export type SpeciesLanguage = (typeof SPECIES_LANGUAGES)[number];
 
 export interface Settings {
   onlineTiles: boolean;
+  /** Blank for OpenStreetMap. */
+  tileAddress: string;
+  tileCredit: string;
   keepAwake: boolean;
   speciesLanguage: SpeciesLanguage;
   csvStyle: 'standard' | 'excel';
@@ -10,6 +13,8 @@ export interface Settings {
 
 export const DEFAULT_SETTINGS: Settings = {
   onlineTiles: true,
+  tileAddress: '',
+  tileCredit: '',
   keepAwake: false,
   speciesLanguage: 'en',
   csvStyle: 'standard',

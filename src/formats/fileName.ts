@@ -16,3 +16,6 @@ export function fileName(title: string, moment: Moment, extension: string, taken
     if (!taken.some((other) => other.toLowerCase() === name.toLowerCase())) return name;
   }
 }
+
+/** `Layout v3` of `site/Layout v3.kmz`. */
+export const stemOf = (path: string): string => path.replace(/^.*\/|\.\w+$/g, '') || path;

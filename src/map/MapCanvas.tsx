@@ -4,9 +4,11 @@ import {
   Images,
   Layer,
   Map,
+  Marker,
   TransformRequestManager,
   type CameraRef,
   type LayerProps,
+  type MapProps,
   type MapRef,
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
@@ -16,20 +18,23 @@ import { StyleSheet } from 'react-native';
 import { toLonLat } from '../domain/geo';
 import { NOTHING } from './features';
 import { MAP_IMAGES } from './images';
-import { BASE_STYLE, MAX_ZOOM, SOURCE_IDS } from './layers';
-import { REACH_PX, type CanvasProps } from './types';
+import { MapLabel } from './MapLabel';
+import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS } from './styling';
+import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 
 // OpenStreetMap's tile policy asks each app to name itself.
 TransformRequestManager.addHeader({ id: 'agent', name: 'User-Agent', value: 'OfflineBirdSurveyLogger' });
 
 export function MapCanvas({
+  mapStyle,
   layers,
   data,
+  labels,
   target,
   start,
   onUserMove,
   onSettle,
-  onPressPoint,
+  onPressFeature,
   onLongPress,
 }: CanvasProps): ReactElement {
   const map = useRef<MapRef>(null);
@@ -47,16 +52,16 @@ export function MapCanvas({
         [x - REACH_PX, y - REACH_PX],
         [x + REACH_PX, y + REACH_PX],
       ],
-      { layers: ['points'] },
+      { layers: PRESSABLE_LAYERS },
     );
-    if (hits?.[0]) onPressPoint?.(String(hits[0].properties?.id));
+    if (hits?.[0]) onPressFeature?.(String(hits[0].properties?.id));
   }
 
   return (
     <Map
       ref={map}
       style={StyleSheet.absoluteFill}
-      mapStyle={BASE_STYLE}
+      mapStyle={mapStyle as MapProps['mapStyle']}
       attribution={false}
       logo={false}
       compass={false}
@@ -81,6 +86,17 @@ export function MapCanvas({
       ))}
       {layers.map((layer) => (
         <Layer key={layer.id} {...(layer as LayerProps)} />
+      ))}
+      {labels.map((label) => (
+        <Marker
+          key={label.id}
+          lngLat={toLonLat(label)}
+          anchor="top"
+          offset={[0, LABEL_DROP_PX]}
+          pointerEvents="none"
+        >
+          <MapLabel name={label.name} />
+        </Marker>
       ))}
     </Map>
   );

@@ -1,15 +1,26 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 
 import { Asset } from 'expo-asset';
-import { Map, prewarm, setWorkerUrl, type GeoJSONSource, type LayerSpecification } from 'maplibre-gl';
+import {
+  Map,
+  Marker,
+  prewarm,
+  setWorkerUrl,
+  type GeoJSONSource,
+  type LayerSpecification,
+  type StyleSpecification,
+} from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
 
 import { toLonLat } from '../domain/geo';
 import { NOTHING } from './features';
 import { MAP_IMAGES } from './images';
-import { BASE_STYLE, MAX_ZOOM, SOURCE_IDS } from './layers';
+
 import { listenForLongPress } from './longPress';
-import { REACH_PX, type CanvasProps } from './types';
+import { MapLabel } from './MapLabel';
+import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS } from './styling';
+import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 
 // Fetched at launch, since on a first visit the signal may be gone by the time a map opens.
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
@@ -19,13 +30,15 @@ const images = Object.entries(MAP_IMAGES).map(
 );
 
 export function MapCanvas({
+  mapStyle,
   layers,
   data,
+  labels,
   target,
   start,
   onUserMove,
   onSettle,
-  onPressPoint,
+  onPressFeature,
   onLongPress,
 }: CanvasProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
@@ -34,16 +47,19 @@ export function MapCanvas({
 
   const userMoved = useEffectEvent(onUserMove);
   const settled = useEffectEvent(onSettle);
-  const pressed = useEffectEvent((id: string) => onPressPoint?.(id));
+  const pressed = useEffectEvent((id: string) => onPressFeature?.(id));
   const held = useEffectEvent((lon: number, lat: number) => onLongPress?.({ lat, lon }));
-  const camera = useEffectEvent(() => ({ center: toLonLat(start.centre), zoom: start.zoom }));
+  const opening = useEffectEvent(() => ({
+    style: mapStyle as StyleSpecification,
+    center: toLonLat(start.centre),
+    zoom: start.zoom,
+  }));
 
   useEffect(() => {
     if (!container.current) return;
     const created = new Map({
       container: container.current,
-      style: BASE_STYLE,
-      ...camera(),
+      ...opening(),
       maxZoom: MAX_ZOOM,
       maxPitch: 0,
       dragRotate: false,
@@ -70,7 +86,7 @@ export function MapCanvas({
             [x - reach, y - reach],
             [x + reach, y + reach],
           ],
-          { layers: ['points'] },
+          { layers: PRESSABLE_LAYERS },
         )[0];
       const hit = created.getLayer('points') && (within(1) ?? within(REACH_PX));
       if (hit) pressed(String(hit.properties.id));
@@ -110,5 +126,22 @@ export function MapCanvas({
     map?.jumpTo({ center: toLonLat(target.centre), zoom: target.zoom ?? map.getZoom() });
   }, [map, target]);
 
-  return <div ref={container} style={{ position: 'absolute', inset: 0 }} />;
+  return (
+    <>
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      {map && labels.map((label) => <Pinned key={label.id} map={map} {...label} />)}
+    </>
+  );
+}
+
+function Pinned({ map, lat, lon, name }: CanvasProps['labels'][number] & { map: Map }): ReactElement {
+  const [element] = useState(() => document.createElement('div'));
+  useEffect(() => {
+    const marker = new Marker({ element, anchor: 'top', offset: [0, LABEL_DROP_PX] })
+      .setLngLat([lon, lat])
+      .addTo(map);
+    element.setAttribute('inert', '');
+    return () => void marker.remove();
+  }, [map, element, lat, lon]);
+  return createPortal(<MapLabel name={name} />, element);
 }

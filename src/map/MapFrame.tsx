@@ -6,26 +6,29 @@ import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { space, themedStyles, useTheme } from '../ui/theme';
 import { gridFeatures } from './features';
+import { labelsInView } from './labels';
 import { mapLayers } from './layers';
 import { MapCanvas } from './MapCanvas';
-import { metresPerPixel } from './mercator';
-import type { Camera, CanvasProps } from './types';
+import { metresPerPixel, type Camera } from '../domain/mercator';
+import type { CanvasProps, Scene } from './types';
 
 /** Europe, for a map that has nothing to show yet. */
 export const OVERVIEW: Camera = { centre: { lat: 52, lon: 8 }, zoom: 3 };
 const SCALE_PX = 96;
 
-interface Props extends Omit<CanvasProps, 'layers' | 'onSettle'> {
-  onlineTiles: boolean;
+interface Props extends Omit<CanvasProps, 'mapStyle' | 'layers' | 'labels' | 'onSettle' | 'onUserMove'> {
+  scene: Scene;
+  onUserMove?: CanvasProps['onUserMove'];
   /** The height of whatever floats over the bottom edge. */
   insetBottom?: number;
   onSettle?: CanvasProps['onSettle'];
   children?: ReactNode;
 }
 
-/** A map with its grid, scale bar and credit. */
+/** A map of the site, with its grid, scale bar and credit. */
 export function MapFrame({
-  onlineTiles,
+  scene: { backdrop, site, labels },
+  onUserMove,
   insetBottom = 0,
   data,
   onSettle,
@@ -35,7 +38,8 @@ export function MapFrame({
   const styles = useStyles();
   const { dark } = useTheme();
   const [camera, setCamera] = useState(canvas.start);
-  const layers = useMemo(() => mapLayers({ dark, tiles: onlineTiles }), [dark, onlineTiles]);
+  const layers = useMemo(() => mapLayers(backdrop, dark), [backdrop, dark]);
+  const shownLabels = useMemo(() => labelsInView(labels, camera), [labels, camera]);
   const grid = useMemo(() => gridFeatures(camera), [camera]);
 
   const perPixel = metresPerPixel(camera.centre.lat, camera.zoom);
@@ -50,7 +54,16 @@ export function MapFrame({
   return (
     <View testID="map" style={styles.frame}>
       <MapGuard>
-        <MapCanvas {...canvas} layers={layers} data={{ ...data, grid }} onSettle={settle} />
+        <MapCanvas
+          {...canvas}
+          key={backdrop.key}
+          mapStyle={backdrop.style}
+          layers={layers}
+          labels={shownLabels}
+          data={{ ...data, grid, site }}
+          onUserMove={() => onUserMove?.()}
+          onSettle={settle}
+        />
       </MapGuard>
       <View style={[styles.foot, { bottom: insetBottom + space.xs }]}>
         <View style={[styles.scale, { width: scaleM / perPixel }]}>
@@ -58,9 +71,9 @@ export function MapFrame({
             {formatLength(scaleM).replace('.0', '')}
           </Text>
         </View>
-        {onlineTiles && (
-          <Text variant="caption" allowFontScaling={false} style={styles.credit}>
-            © OpenStreetMap contributors
+        {backdrop.credit !== '' && (
+          <Text variant="caption" numberOfLines={2} allowFontScaling={false} style={styles.credit}>
+            {backdrop.credit}
           </Text>
         )}
       </View>
@@ -102,5 +115,10 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.ink,
     backgroundColor: `${theme.surface}cc`,
   },
-  credit: { paddingHorizontal: space.xs, backgroundColor: `${theme.surface}cc` },
+  credit: {
+    flexShrink: 1,
+    marginLeft: space.sm,
+    paddingHorizontal: space.xs,
+    backgroundColor: `${theme.surface}cc`,
+  },
 }));

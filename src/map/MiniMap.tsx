@@ -5,7 +5,7 @@ import { NO_ZONE_COLOUR, ZONE_COLOURS } from '../domain/bands';
 import type { Position } from '../domain/geo';
 import type { MapPoint } from '../domain/observation';
 import { radius, useTheme } from '../ui/theme';
-import { fit, project, worldPx } from './mercator';
+import { fit, project, worldPx } from '../domain/mercator';
 
 const SIZE = 68;
 const MARGIN = 10;

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Position } from '../domain/geo';
 import type { MapPoint } from '../domain/observation';
@@ -8,8 +8,8 @@ import { IconButton } from '../ui/Button';
 import { space } from '../ui/theme';
 import { pointFeatures, positionFeatures, trackFeatures } from './features';
 import { MapFrame, OVERVIEW } from './MapFrame';
-import { fit } from './mercator';
-import type { CanvasProps } from './types';
+import { fit } from '../domain/mercator';
+import type { CanvasProps, Scene } from './types';
 
 interface Props {
   track: readonly TrackFix[];
@@ -19,9 +19,9 @@ interface Props {
   /** Where to open when there is nothing else to show. */
   near?: Position | null;
   selectedId?: string | null;
-  onlineTiles: boolean;
+  scene: Scene;
   insetBottom?: number;
-  onPressPoint?: (id: string) => void;
+  onPressFeature?: (id: string) => void;
   onLongPress?: (position: Position) => void;
 }
 
@@ -40,6 +40,7 @@ export function SurveyMap({
   function overview(): typeof OVERVIEW {
     return (
       fit(position ? [position] : [...track, ...points], FIT_PX) ??
+      fit(frame.scene.extent, FIT_PX) ??
       fit(near ? [near] : [], FIT_PX) ??
       OVERVIEW
     );
@@ -74,19 +75,21 @@ export function SurveyMap({
     setTarget({ ...overview() });
   }
 
+  function showSite(): void {
+    setFollowing(false);
+    setTarget(fit(frame.scene.extent, FIT_PX) ?? target);
+  }
+
   return (
     <MapFrame {...frame} data={data} start={start} target={target} onUserMove={() => setFollowing(false)}>
-      {!following && (
-        <IconButton
-          raised
-          icon="locate"
-          label="Recentre"
-          onPress={recentre}
-          style={[styles.recentre, { bottom: (frame.insetBottom ?? 0) + 64 }]}
-        />
-      )}
+      <View style={[styles.buttons, { bottom: (frame.insetBottom ?? 0) + 64 }]}>
+        {!following && <IconButton raised icon="locate" label="Recentre" onPress={recentre} />}
+        {frame.scene.extent.length > 0 && (
+          <IconButton raised icon="site" label="Zoom to site" onPress={showSite} />
+        )}
+      </View>
     </MapFrame>
   );
 }
 
-const styles = StyleSheet.create({ recentre: { position: 'absolute', right: space.md } });
+const styles = StyleSheet.create({ buttons: { position: 'absolute', right: space.md, gap: space.sm } });

@@ -2,7 +2,8 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
 import { aFix } from '../testing/tracks';
 import { NOTHING, trackFeatures } from './features';
-import { BASE_STYLE, mapLayers, SOURCE_IDS } from './layers';
+import { mapLayers } from './layers';
+import { SOURCE_IDS } from './styling';
 
 test('rough steps are faded, and no line crosses a gap', () => {
   const fixes = [aFix(0), aFix(10, 20), aFix(20, 40, 80), aFix(30, 60), aFix(900, 900), aFix(910, 920)].map(
@@ -20,13 +21,16 @@ test('rough steps are faded, and no line crosses a gap', () => {
   ]);
 });
 
-test('the layers make a valid style', () => {
+test.each([
+  ['raster', null],
+  ['vector', ['water', 'roads']],
+])('the layers make a valid style over %s tiles', (type, vectorLayers) => {
   const sources = Object.fromEntries(SOURCE_IDS.map((id) => [id, { type: 'geojson', data: NOTHING }]));
   expect(
     validateStyleMin({
-      ...BASE_STYLE,
-      sources: { ...BASE_STYLE.sources, ...sources },
-      layers: mapLayers({ dark: false, tiles: true }),
+      version: 8,
+      sources: { tiles: { type, tiles: ['basemap://hill'] }, ...sources },
+      layers: mapLayers({ vectorLayers }, false),
     }),
   ).toEqual([]);
 });

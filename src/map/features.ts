@@ -3,25 +3,32 @@ import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 import { toLonLat, type Position } from '../domain/geo';
 import type { MapPoint } from '../domain/observation';
 import { isRough, toSegments, type Fix, type TrackFix } from '../domain/track';
-import { MAX_ZOOM } from './layers';
-import { metresPerPixel, project, unproject, worldPx } from './mercator';
-import type { Camera } from './types';
+import { MAX_ZOOM } from './styling';
+import { metresPerPixel, project, unproject, worldPx, type Camera } from '../domain/mercator';
 
-const collection = (features: Feature[]): FeatureCollection => ({ type: 'FeatureCollection', features });
+export const collection = (features: Feature[]): FeatureCollection => ({
+  type: 'FeatureCollection',
+  features,
+});
 
-const point = (position: Position, properties: GeoJsonProperties): Feature => ({
+export const point = (position: Position, properties: GeoJsonProperties): Feature => ({
   type: 'Feature',
   properties,
   geometry: { type: 'Point', coordinates: toLonLat(position) },
 });
 
-const line = (positions: Position[], properties: GeoJsonProperties = {}): Feature => ({
+export const line = (positions: Position[], properties: GeoJsonProperties = {}): Feature => ({
   type: 'Feature',
   properties,
   geometry: { type: 'LineString', coordinates: positions.map(toLonLat) },
 });
 
 export const NOTHING = collection([]);
+
+/** For layers drawn with `TRUE_RADIUS`. */
+export const trueRadius = ({ lat }: Position, radiusM: number): { radiusPx: number } => ({
+  radiusPx: radiusM / metresPerPixel(lat, MAX_ZOOM),
+});
 
 export function pointFeatures(points: readonly MapPoint[]): FeatureCollection {
   return collection(
@@ -36,9 +43,7 @@ export function pointFeatures(points: readonly MapPoint[]): FeatureCollection {
 }
 
 export function positionFeatures(fix: (Position & Partial<Fix>) | null): FeatureCollection {
-  return fix
-    ? collection([point(fix, { radiusPx: (fix.accuracyM ?? 0) / metresPerPixel(fix.lat, MAX_ZOOM) })])
-    : NOTHING;
+  return fix ? collection([point(fix, trueRadius(fix, fix.accuracyM ?? 0))]) : NOTHING;
 }
 
 /** A line for each run of good or of rough steps. No line crosses from one segment to the next. */

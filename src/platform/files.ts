@@ -1,8 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { FileStore } from '../domain/platform';
 
+import { toConnection } from './sqlConnection';
+
 export const fileAt = (path: string): File => new File(Paths.document, path);
+
+/** For SQLite and the map engine, which take a path and not an address. */
+export const absolutePath = (path: string): string =>
+  decodeURIComponent(fileAt(path).uri.replace('file://', ''));
 
 export const files: FileStore = {
   async create(path) {
@@ -10,6 +17,17 @@ export const files: FileStore = {
     file.create({ intermediates: true, overwrite: true });
     const handle = file.open();
     return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  limits: { anyBytes: 4e9, sqlBytes: 4e9 },
+  async openSql(path) {
+    const absolute = absolutePath(path);
+    const cut = absolute.lastIndexOf('/');
+    const handle = await openDatabaseAsync(
+      absolute.slice(cut + 1),
+      { useNewConnection: true },
+      absolute.slice(0, cut),
+    );
+    return { ...toConnection(handle), close: () => handle.closeAsync() };
   },
   async remove(path) {
     const file = fileAt(path);

@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 
 import type { LocationAccess, LocationListener } from '../domain/platform';
+import type { Fix } from '../domain/track';
 import { toFix } from './toFix';
 
 const TASK = 'track';
@@ -61,3 +62,9 @@ export const openLocationSettings: ((access: LocationAccess) => Promise<void>) |
   access === 'off' && Platform.OS === 'android'
     ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
     : Linking.openSettings();
+
+/** One fix, for marking where the user stands. */
+export async function locateOnce(): Promise<Fix> {
+  if (!(await Location.requestForegroundPermissionsAsync()).granted) throw new Error('Location is denied.');
+  return toFix(await Location.getCurrentPositionAsync({ accuracy: OPTIONS.accuracy }));
+}

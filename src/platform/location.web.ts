@@ -1,5 +1,5 @@
 import type { LocationAccess, LocationListener } from '../domain/platform';
-import { FRESH_MS } from '../domain/track';
+import { FRESH_MS, type Fix } from '../domain/track';
 import { toFix } from './toFix';
 
 const OPTIONS: PositionOptions = { enableHighAccuracy: true, maximumAge: 0 };
@@ -64,3 +64,9 @@ export function stopFixes(): Promise<void> {
 }
 
 export const openLocationSettings = null;
+
+export function locateOnce(): Promise<Fix> {
+  return new Promise<GeolocationPosition>((resolve, reject) =>
+    navigator.geolocation.getCurrentPosition(resolve, reject, { ...OPTIONS, timeout: FRESH_MS }),
+  ).then(toFix);
+}

@@ -1,16 +1,33 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import type { PickedFile } from '../domain/platform';
+
+/** Expo's `File.slice()` would read the whole file. */
+function readPart(uri: string, offset: number, length: number): Uint8Array<ArrayBuffer> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
 
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0];
   if (!asset) return null;
   // Only a browser gives `file`.
-  const file = asset.file ?? new File(asset.uri);
+  const { name, uri, file } = asset;
+  const sizeBytes = asset.size ?? new File(uri).size;
   return {
-    name: asset.name,
-    sizeBytes: asset.size ?? file.size,
-    read: async () => new Uint8Array(await file.arrayBuffer()),
+    name,
+    sizeBytes,
+    async read(offset = 0, length = sizeBytes) {
+      const end = Math.min(sizeBytes, offset + length);
+      return file
+        ? new Uint8Array(await file.slice(offset, end).arrayBuffer())
+        : readPart(uri, offset, end - offset);
+    },
   };
 }

@@ -1,20 +1,8 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { SqlConnection } from '../domain/platform';
+import { toConnection } from './sqlConnection';
 
 export async function connect(): Promise<SqlConnection> {
-  const handle = await openDatabaseAsync('surveys.db');
-  return {
-    exec: (sql) => handle.execAsync(sql),
-    async query(sql, params) {
-      const statement = await handle.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, unknown>>(params);
-        return await result.getAllAsync();
-      } finally {
-        // Finalizing repeats a failed statement's error in other words, which would hide a full disk.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
-  };
+  return toConnection(await openDatabaseAsync('surveys.db'));
 }

@@ -10,6 +10,9 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Bounds } from '../domain/geo';
+import { LAYER_KINDS, type AnalysisArea, type SiteLayer } from '../domain/site';
+import type { Viewshed } from '../domain/vantagePoint';
 import type { HeightBand } from '../domain/bands';
 import type { RecordValues } from '../domain/draft';
 import { BEHAVIOURS } from '../domain/observation';
@@ -41,6 +44,8 @@ export const projects = sqliteTable(
     rotorDiameterM: real(),
     bands: text({ mode: 'json' }).$type<HeightBand[]>().notNull(),
     targetSpecies: text({ mode: 'json' }).$type<SpeciesRef[]>().notNull().default([]),
+    gridEpsg: integer(),
+    analysisArea: text({ mode: 'json' }).$type<AnalysisArea>(),
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
   },
@@ -49,6 +54,48 @@ export const projects = sqliteTable(
     check('blades_clear_the_ground', sql`hub_height_m > rotor_diameter_m / 2`),
   ],
 );
+
+const landmark = () => ({
+  id: text().primaryKey(),
+  projectId: projectId(),
+  name: text().notNull(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+});
+
+export const turbines = sqliteTable('turbines', { ...landmark(), rotorDiameterM: real() }, (table) => [
+  index('turbines_by_project').on(table.projectId),
+  check('turbine_position', ON_EARTH),
+]);
+
+export const vantagePoints = sqliteTable(
+  'vantage_points',
+  { ...landmark(), viewshed: text({ mode: 'json' }).$type<Viewshed>().notNull() },
+  () => [check('vantage_point_position', ON_EARTH)],
+);
+
+export const layers = sqliteTable('layers', {
+  id: text().primaryKey(),
+  projectId: projectId(),
+  name: text().notNull(),
+  kind: text({ enum: LAYER_KINDS }).notNull(),
+  features: text({ mode: 'json' }).$type<SiteLayer['features']>().notNull(),
+});
+
+export const basemaps = sqliteTable('basemaps', {
+  id: text().primaryKey(),
+  projectId: projectId(),
+  name: text().notNull(),
+  filePath: text().notNull(),
+  sizeBytes: integer().notNull(),
+  format: text({ enum: ['mbtiles', 'pmtiles'] }).notNull(),
+  minZoom: integer().notNull(),
+  maxZoom: integer().notNull(),
+  bounds: text({ mode: 'json' }).$type<Bounds>().notNull(),
+  attribution: words(),
+  vectorLayers: text({ mode: 'json' }).$type<string[]>(),
+  shown: integer({ mode: 'boolean' }).notNull(),
+});
 
 export const surveys = sqliteTable(
   'surveys',

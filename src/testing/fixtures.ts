@@ -22,6 +22,8 @@ export function aProject(changes: Partial<Project> = {}): Project {
     ...turbine,
     bands,
     targetSpecies: [],
+    gridEpsg: null,
+    analysisArea: null,
     createdAt: T0,
     updatedAt: T0,
     ...changes,

@@ -9,6 +9,7 @@ const blank = (name: string) =>
 
 export const Map = blank('native-map');
 export const Camera = blank('camera');
+export const Marker = blank('marker');
 export const Images = blank('images');
 export const Layer = blank('layer');
 export const GeoJSONSource = blank('source');

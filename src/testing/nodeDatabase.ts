@@ -1,10 +1,10 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'drizzle-orm';
 
-import type { SqlConnection } from '../domain/platform';
+import type { SqlFile } from '../domain/platform';
 import { openDatabase, type Database } from '../store/database';
 
-export function nodeConnection(path = ':memory:'): SqlConnection & { close(): void } {
+export function nodeConnection(path = ':memory:'): SqlFile {
   const handle = new Sqlite(path);
   // The driver's errors come from outside Jest's sandbox, where they would not be an `Error`.
   const run = <T>(work: () => T): Promise<T> =>
@@ -22,7 +22,7 @@ export function nodeConnection(path = ':memory:'): SqlConnection & { close(): vo
         statement.run(bound);
         return [];
       }),
-    close: () => void handle.close(),
+    close: async () => void handle.close(),
   };
 }
 

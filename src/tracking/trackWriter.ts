@@ -1,3 +1,4 @@
+import { isOnEarth } from '../domain/geo';
 import type { Fix } from '../domain/track';
 import type { Database } from '../store/database';
 import { addFixes } from '../store/tracks';
@@ -6,7 +7,7 @@ import { addFixes } from '../store/tracks';
 const MAX_WAITING = 36_000;
 
 export function isPossible({ at, lat, lon, accuracyM }: Fix): boolean {
-  return Number.isFinite(at) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && accuracyM >= 0;
+  return Number.isFinite(at) && isOnEarth({ lat, lon }) && accuracyM >= 0;
 }
 
 /**

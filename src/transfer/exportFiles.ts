@@ -2,6 +2,7 @@ import type { FileStore } from '../domain/platform';
 import type { Database } from '../store/database';
 import { deleteExportRecord, type ExportRecord } from '../store/exports';
 import { deleteProject } from '../store/projects';
+import { basemapFolder } from './basemaps';
 
 export const exportFolder = (projectId: string): string => `exports/${projectId}`;
 
@@ -20,4 +21,5 @@ export async function deleteProjectAndFiles(
 ): Promise<void> {
   await deleteProject(db, projectId);
   await files.remove(exportFolder(projectId));
+  await files.remove(basemapFolder(projectId));
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { layout } from './layout';
 import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 import { hideToast, showBanner, useOverlays } from './overlays';
@@ -18,8 +19,8 @@ export function Layer({ sheetId, children }: { sheetId?: string; children: React
   const onTop = useOverlays(({ sheets }) => sheets.at(-1) === sheetId);
   const asking = useOverlays(({ question }) => question !== null);
   return (
-    <View style={styles.fill}>
-      <View style={styles.fill} aria-hidden={HIDE_COVERED && (asking || !onTop)}>
+    <View style={layout.fill}>
+      <View style={layout.fill} aria-hidden={HIDE_COVERED && (asking || !onTop)}>
         {children}
         {onTop && <Messages />}
       </View>
@@ -47,7 +48,7 @@ function Messages(): ReactElement {
       {toast && (
         <View style={[styles.strip, { bottom: insets.bottom + 88 }]}>
           <View role="status" style={[styles.toast, !toast.action && styles.untouchable]}>
-            <Text variant="small" tone="onToast" numberOfLines={2} style={styles.fill}>
+            <Text variant="small" tone="onToast" numberOfLines={2} style={layout.fill}>
               {toast.message}
             </Text>
             {toast.action && (
@@ -72,7 +73,6 @@ function Messages(): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  fill: { flex: 1 },
   strip: {
     position: 'absolute',
     left: space.md,

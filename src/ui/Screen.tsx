@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { layout as shared } from './layout';
 import { IconButton } from './Button';
 import { Text } from './Text';
 import { COLUMN_WIDTH, space, themedStyles } from './theme';
@@ -13,7 +14,7 @@ export function goBack(parent: Href): void {
   else router.replace(parent);
 }
 
-interface Props {
+export interface ScreenProps {
   title?: string;
   subtitle?: string;
   /** Takes the title's place. */
@@ -22,6 +23,8 @@ interface Props {
   back?: Href;
   /** At the end of the header. */
   actions?: ReactNode;
+  /** Under the header. */
+  tabs?: ReactNode;
   /** The main actions, laid out in a row at the bottom. */
   footer?: ReactNode;
   /** `scroll` is a padded, scrolling column; `column` is for a list that scrolls itself; `fill` for a map. */
@@ -35,10 +38,11 @@ export function Screen({
   header,
   back,
   actions,
+  tabs,
   footer,
   layout = 'scroll',
   children,
-}: Props): ReactElement {
+}: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = layout !== 'fill' && styles.column;
@@ -55,7 +59,7 @@ export function Screen({
             <View style={styles.indent} />
           )}
           {header ?? (
-            <View style={styles.fill}>
+            <View style={shared.fill}>
               <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
                 {title}
               </Text>
@@ -68,11 +72,12 @@ export function Screen({
           )}
           {actions}
         </View>
+        {tabs}
       </View>
       <View
         role="main"
         style={[
-          styles.fill,
+          shared.fill,
           layout === 'column' && column,
           !footer && layout !== 'fill' && { paddingBottom: insets.bottom },
         ]}
@@ -96,7 +101,7 @@ export function Screen({
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.paper },
-  fill: { flex: 1 },
+
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   top: { backgroundColor: theme.surface, borderBottomWidth: 1, borderColor: theme.line },
   header: {

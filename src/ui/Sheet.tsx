@@ -2,6 +2,7 @@ import { useId, useLayoutEffect, type ReactElement, type ReactNode, type Ref } f
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { layout } from './layout';
 import { IconButton } from './Button';
 import { HIDE_COVERED, Layer } from './Layer';
 import { useOverlays } from './overlays';
@@ -57,11 +58,11 @@ export function Sheet({
           behavior="padding"
           style={[styles.scrim, wide && styles.wideScrim, { paddingTop: insets.top + 40 }]}
         >
-          <View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }]}>
+          <View style={[styles.sheet, !scroll && layout.fill, { paddingBottom: insets.bottom }]}>
             <View style={styles.header}>
               {header ?? (
                 <>
-                  <Text variant="title" role="heading" numberOfLines={2} style={styles.fill}>
+                  <Text variant="title" role="heading" numberOfLines={2} style={layout.fill}>
                     {title}
                   </Text>
                   <IconButton icon="close" label="Close" onPress={onClose} />
@@ -79,7 +80,7 @@ export function Sheet({
                 {children}
               </ScrollView>
             ) : (
-              <View style={styles.fill}>{children}</View>
+              <View style={layout.fill}>{children}</View>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>
@@ -91,7 +92,6 @@ export function Sheet({
 }
 
 const useStyles = themedStyles((theme) => ({
-  fill: { flex: 1 },
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
   wideScrim: { alignItems: 'flex-start', paddingLeft: space.lg },
   sheet: {

@@ -20,6 +20,11 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
+/** Small print that explains. */
+export function Hint(props: TextProps): ReactElement {
+  return <Text variant="small" tone="muted" {...props} />;
+}
+
 export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
   return <NativeText {...rest} style={[variants[variant], { color: useTheme()[tone] }, style]} />;
 }

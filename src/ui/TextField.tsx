@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
+import { layout } from './layout';
 import { Text } from './Text';
 import { radius, space, target, themedStyles, useTheme } from './theme';
 
@@ -56,6 +57,11 @@ export function TextField({
       <FieldError message={error} />
     </View>
   );
+}
+
+/** A number, sharing its row evenly with others. */
+export function NumberField(props: Props): ReactElement {
+  return <TextField inputMode="decimal" containerStyle={layout.fill} {...props} />;
 }
 
 export function FieldError({ message }: { message?: string }): ReactElement | null {

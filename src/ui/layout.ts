@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { space } from './theme';
+import { radius, space } from './theme';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -14,4 +14,6 @@ export const layout = StyleSheet.create({
   /** A list beside a map. */
   split: { flex: 1, flexDirection: 'row' },
   side: { width: 400 },
+  /** A map inside a sheet or card. */
+  inset: { height: 260, borderRadius: radius.card, overflow: 'hidden' },
 });

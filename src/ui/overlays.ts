@@ -67,6 +67,10 @@ export async function confirm({
   return (await choose({ ...question, choices: [{ label, danger, value: 'yes' }] })) !== null;
 }
 
+export function confirmDelete(what: string, message?: string): Promise<boolean> {
+  return confirm({ title: `Delete ${what}?`, message, label: 'Delete', danger: true });
+}
+
 /** Typed text is never lost without this question. */
 export function confirmDiscard(): Promise<boolean> {
   return confirm({

@@ -56,8 +56,8 @@ export function PermissionsScreen(): ReactElement {
       </Card>
       <Card title="Why the app needs it">
         <Text>
-          Your position places each bird and draws the track. It is read only while a transect is active, and
-          stays on this device.
+          Your position places each bird and draws the track. It is read only during a transect, or when you
+          ask for it, and stays on this device.
         </Text>
       </Card>
       <Card title="Recording without it">

@@ -12,8 +12,8 @@ import { Chip, ChipRow } from '../../ui/Chip';
 import { RadioRow } from '../../ui/RadioRow';
 import { FieldError } from '../../ui/TextField';
 import { space } from '../../ui/theme';
+import { PointPhone } from '../location';
 import { DirectionDial } from './DirectionDial';
-import { PointPhone } from './PointPhone';
 import type { FormPart } from './useRecordForm';
 
 interface Props extends FormPart {

@@ -1,27 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
+import { useSite } from '../../data/useSite';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { titleOf, type Observation } from '../../domain/observation';
+import type { Project } from '../../domain/project';
 import { now } from '../../platform/device';
 import { addObservation, deleteObservation, loadObservation } from '../../store/observations';
 import { observations } from '../../store/schema';
 import { Button } from '../../ui/Button';
-import { confirm, showToast } from '../../ui/overlays';
+import { Facts } from '../../ui/Facts';
+import { layout } from '../../ui/layout';
+import { confirmDelete, showToast } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/theme';
+
 import { pointFacts } from './pointFacts';
 import type { Recorder } from './useRecorder';
 
 interface Props {
   observationId: string;
+  project: Project;
   recorder: Recorder;
   onClose: () => void;
 }
 
-export function PointSheet({ observationId, recorder, onClose }: Props): ReactElement | null {
+export function PointSheet({ observationId, project, recorder, onClose }: Props): ReactElement | null {
+  const site = useSite(project.id);
   const record = useStoreQuery(
     ['observation', observationId],
     [observations],
@@ -37,8 +41,7 @@ export function PointSheet({ observationId, recorder, onClose }: Props): ReactEl
   if (!record) return null;
 
   const askToDelete = async (): Promise<void> => {
-    const question = { title: `Delete ${titleOf(record)}?`, message: 'You have five seconds to undo it.' };
-    if (await confirm({ ...question, label: 'Delete', danger: true })) remove(record);
+    if (await confirmDelete(titleOf(record), 'You have five seconds to undo it.')) remove(record);
   };
 
   const edit = (): void => {
@@ -53,27 +56,12 @@ export function PointSheet({ observationId, recorder, onClose }: Props): ReactEl
       onClose={onClose}
       footer={
         <>
-          <Button large kind="danger" label="Delete" onPress={askToDelete} style={styles.narrow} />
-          <Button large label="Edit" onPress={edit} style={styles.wide} />
+          <Button large kind="danger" label="Delete" onPress={askToDelete} style={layout.fill} />
+          <Button large label="Edit" onPress={edit} style={layout.main} />
         </>
       }
     >
-      {pointFacts(record).map(([name, value]) => (
-        <View key={name} style={styles.fact}>
-          <Text variant="small" tone="muted" style={styles.narrow}>
-            {name}
-          </Text>
-          <Text selectable tone={value ? 'ink' : 'muted'} style={styles.wide}>
-            {value || '–'}
-          </Text>
-        </View>
-      ))}
+      <Facts facts={pointFacts(record, project, site?.turbines ?? [])} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  narrow: { flex: 1 },
-  wide: { flex: 2 },
-});

@@ -2,7 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import type { Draft } from '../../domain/draft';
-import { formatSource } from '../../domain/place';
+import type { Position } from '../../domain/geo';
+import { numberText } from '../../domain/numbers';
+import { formatSource, observerOf, placeByHand } from '../../domain/place';
 import type { Project } from '../../domain/project';
 import { isBlank } from '../../domain/recordForm';
 import type { SpeciesRef } from '../../domain/species/ref';
@@ -12,10 +14,11 @@ import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { PlaceSheet } from '../place';
 import { DetailFields } from './DetailFields';
 import { FlightFields } from './FlightFields';
 import { PlaceNotice } from './PlaceNotice';
-import { PlaceSheet } from './PlaceSheet';
+
 import { SpeciesFields } from './SpeciesFields';
 import type { Recorder } from './useRecorder';
 import { useRecordForm } from './useRecordForm';
@@ -40,6 +43,14 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
     if (faults.length === 0) return;
     if (faults.every((name) => name === 'heightM' || name === 'distanceM')) scroll.current?.scrollToEnd();
     else scroll.current?.scrollTo({ y: 0 });
+  }
+
+  // A doubtful fix is no base for a bearing or a distance.
+  const observer = values.fixWarning ? null : observerOf(values.place);
+
+  function placeBird(bird: Position): void {
+    const { place, distanceM } = placeByHand(bird, observer);
+    part.change({ place, fixWarning: null, distanceM: observer ? numberText(distanceM) : values.distanceM });
   }
 
   const nothingToLose = draft.editing ? values === draft.values : isBlank(values);
@@ -78,7 +89,16 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
         onMore={() => scroll.current?.scrollToEnd()}
       />
       <DetailFields {...part} bands={project.bands} />
-      {placing && <PlaceSheet {...part} onClose={() => setPlacing(false)} />}
+      {placing && (
+        <PlaceSheet
+          title="Where was the bird?"
+          project={project}
+          position={values.place}
+          observer={observer}
+          onPlace={placeBird}
+          onClose={() => setPlacing(false)}
+        />
+      )}
     </Sheet>
   );
 }

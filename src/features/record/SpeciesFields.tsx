@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, Keyboard, StyleSheet, View } from 'react-native';
 
+import { layout } from '../../ui/layout';
 import { MAX_COUNT } from '../../domain/observation';
 import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
 import type { SpeciesFinder } from '../../domain/species/search';
@@ -32,7 +33,7 @@ export function SpeciesFields({
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={layout.row}>
         <TextField
           label="Species"
           hideLabel
@@ -41,7 +42,7 @@ export function SpeciesFields({
           selectTextOnFocus
           value={values.speciesText}
           onChangeText={(speciesText) => change({ speciesText, species: null })}
-          containerStyle={styles.fill}
+          containerStyle={layout.fill}
           style={values.species && styles.picked}
         />
         <Stepper
@@ -82,9 +83,8 @@ export function SpeciesFields({
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   picked: { fontWeight: '700' },
-  row: { flexDirection: 'row', gap: space.sm },
+
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.md },
   chips: { alignItems: 'center', gap: 6, minHeight: target.min, paddingHorizontal: space.md },
 });

@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useSaveSettings, useSettings } from '../../data/useSettings';
 import { Card } from '../../ui/Card';
 import { Row, SwitchRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { TileServerSheet } from './TileServerSheet';
 
 export function SettingsScreen(): ReactElement {
   const settings = useSettings();
   const save = useSaveSettings();
+  const [editingServer, setEditingServer] = useState(false);
   return (
     <Screen title="Settings" back="/">
       <Card>
@@ -27,9 +29,14 @@ export function SettingsScreen(): ReactElement {
       <Card>
         <SwitchRow
           label="Online map tiles"
-          detail="OpenStreetMap sees which area the map shows. Off draws a grid."
+          detail="For projects with no basemap. The server sees which area the map shows. Off draws a grid."
           value={settings.onlineTiles}
           onChange={(onlineTiles) => save({ onlineTiles })}
+        />
+        <Row
+          label="Tile server"
+          detail={settings.tileAddress.split('/')[2] ?? 'OpenStreetMap'}
+          onPress={() => setEditingServer(true)}
         />
         <SwitchRow
           label="Keep the screen awake"
@@ -44,6 +51,7 @@ export function SettingsScreen(): ReactElement {
           often.
         </Text>
       </Card>
+      {editingServer && <TileServerSheet settings={settings} onClose={() => setEditingServer(false)} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { revalidateLogic, useForm } from '@tanstack/react-form';
 import { useState, type ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
@@ -14,11 +13,11 @@ import { speciesName } from '../../domain/species/ref';
 import { now } from '../../platform/device';
 import { deleteSpecies, saveSpecies } from '../../store/species';
 import { Button } from '../../ui/Button';
-import { FormField } from '../../ui/FormField';
-import { layout } from '../../ui/layout';
+import { FormSheet } from '../../ui/FormSheet';
 import { Notice } from '../../ui/Notice';
-import { confirm, confirmDiscard } from '../../ui/overlays';
-import { Sheet } from '../../ui/Sheet';
+import { confirmDelete } from '../../ui/overlays';
+import { TextField } from '../../ui/TextField';
+import { useSchemaForm } from '../../ui/useSchemaForm';
 
 const FIELDS = [
   ['commonName', 'Common name'],
@@ -37,71 +36,38 @@ export function SpeciesSheet({
   const [notFound, setNotFound] = useState(false);
   const save = useAction((db, names: SpeciesNames) => saveSpecies(db, toListed(names), now().at, entry?.id));
   const remove = useAction(deleteSpecies).mutate;
-  const form = useForm({
-    defaultValues: {
-      commonName: entry?.commonName ?? '',
-      scientificName: entry?.scientificName ?? '',
-      code: entry?.code ?? '',
-    },
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: speciesNamesSchema },
-    onSubmit: ({ value }) => save.mutate(speciesNamesSchema.parse(value), { onSuccess: onClose }),
-  });
+  const { commonName = '', scientificName = '', code = '' } = entry ?? {};
+  const form = useSchemaForm(
+    speciesNamesSchema,
+    { commonName, scientificName, code },
+    (names) => save.isPending || save.mutate(names, { onSuccess: onClose }),
+  );
 
   async function lookUp(): Promise<void> {
-    const { scientificName, commonName } = form.state.values;
-    const found = await catalogueLookup(speciesLanguage).lookup(scientificName || commonName);
+    const found = await catalogueLookup(speciesLanguage).lookup(
+      form.values.scientificName || form.values.commonName,
+    );
     setNotFound(!found);
-    if (!found) return;
-    form.setFieldValue('commonName', found.commonName);
-    form.setFieldValue('scientificName', found.scientificName);
+    if (found) form.change({ commonName: found.commonName, scientificName: found.scientificName });
   }
 
   async function askToDelete(doomed: ListedSpecies): Promise<void> {
-    const question = {
-      title: `Delete ${speciesName(doomed)} from your list?`,
-      message: 'Its records keep their names.',
-    };
-    if (await confirm({ ...question, label: 'Delete', danger: true }))
+    if (await confirmDelete(`${speciesName(doomed)} from your list`, 'Its records keep their names.'))
       remove(doomed.id, { onSuccess: onClose });
   }
 
-  async function leave(): Promise<void> {
-    if (form.state.isDefaultValue || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={entry ? 'Edit species' : 'New species'}
-      onClose={leave}
-      footer={
-        <>
-          {entry && (
-            <Button
-              large
-              kind="danger"
-              label="Delete"
-              onPress={() => askToDelete(entry)}
-              style={layout.fill}
-            />
-          )}
-          <Button
-            large
-            label="Save"
-            disabled={save.isPending}
-            onPress={() => form.handleSubmit()}
-            style={layout.main}
-          />
-        </>
-      }
+      form={form}
+      onDelete={entry ? () => askToDelete(entry) : undefined}
+      onClose={onClose}
     >
       {FIELDS.map(([name, label]) => (
-        <form.Field key={name} name={name}>
-          {(field) => <FormField field={field} label={label} autoCorrect={false} />}
-        </form.Field>
+        <TextField key={name} label={label} autoCorrect={false} {...form.field(name)} />
       ))}
       <Button kind="outline" label="Look up" onPress={lookUp} />
       {notFound && <Notice message="Not found — save as typed" />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
+import { chooseFile } from '../../data/chooseFile';
 import { useAction } from '../../data/useAction';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
@@ -8,20 +9,18 @@ import type { PickedFile } from '../../domain/platform';
 import type { ListedSpecies } from '../../domain/species/listed';
 import { refuseIfTooLarge, type Columns } from '../../formats/speciesList';
 import { newId, now } from '../../platform/device';
-import { pickFile } from '../../platform/pickFile';
+
 import { importSpecies } from '../../store/species';
 import { planSpeciesImport } from '../../transfer/speciesImport';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Chip, ChipRow } from '../../ui/Chip';
+import { EncodingChoices } from '../../ui/Choices';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
-import { showBanner, showToast } from '../../ui/overlays';
+import { showToast } from '../../ui/overlays';
 import { goBack, Screen } from '../../ui/Screen';
 import { Preview } from './Preview';
-
-const ENCODINGS = ['UTF-8', 'Windows-1252', 'Windows-1250', 'Windows-1251', 'Macintosh', 'UTF-16'];
 
 interface Reading {
   id: string;
@@ -49,12 +48,7 @@ export function SpeciesImportScreen(): ReactElement {
   const store = useAction((db, added: ListedSpecies[]) => importSpecies(db, added, now().at));
   const plan = typeof outcome === 'object' ? outcome : null;
 
-  function choose(): void {
-    pickFile().then(
-      (file) => file && setReading({ id: newId(), file, encoding: 'UTF-8' }),
-      (error: Error) => showBanner(`The file could not be opened. ${error.message}`),
-    );
-  }
+  const choose = (): void => chooseFile((file) => setReading({ id: newId(), file, encoding: 'UTF-8' }));
 
   function finish(added: ListedSpecies[]): void {
     store.mutate(added, {
@@ -103,17 +97,11 @@ export function SpeciesImportScreen(): ReactElement {
         <Preview plan={plan} onColumns={(columns) => setReading({ ...reading, columns })} />
       )}
       {reading && (
-        <Card title="Text encoding">
-          <ChipRow label="Text encoding">
-            {ENCODINGS.map((encoding) => (
-              <Chip
-                key={encoding}
-                label={encoding}
-                selected={encoding === reading.encoding}
-                onPress={() => setReading({ ...reading, encoding, columns: undefined })}
-              />
-            ))}
-          </ChipRow>
+        <Card>
+          <EncodingChoices
+            value={reading.encoding}
+            onChange={(encoding) => setReading({ ...reading, encoding, columns: undefined })}
+          />
         </Card>
       )}
     </Screen>

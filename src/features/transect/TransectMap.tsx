@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useSettings } from '../../data/useSettings';
+import { useScene } from '../../data/useSite';
+import type { Project } from '../../domain/project';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Survey } from '../../domain/survey';
 import type { TrackFix } from '../../domain/track';
@@ -11,10 +12,10 @@ import { fixes } from '../../store/schema';
 import { loadTrack } from '../../store/tracks';
 import { useCurrentFix } from '../location';
 
-type Props = { survey: Survey } & Omit<ComponentProps<typeof SurveyMap>, 'track' | 'onlineTiles'>;
+type Props = { survey: Survey; project: Project } & Omit<ComponentProps<typeof SurveyMap>, 'track' | 'scene'>;
 
 /** Holds all that changes with each fix, so that the rest of the screen does not render. */
-export function TransectMap({ survey, ...map }: Props): ReactElement | null {
+export function TransectMap({ survey, project, ...map }: Props): ReactElement | null {
   const client = useQueryClient();
   const key = ['track', survey.id];
   const track = useStoreQuery(
@@ -30,8 +31,8 @@ export function TransectMap({ survey, ...map }: Props): ReactElement | null {
     { gcTime: 0 },
   ).data;
   const fix = useCurrentFix();
-  const { onlineTiles } = useSettings();
-  if (!track || near === undefined) return null;
+  const scene = useScene(project);
+  if (!track || !scene || near === undefined) return null;
   return (
     <SurveyMap
       key={survey.status}
@@ -39,7 +40,7 @@ export function TransectMap({ survey, ...map }: Props): ReactElement | null {
       track={track}
       near={near}
       position={survey.status === 'active' ? fix : null}
-      onlineTiles={onlineTiles}
+      scene={scene}
     />
   );
 }

@@ -85,11 +85,12 @@ function Transect({ survey, project }: { survey: TimedSurvey; project: Project }
         <View style={layout.fill}>
           {points && (
             <TransectMap
+              project={project}
               survey={survey}
               points={points}
               selectedId={selectedId}
               insetBottom={bottom + target.main}
-              onPressPoint={select}
+              onPressFeature={(id) => points.some((point) => point.id === id) && select(id)}
               onLongPress={finished ? undefined : recorder.addPointAt}
             />
           )}
@@ -135,7 +136,12 @@ function Transect({ survey, project }: { survey: TimedSurvey; project: Project }
       )}
       {sheet === 'details' && <DetailsSheet survey={survey} onClose={closeSheet} />}
       {selectedId && (
-        <PointSheet observationId={selectedId} recorder={recorder} onClose={() => setSelectedId(null)} />
+        <PointSheet
+          project={project}
+          observationId={selectedId}
+          recorder={recorder}
+          onClose={() => setSelectedId(null)}
+        />
       )}
       <RecordSheets recorder={recorder} project={project} />
       {keepAwake && state === 'active' && <KeepAwake />}

@@ -1,10 +1,10 @@
 import { mapInSlices } from '../../domain/slices';
 import type { SpeciesNames } from '../../domain/species/listed';
 import { findBody, guessColumns, type Columns } from './layout';
-import { MAX_ROWS, readTable, tooManyRows, type Row } from './table';
+import { MAX_ROWS, readTable, tooManyRows, type Row } from '../table';
 
 export type { Columns } from './layout';
-export { refuseIfTooLarge } from './table';
+export { refuseIfTooLarge } from '../table';
 
 export interface SpeciesList {
   species: SpeciesNames[];

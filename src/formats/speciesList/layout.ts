@@ -1,6 +1,5 @@
 import { byCommonName, byScientificName } from '../../domain/species/catalogue';
-import { normaliseName } from '../../domain/species/ref';
-import { LEAD_ROWS, type Row } from './table';
+import { LEAD_ROWS, wordsOf, type Row } from '../table';
 
 /** Which column holds what, counted from 0. */
 export type Columns = Record<'commonName' | 'scientificName' | 'code', number | null>;
@@ -16,7 +15,6 @@ const BINOMIAL =
   /^[A-Z][a-z]+(a|us|um|is|es|x|o|er|on|ps|as|e) [a-z]+(a|us|um|is|es|x|o|i|er|or|ns|ps|os|ae)( [a-z]+)?$/;
 const SAMPLE_ROWS = 200;
 
-const wordsOf = (heading: string): string => normaliseName(heading.replace(/([a-z])([A-Z])/g, '$1 $2'));
 const isBird = (cell: string): boolean => !!(byCommonName(cell) ?? byScientificName(cell));
 const isHeading = (cell: string): boolean =>
   [SCIENTIFIC, CODE, COMMON, ANY_NAME].some((pattern) => pattern.test(wordsOf(cell)));

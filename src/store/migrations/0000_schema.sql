@@ -1,3 +1,19 @@
+CREATE TABLE `basemaps` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`file_path` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`format` text NOT NULL,
+	`min_zoom` integer NOT NULL,
+	`max_zoom` integer NOT NULL,
+	`bounds` text NOT NULL,
+	`attribution` text DEFAULT '' NOT NULL,
+	`vector_layers` text,
+	`shown` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`survey_id` text NOT NULL,
@@ -32,6 +48,15 @@ CREATE TABLE `fixes` (
 	PRIMARY KEY(`survey_key`, `at`),
 	FOREIGN KEY (`survey_key`) REFERENCES `surveys`(`key`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "fix_position" CHECK(lat between -90 and 90 and lon between -180 and 180)
+);
+--> statement-breakpoint
+CREATE TABLE `layers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`features` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE TABLE `observations` (
@@ -93,6 +118,8 @@ CREATE TABLE `projects` (
 	`rotor_diameter_m` real,
 	`bands` text NOT NULL,
 	`target_species` text DEFAULT '[]' NOT NULL,
+	`grid_epsg` integer,
+	`analysis_area` text,
 	`created_at` integer NOT NULL,
 	`updated_at` integer NOT NULL,
 	CONSTRAINT "project_name" CHECK(name <> ''),
@@ -143,4 +170,27 @@ CREATE TABLE `tracks` (
 	`survey_key` integer PRIMARY KEY NOT NULL,
 	`summary` text NOT NULL,
 	FOREIGN KEY (`survey_key`) REFERENCES `surveys`(`key`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `turbines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`rotor_diameter_m` real,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "turbine_position" CHECK(lat between -90 and 90 and lon between -180 and 180)
+);
+--> statement-breakpoint
+CREATE INDEX `turbines_by_project` ON `turbines` (`project_id`);--> statement-breakpoint
+CREATE TABLE `vantage_points` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`viewshed` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "vantage_point_position" CHECK(lat between -90 and 90 and lon between -180 and 180)
 );

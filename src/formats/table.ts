@@ -1,5 +1,7 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { dsvFormat } from 'd3-dsv';
+
+import { normaliseName } from '../domain/species/ref';
+import { decode, EncodingError } from './text';
 
 const MAX_BYTES = 50_000_000;
 export const MAX_ROWS = 100_000;
@@ -13,23 +15,15 @@ export interface Row {
   cells: string[];
 }
 
+/** A heading as lower-case words: `HubHeight_[m]` is `hub height m`. */
+export const wordsOf = (heading: string): string =>
+  normaliseName(heading.replace(/([a-z])([A-Z])/g, '$1 $2').replace(/[[\]:]/g, ' '));
+
 export function refuseIfTooLarge(sizeBytes: number): void {
   if (sizeBytes > MAX_BYTES) throw new Error('The file is over the limit of 50 MB.');
 }
 
 export const tooManyRows = (): Error => new Error('The list is over the limit of 100,000 rows.');
-
-function decode(bytes: Uint8Array, encoding: string): string {
-  const decoder = new TextDecoder(encoding, { fatal: true });
-  try {
-    return decoder.decode(bytes);
-  } catch (cause) {
-    throw new Error(
-      `The file is not ${encoding.toUpperCase()} text. Choose its encoding: Excel often saves Windows-1252.`,
-      { cause },
-    );
-  }
-}
 
 function parse(text: string, separator: string): Row[] {
   let kept = 0;
@@ -55,7 +49,7 @@ export function readTable(bytes: Uint8Array, encoding: string): Row[] {
   refuseIfTooLarge(bytes.length);
   const text = decode(bytes, encoding);
   if (text.includes('\0'))
-    throw new Error(
+    throw new EncodingError(
       `The file is not ${encoding.toUpperCase()} text. Save a workbook as CSV first, or choose the UTF-16 encoding.`,
     );
   return parse(text, findSeparator(text.slice(0, SAMPLE_CHARACTERS)));

@@ -1,5 +1,9 @@
-import type { Position } from '../domain/geo';
-import type { Camera } from './types';
+import type { Position } from './geo';
+
+export interface Camera {
+  centre: Position;
+  zoom: number;
+}
 
 const WORLD_PX = 512;
 const EQUATOR_M = 40_075_017;
@@ -21,8 +25,8 @@ export function metresPerPixel(lat: number, zoom: number): number {
   return (EQUATOR_M * Math.cos(lat * RADIANS)) / worldPx(zoom);
 }
 
-/** The camera that shows them all within a square of this many pixels, no closer than suits a walk. */
-export function fit(positions: readonly Position[], sizePx: number): Camera | null {
+/** The camera that shows them all within this many pixels, no closer than suits a walk. */
+export function fit(positions: readonly Position[], widthPx: number, heightPx = widthPx): Camera | null {
   if (positions.length === 0) return null;
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (const [x, y] of positions.map(project)) {
@@ -33,7 +37,7 @@ export function fit(positions: readonly Position[], sizePx: number): Camera | nu
       Math.max(bottom, y),
     ];
   }
-  const zoom = Math.log2(sizePx / WORLD_PX / Math.max(right - left, bottom - top));
+  const zoom = Math.log2(Math.min(widthPx / (right - left), heightPx / (bottom - top)) / WORLD_PX);
   return {
     centre: unproject((left + right) / 2, (top + bottom) / 2),
     zoom: Math.max(0, Math.min(WALKING_ZOOM, zoom)),

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '../../ui/Button';
-import { useHeading } from '../location';
+import { useHeading } from './useHeading';
 
 /** Takes the direction in which the phone points. Absent where there is no compass. */
 export function PointPhone({ onPoint }: { onPoint: (trueDeg: number) => void }): ReactElement | null {

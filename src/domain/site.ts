@@ -1,0 +1,75 @@
+import { distanceM, type Position } from './geo';
+import { positionsOf, sector, unionOf, type Area, type Shape } from './shapes';
+import type { VantagePoint } from './vantagePoint';
+
+export interface SiteTurbine extends Position {
+  id: string;
+  projectId: string;
+  name: string;
+  /** Null takes the project's. */
+  rotorDiameterM: number | null;
+}
+
+export const LAYER_KINDS = ['boundary', 'route', 'other'] as const;
+
+export interface SiteLayer {
+  id: string;
+  projectId: string;
+  name: string;
+  kind: (typeof LAYER_KINDS)[number];
+  features: { name: string; shape: Shape }[];
+}
+
+export interface Site {
+  turbines: SiteTurbine[];
+  layers: SiteLayer[];
+  vantagePoints: VantagePoint[];
+}
+
+/** The ground to which densities are clipped: a buffer round the turbines, or a layer's polygons. */
+export type AnalysisArea = { bufferM: number } | { layerId: string };
+
+export const DEFAULT_BUFFER_M = 500;
+export const MAX_TURBINES = 2000;
+
+/** Null when none is chosen, or when what it rests on is gone. */
+export function analysisAreaOf(
+  choice: AnalysisArea | null,
+  { turbines, layers }: Omit<Site, 'vantagePoints'>,
+): Area | null {
+  if (!choice) return null;
+  if ('bufferM' in choice) return unionOf(turbines.map((turbine) => sector(turbine, 0, 360, choice.bufferM)));
+  return unionOf(layers.find(({ id }) => id === choice.layerId)?.features.map(({ shape }) => shape) ?? []);
+}
+
+export function nearestTurbine(
+  turbines: readonly SiteTurbine[],
+  position: Position,
+): { name: string; distanceM: number } | undefined {
+  return turbines
+    .map((turbine) => ({ name: turbine.name, distanceM: distanceM(position, turbine) }))
+    .sort((a, b) => a.distanceM - b.distanceM)[0];
+}
+
+/** What "zoom to the site" shows. Other layers may cover a county, so they count only when alone. */
+export function extentOf({ turbines, layers, vantagePoints }: Site): Position[] {
+  const outline = (some: SiteLayer[]): Position[] =>
+    some.flatMap(({ features }) => features.flatMap(({ shape }) => positionsOf(shape)));
+  const core = [...turbines, ...vantagePoints, ...outline(layers.filter(({ kind }) => kind !== 'other'))];
+  return core.length > 0 ? core : outline(layers);
+}
+
+/** The first of `T1`, `T2`, … that is free. */
+export function nextName(prefix: string, taken: readonly { name: string }[]): string {
+  for (let number = taken.length + 1; ; number++) {
+    if (!taken.some(({ name }) => name === `${prefix}${number}`)) return `${prefix}${number}`;
+  }
+}
+
+const padded = (name: string): string =>
+  name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+
+/** T2 before T10. */
+export function byName(a: { name: string }, b: { name: string }): number {
+  return Number(padded(a.name) > padded(b.name)) - Number(padded(a.name) < padded(b.name));
+}

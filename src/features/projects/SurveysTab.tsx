@@ -1,0 +1,66 @@
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatRange } from '../../domain/bands';
+import type { Project } from '../../domain/project';
+import { speciesName } from '../../domain/species/ref';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { layout } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Screen, type ScreenProps } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { useWide } from '../../ui/theme';
+import { useStartTransect } from '../transect';
+import { History } from './History';
+import { ProjectMap } from './ProjectMap';
+
+export function SurveysTab({ project, frame }: { project: Project; frame: ScreenProps }): ReactElement {
+  const start = useStartTransect(project.id);
+  const wide = useWide();
+  const focused = useIsFocused();
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <>
+          <Button
+            large
+            kind="outline"
+            label="Export"
+            onPress={() => router.push(`/project/${project.id}/export`)}
+            style={layout.fill}
+          />
+          <Button large label="Start transect" onPress={start} style={layout.main} />
+        </>
+      }
+    >
+      <View style={layout.split}>
+        <View style={wide ? layout.side : layout.fill}>
+          <History project={project} header={<SetUp project={project} />} />
+        </View>
+        {wide && focused && <ProjectMap project={project} />}
+      </View>
+    </Screen>
+  );
+}
+
+function SetUp({ project }: { project: Project }): ReactElement {
+  const targets = project.targetSpecies.map(speciesName);
+  const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
+  return (
+    <Card style={{ paddingTop: 0, gap: 0 }}>
+      <Row
+        label="Target species"
+        detail={
+          targets.length > 3
+            ? `${targets.slice(0, 3).join(', ')} and ${targets.length - 3} more`
+            : targets.join(', ') || 'Choose some to record them in one tap'
+        }
+        onPress={() => router.push(`/project/${project.id}/species`)}
+      />
+      <Hint>{`Bands: ${bands.join(' · ')}`}</Hint>
+    </Card>
+  );
+}

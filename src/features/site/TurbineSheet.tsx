@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+
+import { useAction } from '../../data/useAction';
+import type { Position } from '../../domain/geo';
+import type { Project } from '../../domain/project';
+import { nextName, type Site } from '../../domain/site';
+import { landmarkSchema } from '../../domain/siteForms';
+import { deleteTurbine, saveTurbine } from '../../store/site';
+import { FormSheet } from '../../ui/FormSheet';
+import { confirmDelete } from '../../ui/overlays';
+import { useSchemaForm } from '../../ui/useSchemaForm';
+import { LandmarkFields } from './LandmarkFields';
+
+export interface LandmarkProps {
+  /** Of one that is there, or for a new one. */
+  id: string;
+  /** Where a new one goes. */
+  at?: Position;
+  project: Project;
+  site: Site;
+  onClose: () => void;
+}
+
+export function TurbineSheet({ id, at, project, site, onClose }: LandmarkProps): ReactElement {
+  const [turbine] = useState(site.turbines.find((each) => each.id === id));
+  const save = useAction(saveTurbine).mutate;
+  const remove = useAction(deleteTurbine).mutate;
+  const form = useSchemaForm(
+    landmarkSchema,
+    { name: turbine?.name ?? nextName('T', site.turbines), position: turbine ?? at ?? null },
+    ({ name, position: { lat, lon } }) =>
+      save(
+        { id, projectId: project.id, rotorDiameterM: turbine?.rotorDiameterM ?? null, name, lat, lon },
+        { onSuccess: onClose },
+      ),
+  );
+
+  return (
+    <FormSheet
+      title={turbine ? 'Turbine' : 'New turbine'}
+      form={form}
+      onDelete={
+        turbine && (async () => (await confirmDelete(turbine.name)) && remove(id, { onSuccess: onClose }))
+      }
+      onClose={onClose}
+    >
+      <LandmarkFields form={form} project={project} />
+    </FormSheet>
+  );
+}

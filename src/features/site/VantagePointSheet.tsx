@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { chooseFile } from '../../data/chooseFile';
+import { useAction } from '../../data/useAction';
+import { bearingDeg } from '../../domain/geo';
+import { fit } from '../../domain/mercator';
+import type { PickedFile } from '../../domain/platform';
+import { nextName } from '../../domain/site';
+import { vantagePointSchema, viewshedValues } from '../../domain/siteForms';
+import { describeViewshed, isAssumed } from '../../domain/vantagePoint';
+import { deleteVantagePoint, saveVantagePoint } from '../../store/site';
+import { Button } from '../../ui/Button';
+import { FormSheet } from '../../ui/FormSheet';
+import { layout } from '../../ui/layout';
+import { confirmDelete } from '../../ui/overlays';
+import { Hint, Text } from '../../ui/Text';
+import { NumberField } from '../../ui/TextField';
+import { useSchemaForm } from '../../ui/useSchemaForm';
+import { ImportViewshedSheet } from './ImportViewshedSheet';
+import { LandmarkFields } from './LandmarkFields';
+import type { LandmarkProps } from './TurbineSheet';
+
+export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkProps): ReactElement {
+  const [point] = useState(site.vantagePoints.find((each) => each.id === id));
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const save = useAction(saveVantagePoint).mutate;
+  const remove = useAction(deleteVantagePoint).mutate;
+  const middle = fit(site.turbines, 1)?.centre;
+  const form = useSchemaForm(
+    vantagePointSchema,
+    {
+      name: point?.name ?? nextName('VP', site.vantagePoints),
+      position: point ?? at ?? null,
+      ...viewshedValues(point?.viewshed),
+      // A new one faces the turbines, where it is known which way they lie.
+      ...(at && middle && { bearingDeg: String(bearingDeg(at, middle)) }),
+    },
+    (details) => save({ id, projectId: project.id, ...details }, { onSuccess: onClose }),
+  );
+  const viewshed = vantagePointSchema.safeParse({ ...form.values, name: '-', position: {} }).data?.viewshed;
+
+  return (
+    <FormSheet
+      title={point ? 'Vantage point' : 'New vantage point'}
+      form={form}
+      onDelete={
+        point && (async () => (await confirmDelete(point.name)) && remove(id, { onSuccess: onClose }))
+      }
+      onClose={onClose}
+    >
+      <LandmarkFields form={form} project={project} />
+      <Text variant="heading">Viewshed</Text>
+      {!form.values.polygon && (
+        <>
+          <View style={layout.row}>
+            <NumberField label="Bearing (°)" {...form.field('bearingDeg')} />
+            <NumberField label="Width (°)" {...form.field('widthDeg')} />
+            <NumberField label="Reach (m)" {...form.field('reachM')} />
+          </View>
+          <NumberField
+            label="Visible area (km²)"
+            placeholder="if known"
+            containerStyle={null}
+            {...form.field('visibleKm2')}
+          />
+        </>
+      )}
+      {viewshed && <Text variant="label">{describeViewshed(viewshed)}</Text>}
+      {viewshed && isAssumed(viewshed) && (
+        <Hint>
+          An arc assumes that no ground is hidden. The visible area or a polygon can be added later, and
+          applies to past watches.
+        </Hint>
+      )}
+      <Button kind="outline" label="Import a viewshed" onPress={() => chooseFile(setFile)} />
+      {form.values.polygon && (
+        <Button kind="plain" label="Use an arc instead" onPress={() => form.change({ polygon: null })} />
+      )}
+      {file && (
+        <ImportViewshedSheet
+          file={file}
+          project={project}
+          site={site}
+          onPick={(polygon) => form.change({ ...viewshedValues(), polygon })}
+          onClose={() => setFile(null)}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,6 @@
+export const KIND_NAMES = {
+  turbines: 'Turbines',
+  boundary: 'Boundary',
+  route: 'Planned route',
+  other: 'Other',
+};

@@ -1,0 +1,151 @@
+import { distanceM, fromLonLat } from '../../domain/geo';
+import { describeSamples, readSample } from '../../testing/samples';
+import { aShapefile, BOUNDARY, LAYOUT, LAYOUT_CSV, layoutAs, zipped } from '../../testing/siteFiles';
+import { readSiteLayer, turbineSizeOf } from '.';
+
+const read = (name, contents, options) => readSiteLayer(name, Buffer.from(contents), options);
+const only = (files) => Object.values(files)[0];
+
+function expectLayout({ features }) {
+  expect(features.map(({ properties }) => properties.name)).toEqual(LAYOUT.map(({ name }) => name));
+  features.forEach(({ geometry }, index) =>
+    expect(distanceM(fromLonLat(geometry.coordinates), LAYOUT[index])).toBeLessThan(5),
+  );
+}
+
+describe('the same layout', () => {
+  test.each([
+    ['layout.csv', () => LAYOUT_CSV],
+    ['layout.KML', () => only(layoutAs('a.kml', '-f', 'KML'))],
+    [
+      'layout.kmz',
+      () => zipped({ 'doc.kml': only(layoutAs('a.kml', '-f', 'KML')), 'files/icon.png': Buffer.alloc(9) }),
+    ],
+    ['layout.gpx', () => only(layoutAs('a.gpx'))],
+    ['layout.geojson', () => only(layoutAs('a.geojson'))],
+    ['with a crs.geojson', () => only(layoutAs('a.geojson', '-t_srs', 'EPSG:27700'))],
+    ['british.zip', () => zipped(aShapefile())],
+    ['utm.zip', () => zipped(aShapefile(25830))],
+    ['from a mac.zip', () => zipped({ ...aShapefile(), '__MACOSX/._layout.shp': Buffer.alloc(9) })],
+  ])('as %s', async (name, contents) => expectLayout(await read(name, contents())));
+
+  test.each([
+    ['semicolons and decimal commas', LAYOUT_CSV.replaceAll(',', ';').replaceAll('.', ',')],
+    [
+      'a title, empty rows, tabs and upper case',
+      `\ufeffLayout v3\r\n\r\n${LAYOUT_CSV.replace(/^.*/, (header) => header.toUpperCase()).replaceAll(',', '\t')}\t\t\n`,
+    ],
+    [
+      'degrees, minutes and seconds',
+      'Name,Lat,Long\nT1,56°15′07.2″N,3°30′10.8″W\nT2,N 56 15.24,W 3 29.82\nTür 3,56.249° N,3.492 W',
+    ],
+    [
+      'empty latitudes beside eastings in a named grid',
+      only(layoutAs('a.csv', '-t_srs', 'EPSG:27700', '-lco', 'GEOMETRY=AS_XY'))
+        .toString()
+        .replace('X,Y,name', 'EPSG:27700\nX,Y,name,lat,lon'),
+    ],
+  ])('as a table with %s', async (_how, text) => expectLayout(await read('layout.csv', text)));
+});
+
+test('I3: eastings and northings with no stated grid are asked about', async () => {
+  const text = only(layoutAs('a.csv', '-t_srs', 'EPSG:27700', '-lco', 'GEOMETRY=AS_XY'));
+  await expect(read('layout.csv', text)).rejects.toThrow(/does not say which grid/);
+  expectLayout(await read('layout.csv', text, { epsg: 27700 }));
+});
+
+test.each(['"307,100","707,700"', '307 100,707 700', '"307.100,0","707.700,0"', '3.071E+05,7.077E+05'])(
+  '%s are the same metres',
+  async (cells) => {
+    const at = async (row) =>
+      (await read('a.csv', `Easting,Northing\n${row}`, { epsg: 27700 })).features[0].geometry;
+    expect(await at(cells)).toEqual(await at('307100,707700'));
+  },
+);
+
+test('WGS84 is never assumed', async () => {
+  const { 'layout.prj': _prj, ...bare } = aShapefile(4326);
+  await expect(read('a.zip', zipped(bare))).rejects.toThrow(/no \.prj/);
+  expectLayout(await read('a.zip', zipped(bare), { epsg: 4326 }));
+  await expect(read('a.zip', zipped(aShapefile(31370)))).rejects.toThrow(/datum that the app cannot shift/);
+  await expect(read('a.csv', 'X,Y\n-3.5,56.2')).rejects.toThrow(/which grid/);
+  await expect(read('a.csv', 'Lat (ED50),Lon (ED50)\n40.1,-3.5')).rejects.toThrow(/ED50/);
+  await expect(read('a.geojson', '{"type":"Point","coordinates":[307100,707700]}')).rejects.toThrow(
+    /which grid/,
+  );
+  await expect(read('a.geojson', only(layoutAs('a.geojson', '-t_srs', 'EPSG:31370')))).rejects.toThrow(
+    /31370/,
+  );
+});
+
+test('names in another encoding are never garbled', async () => {
+  const { 'layout.cpg': cpg, ...bare } = layoutAs('layout.shp', '-lco', 'ENCODING=CP1252');
+  expectLayout(await read('a.zip', zipped({ ...bare, 'layout.cpg': Buffer.from('1252') })));
+  expectLayout(await read('a.zip', zipped({ ...bare, 'layout.cpg': cpg })));
+  await expect(read('a.zip', zipped(bare))).rejects.toThrow(/encoding/);
+  expectLayout(await read('a.csv', Buffer.from(LAYOUT_CSV, 'latin1'), { encoding: 'windows-1252' }));
+});
+
+test('keeps polygons, lines and the turbine’s size', async () => {
+  expect((await read('a.geojson', BOUNDARY)).features).toEqual([JSON.parse(BOUNDARY)]);
+  const route = await read(
+    'a.gpx',
+    '<gpx><rte><rtept lat="56" lon="-3"/><rtept lat="57" lon="-4"/></rte></gpx>',
+  );
+  expect(route.features[0].geometry).toEqual({
+    type: 'LineString',
+    coordinates: [
+      [-3, 56],
+      [-4, 57],
+    ],
+  });
+  expect(turbineSizeOf((await read('a.csv', LAYOUT_CSV)).features[0])).toEqual({
+    hubHeightM: 90,
+    rotorDiameterM: 130,
+  });
+  expect(turbineSizeOf({ properties: { 'Hub (ft)': '300', 'Rotor radius': '60' } })).toEqual({
+    hubHeightM: null,
+    rotorDiameterM: null,
+  });
+});
+
+const cut = (bytes) => bytes.subarray(0, bytes.length - 30);
+const placemark = (coordinates) =>
+  `<kml><Placemark><Point><coordinates>${coordinates}</coordinates></Point></Placemark></kml>`;
+
+test.each([
+  ['a.pdf', () => '%PDF', /type of file/],
+  ['a.shp', () => 'x', /Zip the/],
+  ['a.kml', () => '', /empty/],
+  ['a.kml', () => '<html></html>', /neither KML nor GPX/],
+  ['a.kml', () => cut(only(layoutAs('a.kml', '-f', 'KML'))), /cut short/],
+  ['a.kml', () => '<kml><Document/></kml>', /no features/],
+  ['a.kml', () => placemark('12,5,54,6'), /not longitude,latitude/],
+  ['a.geojson', () => BOUNDARY.slice(0, -5), /cut short/],
+  ['a.geojson', () => '{"type":"LineString","coordinates":[[1,2],["x"]]}', /damaged/],
+  ['a.zip', () => cut(zipped(aShapefile())), /cut short/],
+  ['a.zip', () => zipped({ ...aShapefile(), 'layout.shp': cut(aShapefile()['layout.shp']) }), /cut short/],
+  ['a.zip', () => zipped({ 'photo.jpg': Buffer.alloc(9) }), /holds no/],
+  ['a.kmz', () => zipped({ 'doc.kml': Buffer.alloc(25_000_001) }), /25 MB/],
+  ['a.csv', () => 'Name,Height\nT1,90', /No columns hold positions/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,56.2,tbc', /Row 2 has “tbc” for Lon/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,56,2,-3,5', /Row 2 has more cells/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,156.2,3', /swapped/],
+])('bad input %#, %s, names its cause', async (name, contents, cause) => {
+  await expect(read(name, contents())).rejects.toThrow(cause);
+});
+
+describeSamples('real layouts', () => {
+  test.each([
+    ['Penmanshiel_WT_static.csv', 14, 'T01', 55.902502, -2.306389],
+    ['Baltic-1_wt_geoloc.csv', 21, 'WT1', 54.6109167, 12.63],
+    ['Baltic-1_geoloc.kmz', 21, 'B1-WT1', 54.6109167, 12.63],
+    ['kohala.zip', 12, 'Kohala 1', 20.260193, -155.852057],
+  ])('%s', async (file, count, name, lat, lon) => {
+    const { features } = await read(file, readSample(`layouts/${file}`));
+    expect(features).toHaveLength(count);
+    expect(features[0].properties.name).toBe(name);
+    expect(distanceM(fromLonLat(features[0].geometry.coordinates), { lat, lon })).toBeLessThan(0.2);
+    if (count === 14) expect(turbineSizeOf(features[0])).toEqual({ hubHeightM: 59, rotorDiameterM: 82 });
+  });
+});

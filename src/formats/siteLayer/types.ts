@@ -1,0 +1,48 @@
+import type { Feature, Geometry } from 'geojson';
+
+import type { Shape } from '../../domain/shapes';
+import type { Bounds } from '../../domain/geo';
+import { fromGrid, WGS84, type Grid, type Unproject } from '../../domain/grids';
+
+export const MAX_LAYER_BYTES = 25_000_000;
+
+export interface Frame {
+  unproject: Unproject;
+  area?: Bounds;
+}
+
+export const frameOf = (grid: Grid): Frame => ({ unproject: fromGrid(grid), area: grid.area });
+
+/** Features in the coordinates of their file. */
+export interface RawLayer {
+  features: Feature<Geometry | null>[];
+  /** Or else why it is not known, in words for the user. */
+  frame: Frame | string;
+}
+
+/** For a file that should be in degrees. Many are not: GIS tools write metres under any heading. */
+export function inDegrees(features: RawLayer['features']): RawLayer {
+  const first = features.find((feature) => feature?.geometry)?.geometry as Shape | undefined;
+  const [x = 0, y = 0] = [first?.coordinates ?? []].flat(4);
+  const frame =
+    Math.max(x, y) > 1000
+      ? 'The file’s coordinates are not degrees, and it does not say which grid they are in.'
+      : frameOf(WGS84);
+  return { features, frame };
+}
+
+export class GridNeededError extends Error {}
+
+export function refuseIfTooLarge(sizeBytes: number): void {
+  if (sizeBytes > MAX_LAYER_BYTES)
+    throw new Error('The file is over the limit of 25 MB, unpacked, for a layer.');
+}
+
+/** A library's own complaint would mean nothing to a surveyor. */
+export function orDamaged<T>(what: string, read: () => T): T {
+  try {
+    return read();
+  } catch (cause) {
+    throw new Error(`The ${what} is cut short or damaged. Ask for a new copy.`, { cause });
+  }
+}

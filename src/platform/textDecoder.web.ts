@@ -1,0 +1,1 @@
+// A browser's own decoder knows every encoding.
