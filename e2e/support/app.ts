@@ -72,10 +72,10 @@ function surveyor(page, context, testInfo) {
       await app.describe(bird);
       await app.save();
     },
-    async finish() {
+    async finish(kind = 'transect') {
       await app.press('Finish');
       await page.getByRole('dialog').getByRole('button', { name: 'Finish', exact: true }).click();
-      await expect(button('Continue transect')).toBeVisible();
+      await expect(button(`Continue ${kind}`)).toBeVisible();
     },
     async confirmDelete() {
       await expect(button('Cancel')).toBeVisible();
@@ -89,6 +89,19 @@ function surveyor(page, context, testInfo) {
       const path = testInfo.outputPath(download.suggestedFilename());
       await download.saveAs(path);
       return path;
+    },
+    /** The tables of a CSV export that covers watches, by name. */
+    async exportTables() {
+      const downloads = [];
+      page.on('download', (download) => downloads.push(download));
+      await app.exportAs('CSV');
+      await expect.poll(() => downloads.at(-1).suggestedFilename()).toMatch(/_effort\.csv$/);
+      const tables = {};
+      for (const download of downloads)
+        tables[/([a-z]*)\.csv$/.exec(download.suggestedFilename())[1] || 'points'] = [
+          ...csvParse(readFileSync(await download.path(), 'utf8')),
+        ];
+      return tables;
     },
     async finishAndReadCsv() {
       await app.finish();

@@ -23,9 +23,11 @@ export type Zone = 'below' | 'rotor' | 'above';
 export const ZONE_COLOURS: Record<Zone, string> = { below: '#0072B2', rotor: '#D55E00', above: '#6B4C9A' };
 export const NO_ZONE_COLOUR = '#59635d';
 
+export const colourOf = (zone: Zone | null): string => (zone ? ZONE_COLOURS[zone] : NO_ZONE_COLOUR);
+
 const toCentimetre = (heightM: number): number => Math.round(heightM * 100) / 100;
 
-function rotorSweep({ hubHeightM, rotorDiameterM }: Turbine): { minM: number; maxM: number } {
+export function rotorSweep({ hubHeightM, rotorDiameterM }: Turbine): { minM: number; maxM: number } {
   if (hubHeightM === null || rotorDiameterM === null) return { minM: 20, maxM: 200 };
   const radiusM = rotorDiameterM / 2;
   return { minM: toCentimetre(hubHeightM - radiusM), maxM: toCentimetre(hubHeightM + radiusM) };
@@ -39,6 +41,21 @@ export function defaultBands(turbine: Turbine): (HeightRange & { label: string }
     { label: 'rotor zone', minM, maxM },
     { label: 'above rotor', minM: maxM, maxM: null },
   ];
+}
+
+/** Six bands that still part at the rotor's tips, but will serve if the turbine changes. Lowest first. */
+export function finerBands(turbine: Turbine): (HeightRange & { label: string })[] {
+  const { minM, maxM } = rotorSweep(turbine);
+  const toFive = (heightM: number): number => Math.round(heightM / 5) * 5;
+  const cuts =
+    minM >= 30
+      ? [toFive(minM / 2), toFive((minM + maxM) / 2)]
+      : [1, 2].map((third) => toFive(minM + ((maxM - minM) * third) / 3));
+  const limits = [...new Set([0, minM, maxM, toFive(maxM + 50), ...cuts])].sort((a, b) => a - b);
+  return limits.map((bottomM, index) => {
+    const range = { minM: bottomM, maxM: limits[index + 1] ?? null };
+    return { ...range, label: formatRange(range) };
+  });
 }
 
 /** A band that the rotor reaches at all counts as rotor. */

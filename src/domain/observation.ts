@@ -1,6 +1,6 @@
 import { zoneOf, type Turbine, type Zone } from './bands';
 import type { Position } from './geo';
-import { speciesName } from './species/ref';
+import { speciesName, type SpeciesColumns } from './species/ref';
 
 export const BEHAVIOURS = [
   'direct flight',
@@ -26,14 +26,9 @@ export interface Place extends Position {
 }
 
 /** It keeps its own copy of the species' names and the band, so editing a list never rewrites history. */
-export interface Observation extends Place {
+export interface Observation extends Place, SpeciesColumns {
   id: string;
   surveyId: string;
-  /** `speciesId()` of the species: what makes two records the same bird in a report. */
-  speciesId: string;
-  speciesKey: number | null;
-  scientificName: string;
-  commonName: string;
   count: number;
   directionDeg: number | null;
   bandId: string | null;

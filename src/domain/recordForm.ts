@@ -5,7 +5,7 @@ import type { ChosenBand, Draft, RecordValues } from './draft';
 import { numberField, numberText, optionalNumberField } from './numbers';
 import { MAX_COUNT, MAX_HEIGHT_M, type Observation } from './observation';
 import { DISTANCE_RULE } from './place';
-import { speciesId, speciesName, type SpeciesRef } from './species/ref';
+import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
 
 export const BLANK_VALUES: RecordValues = {
   speciesText: '',
@@ -22,13 +22,16 @@ export const BLANK_VALUES: RecordValues = {
   fixWarning: null,
 };
 
+export const countField = numberField({
+  min: 1,
+  max: MAX_COUNT,
+  whole: true,
+  message: 'Count must be a whole number from 1 to 10,000.',
+});
+export const NO_SPECIES = 'Choose a species, or type its name.';
+
 const numbers = z.object({
-  count: numberField({
-    min: 1,
-    max: MAX_COUNT,
-    whole: true,
-    message: 'Count must be a whole number from 1 to 10,000.',
-  }),
+  count: countField,
   heightM: optionalNumberField({ min: 0, max: MAX_HEIGHT_M, message: 'Height must be from 0 to 2,000 m.' }),
   distanceM: optionalNumberField(DISTANCE_RULE),
 });
@@ -41,7 +44,7 @@ export function recordErrors(values: RecordValues): RecordErrors {
   const errors: RecordErrors = Object.fromEntries(
     issues.map(({ path, message }) => [String(path[0]), message]),
   );
-  if (!values.speciesText.trim()) errors.speciesText = 'Choose a species, or type its name.';
+  if (!values.speciesText.trim()) errors.speciesText = NO_SPECIES;
   if (values.directionDeg === null && values.behaviour !== 'perched')
     errors.directionDeg = 'Set the direction on the dial, or choose perched.';
   if (!values.place) errors.place = 'Place the bird before saving.';
@@ -67,10 +70,7 @@ export function toObservation(
     ...numbers.parse(values),
     directionDeg,
     behaviour,
-    speciesId: speciesId(species),
-    speciesKey: species.key,
-    scientificName: species.scientificName,
-    commonName: species.commonName,
+    ...toColumns(species),
     bandId: band?.id ?? null,
     bandLabel: band?.label ?? null,
     bandMinM: band?.minM ?? null,
@@ -86,12 +86,12 @@ export function bandOf({ bandId, bandLabel, bandMinM, bandMaxM }: Observation): 
 }
 
 export function draftToEdit(observation: Observation): Draft {
-  const { id, surveyId, observedAt, offsetMin, speciesKey, scientificName, commonName } = observation;
+  const { id, surveyId, observedAt, offsetMin } = observation;
   const { lat, lon, source, accuracyM, observerLat, observerLon, directionDeg, behaviour, ageSex, notes } =
     observation;
   const values: RecordValues = {
     speciesText: speciesName(observation),
-    species: { key: speciesKey, scientificName, commonName },
+    species: fromColumns(observation),
     count: String(observation.count),
     heightM: numberText(observation.heightM),
     distanceM: numberText(observation.distanceM),
@@ -124,9 +124,11 @@ export function repeatValues(last: Observation, bands: readonly HeightBand[]): P
 }
 
 /** Highest first, as in the sky. A record keeps a band that has since been changed or retired. */
-export function bandChoices(bands: readonly HeightBand[], kept: ChosenBand | null): ChosenBand[] {
-  const offered: ChosenBand[] = bands.filter(({ retired }) => !retired);
-  if (kept && !offered.some((band) => sameBand(band, kept))) offered.push(kept);
+export function bandChoices(bands: readonly HeightBand[], ...kept: (ChosenBand | null)[]): ChosenBand[] {
+  const offered: ChosenBand[] = bands
+    .filter(({ retired }) => !retired)
+    .map(({ retired: _retired, ...band }) => band);
+  for (const band of kept) if (band && !offered.some((each) => sameBand(each, band))) offered.push(band);
   return offered.sort((a, b) => b.minM - a.minM);
 }
 

@@ -7,6 +7,8 @@ export interface Settings {
   tileAddress: string;
   tileCredit: string;
   keepAwake: boolean;
+  /** How often a timed flight prompts a height check. Zero is never. */
+  buzzSeconds: number;
   speciesLanguage: SpeciesLanguage;
   csvStyle: 'standard' | 'excel';
 }
@@ -16,6 +18,7 @@ export const DEFAULT_SETTINGS: Settings = {
   tileAddress: '',
   tileCredit: '',
   keepAwake: false,
+  buzzSeconds: 15,
   speciesLanguage: 'en',
   csvStyle: 'standard',
 };

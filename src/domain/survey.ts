@@ -1,14 +1,34 @@
+import { sumOf } from './numbers';
+import type { SpeciesRef } from './species/ref';
 import { formatClock, formatDay, type Moment } from './time';
 
 export const TRAVEL_MODES = ['walked', 'driven'] as const;
 type Travel = (typeof TRAVEL_MODES)[number];
 
-export interface Survey {
+/** A stretch of effort. Start, Continue and Resume open one; Finish, Pause and Break close it. */
+export interface Period {
+  startedAt: number;
+  startOffsetMin: number;
+  endedAt: number | null;
+  endOffsetMin: number | null;
+}
+
+/** A survey's periods, with what follows from them. */
+export interface Timing {
+  /** In order, never overlapping, and only the last can be open. */
+  periods: Period[];
+  startedAt: number;
+  /** The UTC offset at the start. */
+  offsetMin: number;
+  finishedAt: number | null;
+}
+
+export interface Survey extends Timing {
   id: string;
   /** This device's short name for the survey, which its many fixes carry in place of the id. */
   key: number;
   projectId: string;
-  kind: 'transect';
+  kind: 'transect' | 'watch';
   status: 'active' | 'finished';
   name: string;
   observer: string;
@@ -17,50 +37,80 @@ export interface Survey {
   weather: string;
   windDirDeg: number | null;
   windSpeedMs: number | null;
-  startedAt: number;
-  /** The UTC offset at the start. */
-  offsetMin: number;
-  finishedAt: number | null;
+  /** These three are a watch's. */
+  vantagePointId: string | null;
+  plannedMin: number | null;
+  /** The species that it was timing. None listed means all. */
+  targetSpecies: SpeciesRef[];
   updatedAt: number;
 }
 
-/** A stretch of effort. Start, Continue and Resume open one; Finish and Pause close it. */
-export interface Period {
-  surveyId: string;
-  number: number;
-  startedAt: number;
-  startOffsetMin: number;
-  endedAt: number | null;
-  endOffsetMin: number | null;
+export function effortMs(periods: readonly Period[], nowMs: number): number {
+  return sumOf(periods, ({ startedAt, endedAt }) => Math.max(0, (endedAt ?? nowMs) - startedAt));
 }
 
-export function effortMs(periods: readonly Period[], nowMs: number): number {
-  return periods.reduce(
-    (sum, { startedAt, endedAt }) => sum + Math.max(0, (endedAt ?? nowMs) - startedAt),
-    0,
+/** The period that holds all of this span, give or take a margin. */
+export function periodHolding(
+  periods: readonly Period[],
+  fromMs: number,
+  toMs = fromMs,
+  marginMs = 1000,
+): Period | undefined {
+  return periods.find(
+    ({ startedAt, endedAt }) => startedAt - marginMs <= fromMs && toMs <= (endedAt ?? Infinity) + marginMs,
   );
 }
 
-export interface TimedSurvey extends Survey {
-  periods: Period[];
+/** A clock that was set back cannot make periods overlap, or effort negative. */
+export function opened(periods: readonly Period[], { at, offsetMin }: Moment): Period[] {
+  const last = periods.at(-1);
+  if (last?.endedAt === null) return [...periods];
+  return [
+    ...periods,
+    {
+      startedAt: Math.max(at, last?.endedAt ?? at),
+      startOffsetMin: offsetMin,
+      endedAt: null,
+      endOffsetMin: null,
+    },
+  ];
+}
+
+export function closed(periods: readonly Period[], { at, offsetMin }: Moment): Period[] {
+  return periods.map((period) =>
+    period.endedAt === null
+      ? { ...period, endedAt: Math.max(at, period.startedAt), endOffsetMin: offsetMin }
+      : period,
+  );
+}
+
+export function finishedTiming(periods: Period[]): Timing {
+  const { startedAt = 0, startOffsetMin = 0 } = periods[0] ?? {};
+  return { periods, startedAt, offsetMin: startOffsetMin, finishedAt: periods.at(-1)?.endedAt ?? startedAt };
 }
 
 export function stateOf({
   status,
   periods,
-}: Pick<Survey, 'status'> & { periods: readonly Pick<Period, 'endedAt'>[] }): Survey['status'] | 'paused' {
-  return status === 'active' && periods.every(({ endedAt }) => endedAt !== null) ? 'paused' : status;
+}: Pick<Survey, 'status' | 'periods'>): Survey['status'] | 'paused' {
+  return status === 'active' && periods.at(-1)?.endedAt !== null ? 'paused' : status;
+}
+
+export const startOf = ({ startedAt, offsetMin }: Pick<Timing, 'startedAt' | 'offsetMin'>): Moment => ({
+  at: startedAt,
+  offsetMin,
+});
+
+export function endOf({ finishedAt, periods, offsetMin }: Timing): Moment | null {
+  return finishedAt === null
+    ? null
+    : { at: finishedAt, offsetMin: periods.at(-1)?.endOffsetMin ?? offsetMin };
 }
 
 /** `Today 06:40 – now`, `12 May 05:30 – 08:30` */
-export function formatSpan(
-  { startedAt, offsetMin, finishedAt }: Survey,
-  endOffsetMin: number | null,
-  present: Moment,
-): string {
-  const start = { at: startedAt, offsetMin };
+export function formatSpan(timing: Timing, present?: Moment): string {
+  const [start, end] = [startOf(timing), endOf(timing)];
   const from = `${formatDay(start, present)} ${formatClock(start)}`;
-  if (finishedAt === null) return `${from} – now`;
-  const end = { at: finishedAt, offsetMin: endOffsetMin ?? offsetMin };
+  if (!end) return `${from} – now`;
   return `${from} – ${formatDay(end) === formatDay(start) ? '' : `${formatDay(end, present)} `}${formatClock(end)}`;
 }

@@ -1,11 +1,22 @@
 import { z } from 'zod';
 
-import { optionalNumberField } from './numbers';
+import { numberField, optionalNumberField } from './numbers';
+import type { SpeciesRef } from './species/ref';
 import { TRAVEL_MODES } from './survey';
 
-export const surveyDetailsSchema = z.object({
-  name: z.string().trim().min(1, 'Give the transect a name.'),
+export const DEFAULT_WATCH_H = 3;
+
+const named = z.object({
+  name: z.string().trim().min(1, 'Give the survey a name.'),
   observer: z.string().trim(),
+});
+const plannedMin = numberField({
+  min: 0.05,
+  max: 24,
+  message: 'A watch can be planned for up to 24 hours.',
+}).transform((hours) => Math.round(hours * 60));
+
+export const transectDetailsSchema = named.extend({
   route: z.string().trim(),
   travel: z.enum(TRAVEL_MODES),
   weather: z.string().trim(),
@@ -18,4 +29,17 @@ export const surveyDetailsSchema = z.object({
   windSpeedMs: optionalNumberField({ min: 0, max: 60, message: 'Wind speed must be 0 to 60 m/s.' }),
 });
 
-export type SurveyDetails = z.output<typeof surveyDetailsSchema>;
+/** The planned length is typed in hours. */
+export const watchPlanSchema = z.object({
+  vantagePointId: z.string().min(1, 'Choose the vantage point.'),
+  observer: z.string().trim(),
+  plannedMin,
+});
+
+export const watchDetailsSchema = named.extend({
+  ...watchPlanSchema.shape,
+  targetSpecies: z.custom<SpeciesRef[]>(),
+});
+
+export type WatchPlan = z.output<typeof watchPlanSchema>;
+export type SurveyDetails = z.output<typeof transectDetailsSchema> | z.output<typeof watchDetailsSchema>;

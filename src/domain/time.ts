@@ -5,13 +5,15 @@ export interface Moment {
 }
 
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+export const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
 
 const pad = (value: number): string => String(value).padStart(2, '0');
 
 /** Read with the UTC getters, this is what the surveyor's watch showed, wherever the device is now. */
-const wallClock = ({ at, offsetMin }: Moment): Date => new Date(at + offsetMin * MINUTE_MS);
+export const wallClock = ({ at, offsetMin }: Moment): Date => new Date(at + offsetMin * MINUTE_MS);
 
 /** `+02:00` */
 export function formatOffset(offsetMin: number): string {
@@ -43,4 +45,10 @@ export function formatDay(moment: Moment, present?: Moment): string {
 export function formatElapsed(durationMs: number): string {
   const seconds = Math.max(0, Math.floor(durationMs / 1000));
   return `${Math.floor(seconds / 3600)}:${pad(Math.floor(seconds / 60) % 60)}:${pad(seconds % 60)}`;
+}
+
+/** `3:00`: hours and minutes, or minutes and seconds. */
+export function formatSixtieths(count: number): string {
+  const whole = Math.max(0, Math.floor(count));
+  return `${Math.floor(whole / 60)}:${pad(whole % 60)}`;
 }

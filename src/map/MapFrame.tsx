@@ -1,4 +1,12 @@
-import { Component, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Component,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { formatLength } from '../domain/geo';
@@ -46,10 +54,8 @@ export function MapFrame({
   const magnitude = 10 ** Math.floor(Math.log10(perPixel * SCALE_PX));
   const scaleM = magnitude * ([5, 2].find((step) => step * magnitude <= perPixel * SCALE_PX) ?? 1);
 
-  function settle(next: Camera): void {
-    setCamera(next);
-    onSettle?.(next);
-  }
+  const report = useEffectEvent((settled: Camera) => onSettle?.(settled));
+  useEffect(() => report(camera), [camera]);
 
   return (
     <View testID="map" style={styles.frame}>
@@ -62,7 +68,7 @@ export function MapFrame({
           labels={shownLabels}
           data={{ ...data, grid, site }}
           onUserMove={() => onUserMove?.()}
-          onSettle={settle}
+          onSettle={setCamera}
         />
       </MapGuard>
       <View style={[styles.foot, { bottom: insetBottom + space.xs }]}>

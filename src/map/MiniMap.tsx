@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Polyline, Rect } from 'react-native-svg';
 
-import { NO_ZONE_COLOUR, ZONE_COLOURS } from '../domain/bands';
+import { colourOf } from '../domain/bands';
+import type { MapFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import type { MapPoint } from '../domain/observation';
 import { radius, useTheme } from '../ui/theme';
@@ -11,7 +12,15 @@ const SIZE = 68;
 const MARGIN = 10;
 
 /** The shape of a survey, cheap enough for every row of a list. */
-export function MiniMap({ sketch, points }: { sketch: Position[][]; points: MapPoint[] }): ReactElement {
+export function MiniMap({
+  sketch,
+  points,
+  flights,
+}: {
+  sketch: Position[][];
+  points: MapPoint[];
+  flights: MapFlight[];
+}): ReactElement {
   const theme = useTheme();
   const camera = fit([...sketch.flat(), ...points], SIZE - 2 * MARGIN);
   const [midX, midY] = camera ? project(camera.centre) : [0, 0];
@@ -25,12 +34,15 @@ export function MiniMap({ sketch, points }: { sketch: Position[][]; points: MapP
   return (
     <Svg width={SIZE} height={SIZE} aria-hidden>
       <Rect width={SIZE} height={SIZE} rx={radius.control} fill={theme.tint} />
-      {sketch.map((line, index) => (
+      {[
+        ...sketch.map((line) => ({ line, colour: theme.ink })),
+        ...flights.map(({ line, zone }) => ({ line, colour: colourOf(zone) })),
+      ].map(({ line, colour }, index) => (
         <Polyline
           key={index}
           points={line.map(toPixel).join(' ')}
           fill="none"
-          stroke={theme.ink}
+          stroke={colour}
           strokeWidth={1.75}
           strokeLinejoin="round"
         />
@@ -45,7 +57,7 @@ export function MiniMap({ sketch, points }: { sketch: Position[][]; points: MapP
             r={3.5}
             stroke="#ffffff"
             strokeWidth={0.75}
-            fill={point.zone ? ZONE_COLOURS[point.zone] : NO_ZONE_COLOUR}
+            fill={colourOf(point.zone)}
           />
         );
       })}

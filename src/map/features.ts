@@ -1,6 +1,7 @@
 import type { Feature, FeatureCollection, GeoJsonProperties } from 'geojson';
 
-import { toLonLat, type Position } from '../domain/geo';
+import type { MapFlight } from '../domain/flight';
+import { bearingDeg, toLonLat, type Position } from '../domain/geo';
 import type { MapPoint } from '../domain/observation';
 import { isRough, toSegments, type Fix, type TrackFix } from '../domain/track';
 import { MAX_ZOOM } from './styling';
@@ -76,5 +77,21 @@ export function gridFeatures({ centre, zoom }: Camera): FeatureCollection {
       line([at(n, -GRID_REACH), at(n, GRID_REACH)]),
       line([at(-GRID_REACH, n), at(GRID_REACH, n)]),
     ]),
+  );
+}
+
+/** A line for each, with its arrowhead on the last point. */
+export function flightFeatures(flights: readonly MapFlight[]): FeatureCollection {
+  return collection(
+    flights.flatMap(({ id, line: positions, zone }) => {
+      const [before, last] = [positions.at(-2), positions.at(-1)];
+      const properties = { id, zone: zone ?? 'none' };
+      return before && last
+        ? [
+            line(positions, properties),
+            point(last, { ...properties, directionDeg: bearingDeg(before, last) }),
+          ]
+        : [];
+    }),
   );
 }

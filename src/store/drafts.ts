@@ -1,6 +1,7 @@
-import { and, count, eq, ne } from 'drizzle-orm';
+import { and, count, eq, ne, sql } from 'drizzle-orm';
 
 import type { Draft } from '../domain/draft';
+import type { Survey } from '../domain/survey';
 import type { Database } from './database';
 import { drafts, observations, surveys } from './schema';
 
@@ -47,16 +48,10 @@ export async function countDrafts(
   return row?.total ?? 0;
 }
 
-/** The survey that the user was in the middle of, with a record form open. */
-export function loadInterruptedSurvey(db: Database): Promise<{ id: string; projectId: string } | null> {
-  const columns = { id: surveys.id, projectId: surveys.projectId };
-  return db.read(async (q) => {
-    const [withForm] = await q
-      .select(columns)
-      .from(drafts)
-      .innerJoin(surveys, eq(surveys.id, drafts.surveyId))
-      .where(eq(drafts.parked, false))
-      .limit(1);
-    return withForm ?? null;
-  });
+/** The survey that the user was in the middle of, with a record form open or a flight being timed. */
+export async function loadInterruptedSurvey(db: Database): Promise<Survey | null> {
+  const interrupted = sql`id in (select survey_id from drafts where not parked
+    union select survey_id from flights where ended_at is null and survey_id = (select id from surveys where status = 'active'))`;
+  const [survey] = await db.read((q) => q.select().from(surveys).where(interrupted).limit(1));
+  return survey ?? null;
 }

@@ -1,11 +1,11 @@
-import { count, desc, eq, sql } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
-import type { Survey } from '../domain/survey';
+import type { CountedSurvey } from '../domain/findings';
 import { formatOffset } from '../domain/time';
 import type { PointRow } from '../formats/columns';
 import type { Database } from './database';
 import { jsonRows } from './jsonRows';
-import { exportRecords, observations, surveys } from './schema';
+import { exportRecords, surveys } from './schema';
 
 export type ExportRecord = typeof exportRecords.$inferSelect;
 
@@ -37,24 +37,21 @@ function finishRow(row: RawPoint): PointRow {
   return row as unknown as PointRow;
 }
 
-/** Oldest first, each with its number of points. */
-export function loadSurveysInScope(
-  db: Database,
-  { projectId, surveyId }: Scope,
-): Promise<(Pick<Survey, 'id' | 'key' | 'name' | 'observer'> & { pointCount: number })[]> {
+/** Oldest first. */
+export function loadSurveysInScope(db: Database, { projectId, surveyId }: Scope): Promise<CountedSurvey[]> {
   return db.read((q) =>
     q
       .select({
-        id: surveys.id,
-        key: surveys.key,
-        name: surveys.name,
-        observer: surveys.observer,
-        pointCount: count(observations.surveyId),
+        ...getTableColumns(surveys),
+        pointCount: sql<number>`(select count(*) from observations where survey_id = surveys.id)`,
+        flightCount: sql<number>`(select count(*) from flights where survey_id = surveys.id)`,
+        trackM: sql<
+          number | null
+        >`(select nullif(summary ->> 'lengthM', 0) from tracks where survey_key = surveys.key)`,
       })
       .from(surveys)
-      .leftJoin(observations, eq(observations.surveyId, surveys.id))
       .where(surveyId ? eq(surveys.id, surveyId) : eq(surveys.projectId, projectId))
-      .groupBy(surveys.key)
+
       .orderBy(surveys.startedAt),
   );
 }

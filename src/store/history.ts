@@ -1,6 +1,7 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
 import type { Turbine } from '../domain/bands';
+import { toMapFlight, type Flight, type MapFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { zoneOfRecord, type MapPoint } from '../domain/observation';
 import type { Survey } from '../domain/survey';
@@ -11,13 +12,15 @@ import { observations, surveys, tracks } from './schema';
 
 export interface HistoryEntry {
   survey: Survey;
-  paused: boolean;
-  endOffsetMin: number | null;
   pointCount: number;
+  flightCount: number;
+  /** Flights that still need a species or a line. */
+  unfinishedCount: number;
   lengthM: number;
   sketch: Position[][];
   /** Enough for a mini map. */
   points: MapPoint[];
+  flights: MapFlight[];
 }
 
 export const HISTORY_PAGE = 30;
@@ -42,6 +45,17 @@ function toPoints(rows: PointRow[], turbine: Turbine): MapPoint[] {
   }));
 }
 
+type FlightRow = [id: string, line: Flight['line'], bandTimes: Flight['bandTimes']];
+const FLIGHT_COLUMNS = sql`id, json(line), json(band_times)`;
+
+const toFlights = (rows: FlightRow[], turbine: Turbine): MapFlight[] =>
+  rows.map(([id, line, bandTimes]) => toMapFlight({ id, line, bandTimes }, turbine));
+
+export async function loadMapFlights(db: Database, project: Project): Promise<MapFlight[]> {
+  const select = sql`select * from flights where survey_id in (select id from surveys where project_id = ${project.id})`;
+  return toFlights(await db.read((q) => jsonRows<FlightRow>(q, FLIGHT_COLUMNS, select)), project);
+}
+
 /** The points of a project, or of one of its surveys. */
 export async function loadMapPoints(db: Database, project: Project, surveyId?: string): Promise<MapPoint[]> {
   const scope = surveyId ? sql`${surveyId}` : sql`select id from surveys where project_id = ${project.id}`;
@@ -61,13 +75,9 @@ export async function loadHistory(db: Database, project: Project, offset: number
       .select({
         survey: surveys,
         track: tracks.summary,
-        paused:
-          sql`${surveys.status} = 'active' and not exists (select 1 from periods where ${ofSurvey} and ended_at is null)`.mapWith(
-            Boolean,
-          ),
-        endOffsetMin: sql<
-          number | null
-        >`(select end_offset_min from periods where ${ofSurvey} order by number desc limit 1)`,
+        flightCount: sql<number>`(select count(*) from flights where ${ofSurvey})`,
+        unfinishedCount: sql<number>`(select count(*) from flights where ${ofSurvey} and (species_id = '' or line = '[]'))`,
+        flights: sql<string>`(select json_group_array(json_array(${FLIGHT_COLUMNS})) from (select * from flights where ${ofSurvey} limit 8))`,
         pointCount: sql<number>`(select count(*) from observations where ${ofSurvey})`,
         points: sql<string>`(select json_group_array(json_array(${POINT_COLUMNS})) from (select * from observations where ${ofSurvey} limit 40))`,
       })
@@ -78,8 +88,9 @@ export async function loadHistory(db: Database, project: Project, offset: number
       .limit(HISTORY_PAGE)
       .offset(offset),
   );
-  return rows.map(({ track, points, ...row }) => ({
+  return rows.map(({ track, points, flights, ...row }) => ({
     ...row,
+    flights: toFlights(JSON.parse(flights) as FlightRow[], project),
     lengthM: track?.lengthM ?? 0,
     sketch: track?.sketch ?? [],
     points: toPoints(JSON.parse(points) as PointRow[], project),

@@ -10,6 +10,9 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Flight } from '../domain/flight';
+import type { FlightValues } from '../domain/flightForm';
+import { RAINS, WINDS } from '../domain/weather';
 import type { Bounds } from '../domain/geo';
 import { LAYER_KINDS, type AnalysisArea, type SiteLayer } from '../domain/site';
 import type { Viewshed } from '../domain/vantagePoint';
@@ -17,7 +20,7 @@ import type { HeightBand } from '../domain/bands';
 import type { RecordValues } from '../domain/draft';
 import { BEHAVIOURS } from '../domain/observation';
 import type { SpeciesRef } from '../domain/species/ref';
-import { TRAVEL_MODES } from '../domain/survey';
+import { TRAVEL_MODES, type Period } from '../domain/survey';
 import type { TrackSummary } from '../domain/trackSummary';
 
 // Columns are snake_case in SQL. After a change here, run `npm run migrations`.
@@ -32,6 +35,13 @@ const surveyId = () =>
   text()
     .notNull()
     .references(() => surveys.id, CASCADE);
+const speciesColumns = () => ({
+  speciesId: text().notNull(),
+  speciesKey: integer(),
+  scientificName: words(),
+  commonName: words(),
+});
+const COUNTED = sql`typeof(count) = 'integer' and count between 1 and 10000`;
 const ON_EARTH = sql`lat between -90 and 90 and lon between -180 and 180`;
 
 export const projects = sqliteTable(
@@ -103,7 +113,7 @@ export const surveys = sqliteTable(
     key: integer().primaryKey({ autoIncrement: true }),
     id: text().notNull().unique(),
     projectId: projectId(),
-    kind: text({ enum: ['transect'] })
+    kind: text({ enum: ['transect', 'watch'] })
       .notNull()
       .default('transect'),
     status: text({ enum: ['active', 'finished'] }).notNull(),
@@ -114,6 +124,10 @@ export const surveys = sqliteTable(
     weather: words(),
     windDirDeg: integer(),
     windSpeedMs: real(),
+    vantagePointId: text().references(() => vantagePoints.id),
+    plannedMin: integer(),
+    targetSpecies: text({ mode: 'json' }).$type<SpeciesRef[]>().notNull().default([]),
+    periods: text({ mode: 'json' }).$type<Period[]>().notNull(),
     startedAt: integer().notNull(),
     offsetMin: integer().notNull(),
     finishedAt: integer(),
@@ -125,27 +139,9 @@ export const surveys = sqliteTable(
       .on(table.status)
       .where(sql`status = 'active'`),
     check('survey_status', sql`status = iif(finished_at is null, 'active', 'finished')`),
+    check('survey_kind', sql`kind = iif(vantage_point_id is null, 'transect', 'watch')`),
     check('survey_travel', sql`travel in ('walked', 'driven')`),
     check('survey_wind', sql`wind_dir_deg between 0 and 359 and wind_speed_ms >= 0`),
-  ],
-);
-
-export const periods = sqliteTable(
-  'periods',
-  {
-    surveyId: surveyId(),
-    number: integer().notNull(),
-    startedAt: integer().notNull(),
-    startOffsetMin: integer().notNull(),
-    endedAt: integer(),
-    endOffsetMin: integer(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.surveyId, table.number] }),
-    uniqueIndex('one_open_period')
-      .on(table.surveyId)
-      .where(sql`ended_at is null`),
-    check('period_order', sql`ended_at >= started_at`),
   ],
 );
 
@@ -178,10 +174,7 @@ export const observations = sqliteTable(
   {
     id: text().primaryKey(),
     surveyId: surveyId(),
-    speciesId: text().notNull(),
-    speciesKey: integer(),
-    scientificName: words(),
-    commonName: words(),
+    ...speciesColumns(),
     count: integer().notNull(),
     lat: real().notNull(),
     lon: real().notNull(),
@@ -206,7 +199,7 @@ export const observations = sqliteTable(
   (table) => [
     index('observations_by_survey').on(table.surveyId, table.observedAt),
     check('observation_species', sql`scientific_name <> '' or common_name <> ''`),
-    check('observation_count', sql`typeof(count) = 'integer' and count between 1 and 10000`),
+    check('observation_count', COUNTED),
     check('observation_position', ON_EARTH),
     check('observation_source', sql`source = 'gps' or (source = 'manual' and accuracy_m is null)`),
     check('observation_direction', sql`direction_deg between 0 and 359`),
@@ -224,6 +217,72 @@ export const drafts = sqliteTable('drafts', {
   offsetMin: integer().notNull(),
   values: text({ mode: 'json' }).$type<RecordValues>().notNull(),
 });
+
+export const flights = sqliteTable(
+  'flights',
+  {
+    id: text().primaryKey(),
+    surveyId: surveyId(),
+    ...speciesColumns(),
+    count: integer().notNull(),
+    behaviour: text({ enum: BEHAVIOURS }),
+    ageSex: words(),
+    notes: words(),
+    startedAt: integer().notNull(),
+    offsetMin: integer().notNull(),
+    endedAt: integer(),
+    taps: text({ mode: 'json' }).$type<Flight['taps']>().notNull(),
+    bandTimes: text({ mode: 'json' }).$type<Flight['bandTimes']>().notNull(),
+    line: text({ mode: 'json' }).$type<Flight['line']>().notNull(),
+    aliveAt: integer().notNull(),
+  },
+  (table) => [
+    index('flights_by_survey').on(table.surveyId, table.startedAt),
+    check('flight_count', COUNTED),
+    check('flight_order', sql`ended_at >= started_at`),
+  ],
+);
+
+/** A flight's form, until it is saved. */
+export const flightDrafts = sqliteTable('flight_drafts', {
+  id: text()
+    .primaryKey()
+    .references(() => flights.id, CASCADE),
+  values: text({ mode: 'json' }).$type<FlightValues>().notNull(),
+});
+
+const moment = () => ({
+  id: text().primaryKey(),
+  surveyId: surveyId(),
+  at: integer().notNull(),
+  offsetMin: integer().notNull(),
+});
+
+export const tallies = sqliteTable(
+  'tallies',
+  { ...moment(), ...speciesColumns(), count: integer().notNull() },
+  (table) => [index('tallies_by_survey').on(table.surveyId, table.at), check('tally_count', COUNTED)],
+);
+
+export const weather = sqliteTable(
+  'weather',
+  {
+    ...moment(),
+    windFrom: text({ enum: WINDS }),
+    windBeaufort: integer(),
+    cloudOktas: integer(),
+    rain: text({ enum: RAINS }),
+    visibilityKm: real(),
+    temperatureC: real(),
+  },
+  (table) => [
+    index('weather_by_survey').on(table.surveyId, table.at),
+    check(
+      'weather_scales',
+      sql`wind_beaufort between 0 and 12 and cloud_oktas between 0 and 8 and visibility_km >= 0`,
+    ),
+  ],
+);
 
 /** The user's own list. Its id is `speciesId()`, so a species is on it once. */
 export const species = sqliteTable('species', {

@@ -4,7 +4,8 @@ import { testDatabase } from '../testing/nodeDatabase';
 import { aFix } from '../testing/tracks';
 import { loadHistory } from './history';
 import { addObservation } from './observations';
-import { continueSurvey, finishSurvey, loadLooseEnds, loadSurvey, startTransect } from './surveys';
+import { loadLooseEnds } from './looseEnds';
+import { continueSurvey, finishSurvey, loadSurvey, startTransect } from './surveys';
 import { addFixes } from './tracks';
 
 const after = (minutes) => ({ at: T0 + minutes * 60_000, offsetMin: 120 });

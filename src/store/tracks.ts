@@ -1,24 +1,48 @@
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
+import { periodHolding } from '../domain/survey';
 import { FRESH_MS, isDue, type Fix, type TrackFix } from '../domain/track';
 import { EMPTY_TRACK, extendTrack, type TrackSummary } from '../domain/trackSummary';
 import type { Database, Queries } from './database';
 import { jsonRows } from './jsonRows';
-import { fixes, periods, surveys, tracks } from './schema';
+import { fixes, surveys, tracks } from './schema';
 
-/** In time order. */
+/** In time order. Fixes outside a survey's corrected times stay stored, but are no part of its track. */
 export async function readFixes(q: Queries, surveyKey: number, afterMs = 0): Promise<TrackFix[]> {
   const rows = await jsonRows<[number, number, number, number, number]>(
     q,
     sql`at, period, lat, lon, accuracy_m`,
     sql`select * from ${fixes} where ${and(eq(fixes.surveyKey, surveyKey), gt(fixes.at, afterMs))} order by at`,
   );
-  return rows.map(([at, period, lat, lon, accuracyM]) => ({ at, period, lat, lon, accuracyM }));
+  const [survey] = await q
+    .select({ periods: surveys.periods })
+    .from(surveys)
+    .where(eq(surveys.key, surveyKey));
+  return rows
+    .filter(([at]) => periodHolding(survey?.periods ?? [], at, at, FRESH_MS))
+    .map(([at, period, lat, lon, accuracyM]) => ({ at, period, lat, lon, accuracyM }));
 }
 
 export async function readSummary(q: Queries, surveyKey: number): Promise<TrackSummary> {
   const [row] = await q.select().from(tracks).where(eq(tracks.surveyKey, surveyKey));
   return row?.summary ?? EMPTY_TRACK;
+}
+
+async function writeSummary(tx: Queries, surveyKey: number, summary: TrackSummary): Promise<void> {
+  await tx
+    .insert(tracks)
+    .values({ surveyKey, summary })
+    .onConflictDoUpdate({ target: tracks.surveyKey, set: { summary } });
+}
+
+export async function rebuildSummary(tx: Queries, surveyKey: number): Promise<void> {
+  await writeSummary(tx, surveyKey, (await readFixes(tx, surveyKey)).reduce(extendTrack, EMPTY_TRACK));
+}
+
+/** For a survey that was ended before its last fix. */
+export async function trimTrack(tx: Queries, surveyKey: number, endMs: number): Promise<void> {
+  if (((await readSummary(tx, surveyKey)).last?.at ?? 0) > endMs + FRESH_MS)
+    await rebuildSummary(tx, surveyKey);
 }
 
 export function loadTrackSummary(db: Database, surveyKey: number): Promise<TrackSummary> {
@@ -38,20 +62,17 @@ export function loadTrack(db: Database, surveyKey: number, known: TrackFix[] = [
 async function readRecording(
   q: Queries,
 ): Promise<{ surveyKey: number; period: number; fromMs: number } | null> {
-  const [latest, before] = await q
-    .select({
-      surveyKey: surveys.key,
-      period: periods.number,
-      startedAt: periods.startedAt,
-      endedAt: periods.endedAt,
-    })
+  const [survey] = await q
+    .select({ key: surveys.key, periods: surveys.periods })
     .from(surveys)
-    .innerJoin(periods, eq(periods.surveyId, surveys.id))
-    .where(sql`${surveys.status} = 'active'`)
-    .orderBy(desc(periods.number))
-    .limit(2);
-  if (!latest || latest.endedAt !== null) return null;
-  return { ...latest, fromMs: Math.max(latest.startedAt - FRESH_MS, before?.endedAt ?? 0) };
+    .where(sql`status = 'active' and kind = 'transect'`);
+  const [latest, before] = [survey?.periods.at(-1), survey?.periods.at(-2)];
+  if (!survey || latest?.endedAt !== null) return null;
+  return {
+    surveyKey: survey.key,
+    period: survey.periods.length,
+    fromMs: Math.max(latest.startedAt - FRESH_MS, before?.endedAt ?? 0),
+  };
 }
 
 export async function isRecording(db: Database): Promise<boolean> {
@@ -88,13 +109,8 @@ export function addFixes(db: Database, batch: readonly Fix[]): Promise<boolean> 
       else summary = extendTrack(summary, fix);
     }
 
-    if (anyLate) summary = (await readFixes(tx, surveyKey)).reduce(extendTrack, EMPTY_TRACK);
-    if (summary !== before) {
-      await tx
-        .insert(tracks)
-        .values({ surveyKey, summary })
-        .onConflictDoUpdate({ target: tracks.surveyKey, set: { summary } });
-    }
+    if (anyLate) await rebuildSummary(tx, surveyKey);
+    else if (summary !== before) await writeSummary(tx, surveyKey, summary);
     return true;
   });
 }

@@ -8,7 +8,8 @@ import { stemOf } from '../formats/fileName';
 import { readSqliteHeader, SQLITE_HEADER_BYTES, startsWith } from '../formats/sqliteHeader';
 import { addBasemap, deleteBasemapRecord } from '../store/basemaps';
 import type { Database } from '../store/database';
-import { copyIn, refuseAbove, withSqlFile } from './copyIn';
+import { piecesOf, refuseAbove, withSqlFile } from './incoming';
+import { writeFile } from './writeFile';
 
 export const basemapFolder = (projectId: string): string => `basemaps/${projectId}`;
 
@@ -31,7 +32,7 @@ export async function importBasemap(
 
   const filePath = `${basemapFolder(projectId)}/${id}.${sqlite ? 'mbtiles' : 'pmtiles'}`;
   try {
-    await copyIn(files, file, filePath, request);
+    await writeFile(files, filePath, piecesOf(file, request));
     const tileSet = pmtiles ?? (await withSqlFile(files, filePath, describeMbtiles));
     const basemap = {
       ...tileSet,

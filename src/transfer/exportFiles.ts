@@ -1,12 +1,61 @@
 import type { FileStore } from '../domain/platform';
+import type { Moment } from '../domain/time';
+import { fileName } from '../formats/fileName';
 import type { Database } from '../store/database';
-import { deleteExportRecord, type ExportRecord } from '../store/exports';
+import { addExports, deleteExportRecord, loadExports, type ExportRecord } from '../store/exports';
 import { deleteProject } from '../store/projects';
 import { basemapFolder } from './basemaps';
 
-export const exportFolder = (projectId: string): string => `exports/${projectId}`;
+const exportFolder = (projectId: string): string => `exports/${projectId}`;
 
 export const nameOf = ({ filePath }: ExportRecord): string => filePath.slice(filePath.lastIndexOf('/') + 1);
+
+export interface Output {
+  format: ExportRecord['format'];
+  /** Tells it from others of the same export and format. */
+  part?: string;
+  /** Gives the size of the file. */
+  write: (path: string) => Promise<number>;
+}
+
+/** Writes and lists them all. An export that fails or is cancelled leaves none. */
+export async function keepExports(
+  db: Database,
+  files: FileStore,
+  {
+    project,
+    surveyId,
+    title,
+    now,
+    newId,
+  }: { project: { id: string }; surveyId?: string; title: string; now: Moment; newId: () => string },
+  outputs: Output[],
+): Promise<ExportRecord[]> {
+  const taken = (await loadExports(db, project.id)).map(nameOf);
+  const records: ExportRecord[] = [];
+  try {
+    for (const { format, part, write } of outputs) {
+      const filePath = `${exportFolder(project.id)}/${fileName(title, now, format, taken, part)}`;
+      const record = {
+        id: newId(),
+        projectId: project.id,
+        surveyId: surveyId ?? null,
+        format,
+        filePath,
+        sizeBytes: 0,
+        createdAt: now.at,
+        offsetMin: now.offsetMin,
+      };
+      records.push(record);
+      record.sizeBytes = await write(filePath);
+    }
+    if (records.length > 0) await addExports(db, records);
+    return records;
+  } catch (error) {
+    await Promise.allSettled(records.map(({ filePath }) => files.remove(filePath)));
+    throw error;
+  }
+}
 
 export async function deleteExport(db: Database, files: FileStore, record: ExportRecord): Promise<void> {
   await files.remove(record.filePath);

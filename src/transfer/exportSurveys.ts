@@ -1,111 +1,102 @@
+import type { Findings } from '../domain/findings';
+import { sumOf } from '../domain/numbers';
 import type { FileStore } from '../domain/platform';
+import type { Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
 import type { Moment } from '../domain/time';
 import { toSegments } from '../domain/track';
 import type { PointRow } from '../formats/columns';
-import { writeCsv, type CsvDialect } from '../formats/csv';
-import { fileName } from '../formats/fileName';
+import { writeCsv, writeCsvTable, type CsvDialect } from '../formats/csv';
 import { writeKml, type MappedTransect } from '../formats/kml';
-import type { Database } from '../store/database';
 import {
-  addExports,
-  loadExports,
-  loadSurveysInScope,
-  streamPoints,
-  type ExportRecord,
-} from '../store/exports';
+  effortTable,
+  flightBandTable,
+  flightLineTable,
+  tallyTable,
+  weatherTable,
+} from '../formats/watchTables';
+import type { Database } from '../store/database';
+import { streamPoints, type ExportRecord } from '../store/exports';
 import { readFixes } from '../store/tracks';
-import { exportFolder, nameOf } from './exportFiles';
+import { keepExports, type Output } from './exportFiles';
+import { loadFindings } from './findings';
+import { writeFile, type Chunks } from './writeFile';
 
-export interface ExportRequest {
+export interface ExportRequest extends Progress {
   project: Project;
   /** The whole project when not given. */
   surveyId?: string;
-  formats: readonly ExportRecord['format'][];
+  formats: readonly ('csv' | 'kml')[];
   dialect: CsvDialect;
   now: Moment;
   newId: () => string;
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?: (share: number) => void;
 }
 
-async function writeFile(files: FileStore, path: string, chunks: AsyncIterable<string>): Promise<number> {
-  const encoder = new TextEncoder();
-  const sink = await files.create(path);
-  let sizeBytes = 0;
-  let writing = Promise.resolve();
-  try {
-    for await (const chunk of chunks) {
-      const bytes = encoder.encode(chunk);
-      sizeBytes += bytes.length;
-      await writing;
-      // The next chunk is made while this one is written; a failure is met at the next await.
-      writing = sink.write(bytes);
-      writing.catch(() => undefined);
-    }
-    await writing;
-  } catch (error) {
-    await sink.close().catch(() => undefined);
-    throw error;
-  }
-  await sink.close();
-  return sizeBytes;
-}
-
-/** Streams from the store to files. With no points it makes none; a failed or cancelled export leaves none. */
-export async function exportSurveys(
+/** Gives the way to stream the surveys' points, which may be done `passes` times in all. */
+export function pointStreams(
   db: Database,
-  files: FileStore,
-  request: ExportRequest,
-): Promise<ExportRecord[]> {
-  const { project, surveyId, formats, now } = request;
-  const surveys = await loadSurveysInScope(db, { projectId: project.id, surveyId });
-  const totalRows = surveys.reduce((sum, { pointCount }) => sum + pointCount, 0) * formats.length;
-  if (totalRows === 0) return [];
+  { project, surveys }: Findings,
+  passes: number,
+  { signal, onProgress }: Progress,
+): () => AsyncGenerator<MappedTransect> {
+  const totalRows = sumOf(surveys, ({ pointCount }) => pointCount) * passes;
   let doneRows = 0;
 
   async function* pointsOf(id: string): AsyncGenerator<PointRow[]> {
     for await (const rows of streamPoints(db, id)) {
-      if (request.signal?.aborted) throw new Error('The export was cancelled.');
+      if (signal?.aborted) throw new Error('The export was cancelled.');
       yield rows;
-      request.onProgress?.(Math.min(1, (doneRows += rows.length) / totalRows));
+      onProgress?.(Math.min(1, (doneRows += rows.length) / Math.max(1, totalRows)));
     }
   }
 
-  async function* transects(): AsyncGenerator<MappedTransect> {
-    for (const { id, key, name, observer } of surveys) {
+  return async function* () {
+    for (const { id, key, kind, name, observer, pointCount } of surveys) {
+      if (kind === 'watch' && pointCount === 0) continue;
       yield {
         cells: [project.name, project.site, name, observer],
         points: pointsOf(id),
         segments: async () => toSegments(await db.read((q) => readFixes(q, key))),
       };
     }
-  }
+  };
+}
 
-  const title = surveyId ? `${project.name} ${surveys[0]?.name}` : project.name;
-  const taken = (await loadExports(db, project.id)).map(nameOf);
-  const records = formats.map((format) => ({
-    id: request.newId(),
-    projectId: project.id,
-    surveyId: surveyId ?? null,
+/** Streams from the store to files. Transects with no points make none, but a watch with no birds is a result. */
+export async function exportSurveys(
+  db: Database,
+  files: FileStore,
+  request: ExportRequest,
+): Promise<ExportRecord[]> {
+  const { project, surveyId, formats, dialect, now } = request;
+  const findings = await loadFindings(db, project, surveyId);
+  const { surveys, flights } = findings;
+  const hasPoints = surveys.some(({ pointCount }) => pointCount > 0);
+  const hasWatches = surveys.some(({ kind }) => kind === 'watch');
+  const transects = pointStreams(db, findings, formats.length, request);
+  const output = (format: Output['format'], chunks: Chunks, part?: string): Output => ({
     format,
-    filePath: `${exportFolder(project.id)}/${fileName(title, now, format, taken)}`,
-    sizeBytes: 0,
-    createdAt: now.at,
-    offsetMin: now.offsetMin,
-  }));
+    part,
+    write: (path) => writeFile(files, path, chunks),
+  });
 
-  try {
-    for (const record of records) {
-      const chunks =
-        record.format === 'csv' ? writeCsv(transects(), request.dialect) : writeKml(project, transects());
-      record.sizeBytes = await writeFile(files, record.filePath, chunks);
-    }
-    await addExports(db, records);
-    return records;
-  } catch (error) {
-    await Promise.allSettled(records.map(({ filePath }) => files.remove(filePath)));
-    throw error;
-  }
+  const outputs: Record<ExportRequest['formats'][number], () => Output[]> = {
+    csv: () => [
+      ...(hasPoints ? [output('csv', writeCsv(transects(), dialect))] : []),
+      ...(hasWatches ? [flightBandTable, tallyTable, weatherTable, effortTable] : [])
+        .map((build) => build(findings, now.at))
+        .map((table) => output('csv', writeCsvTable(table, dialect), table.name)),
+    ],
+    kml: () =>
+      hasPoints || flights.length > 0
+        ? [output('kml', writeKml(project, transects(), flights, flightLineTable(findings)))]
+        : [],
+  };
+  const title = surveyId ? `${project.name} ${surveys[0]?.name}` : project.name;
+  return keepExports(
+    db,
+    files,
+    { ...request, title },
+    formats.flatMap((format) => outputs[format]()),
+  );
 }

@@ -12,6 +12,8 @@ interface Props {
   title: string;
   form: Pick<SchemaForm<unknown>, 'changed' | 'errors' | 'submit'>;
   submitLabel?: string;
+  /** A lesser action, beside the main one. */
+  beside?: ReactNode;
   onDelete?: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -22,6 +24,7 @@ export function FormSheet({
   title,
   form,
   submitLabel = 'Save',
+  beside,
   onDelete,
   onClose,
   children,
@@ -43,6 +46,7 @@ export function FormSheet({
             }
           />
           <View style={layout.row}>
+            {beside}
             {onDelete && <Button large kind="danger" label="Delete" onPress={onDelete} style={layout.fill} />}
             <Button large label={submitLabel} onPress={form.submit} style={layout.main} />
           </View>

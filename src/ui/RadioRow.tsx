@@ -17,6 +17,17 @@ interface Props {
   colour?: string;
 }
 
+export function RadioMark({ colour, selected }: Pick<Props, 'colour' | 'selected'>): ReactElement {
+  const { action } = useTheme();
+  return (
+    <View
+      style={[styles.ring, { borderColor: colour ?? action }, colour !== undefined && styles.colouredRing]}
+    >
+      {selected && <View style={[styles.dot, { backgroundColor: colour ?? action }]} />}
+    </View>
+  );
+}
+
 /** One option per line. Put them in a `View` with `role="radiogroup"`. */
 export function RadioRow({ label, detail, hint, selected, onPress, colour }: Props): ReactElement {
   const theme = useTheme();
@@ -30,9 +41,7 @@ export function RadioRow({ label, detail, hint, selected, onPress, colour }: Pro
       onPress={onPress}
       style={[styles.row, selected && { backgroundColor: `${accent}26` }]}
     >
-      <View style={[styles.ring, { borderColor: accent }, colour !== undefined && styles.colouredRing]}>
-        {selected && <View style={[styles.dot, { backgroundColor: accent }]} />}
-      </View>
+      <RadioMark colour={colour} selected={selected} />
       <View style={styles.words}>
         <View style={styles.line}>
           <Text variant="label">{label}</Text>

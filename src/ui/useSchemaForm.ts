@@ -21,6 +21,7 @@ export function useSchemaForm<Values extends object, Output>(
   schema: z.ZodType<Output, Values>,
   initial: NoInfer<Values>,
   onSubmit: (output: Output) => void,
+  onChange?: (values: Values) => void,
 ): SchemaForm<Values> {
   const [defaultValues] = useState(initial as Record<string, unknown>);
   const form = useForm({
@@ -35,14 +36,19 @@ export function useSchemaForm<Values extends object, Output>(
   const issues = (attempted && schema.safeParse(values).error?.issues) || [];
   const errors = Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]).reverse());
 
+  function change(changes: object): void {
+    for (const [name, value] of Object.entries(changes)) form.setFieldValue(name, value);
+    onChange?.(form.state.values as Values);
+  }
+
   return {
     values: values as Values,
     errors,
     changed: JSON.stringify(values) !== JSON.stringify(defaultValues),
-    change: (changes) => Object.entries(changes).forEach(([name, value]) => form.setFieldValue(name, value)),
+    change,
     field: (name) => ({
       value: values[name] as string,
-      onChangeText: (text) => form.setFieldValue(name as string, text),
+      onChangeText: (text) => change({ [name]: text }),
       error: errors[name],
     }),
     submit: () => void form.handleSubmit(),

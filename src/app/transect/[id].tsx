@@ -6,6 +6,6 @@ import { TransectScreen } from '../../features/transect';
 export { CrashScreen as ErrorBoundary } from '../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <TransectScreen key={id} surveyId={id} />;
+  const { id, open } = useLocalSearchParams<{ id: string; open?: string }>();
+  return <TransectScreen key={id} surveyId={id} open={open} />;
 }

@@ -25,6 +25,26 @@ export function speciesId({ key, scientificName, commonName }: SpeciesRef): stri
   return key === null ? `name:${normaliseName(scientificName || commonName)}` : `key:${key}`;
 }
 
+/** A species as a record's own columns hold it. */
+export interface SpeciesColumns extends Omit<SpeciesRef, 'key'> {
+  /** `speciesId()` of the species: what makes two records the same bird in a report. */
+  speciesId: string;
+  speciesKey: number | null;
+}
+
+export function toColumns(ref: SpeciesRef): SpeciesColumns {
+  return {
+    speciesId: speciesId(ref),
+    speciesKey: ref.key,
+    scientificName: ref.scientificName,
+    commonName: ref.commonName,
+  };
+}
+
+export function fromColumns({ speciesKey, scientificName, commonName }: SpeciesColumns): SpeciesRef {
+  return { key: speciesKey, scientificName, commonName };
+}
+
 export function speciesName({ commonName, scientificName }: Omit<SpeciesRef, 'key'>): string {
   return commonName || scientificName;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
+import { formatBytes } from '../../domain/numbers';
 import { formatClock, formatDay } from '../../domain/time';
 import { files } from '../../platform/files';
 import { sharing } from '../../platform/sharing';
@@ -15,7 +16,7 @@ import { Text } from '../../ui/Text';
 
 const report = (error: Error): void => showBanner(`Not shared. ${error.message}`);
 
-/** One export: its file, or its two. */
+/** One export: its file or files. */
 export function ExportFiles({
   records,
   subject,
@@ -48,7 +49,7 @@ export function ExportFiles({
               <Text
                 variant="caption"
                 tone="muted"
-              >{`${formatDay(made)} ${formatClock(made)} · ${Math.ceil(record.sizeBytes / 1000)} kB`}</Text>
+              >{`${formatDay(made)} ${formatClock(made)} · ${formatBytes(record.sizeBytes)}`}</Text>
             </View>
             <Button
               kind="plain"

@@ -5,9 +5,11 @@ import { useProject } from '../../data/useProject';
 import { useSaveSettings, useSettings } from '../../data/useSettings';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
+import { files } from '../../platform/files';
 import { countDrafts } from '../../store/drafts';
 import { loadExports, loadSurveysInScope } from '../../store/exports';
 import { drafts, exportRecords } from '../../store/schema';
+import { exportSurveys } from '../../transfer/exportSurveys';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipRow } from '../../ui/Chip';
@@ -16,6 +18,7 @@ import { Missing } from '../../ui/Missing';
 import { Notice } from '../../ui/Notice';
 import { RadioRow } from '../../ui/RadioRow';
 import { Screen } from '../../ui/Screen';
+import { TaskNotice } from '../../ui/TaskNotice';
 import { Text } from '../../ui/Text';
 import { ExportFiles } from './ExportFiles';
 import { ScopeChoice } from './ScopeChoice';
@@ -36,7 +39,7 @@ export function ExportScreen({
   const saveSettings = useSaveSettings();
   const [surveyId, setSurveyId] = useState(given);
   const [choice, setChoice] = useState<Choice>('CSV');
-  const { run, cancel, percent, made } = useExport();
+  const { run, task, made } = useExport();
   const surveys =
     useStoreQuery(['export-scope', projectId], [], (db) => loadSurveysInScope(db, { projectId }), {
       gcTime: 0,
@@ -53,32 +56,33 @@ export function ExportScreen({
 
   return (
     <Screen
+      // Back to the top, where the new files are.
+      key={made?.[0]?.id}
       title="Export"
       subtitle={project.name}
       back={`/project/${projectId}`}
       footer={
         <View style={[layout.fill, layout.stack]}>
           {made?.length === 0 && <Notice message="Nothing to export: there are no points here yet." />}
-          {fresh.length > 0 && <ExportFiles records={fresh} subject={project.name} />}
-          {percent === null ? (
+          <TaskNotice doing="Writing" task={task} />
+          {task.percent === null && (
             <Button
               large
               label="Export"
-              onPress={() => run({ project, surveyId, formats: FORMATS[choice] })}
-            />
-          ) : (
-            <Notice
-              kind="info"
-              message={`Writing… ${percent}%`}
-              action={{ label: 'Cancel', onPress: cancel }}
+              onPress={() =>
+                run((db, circumstances) =>
+                  exportSurveys(db, files, { ...circumstances, project, surveyId, formats: FORMATS[choice] }),
+                )
+              }
             />
           )}
         </View>
       }
     >
+      {fresh.length > 0 && <ExportFiles records={fresh} subject={project.name} />}
       {!!draftCount && (
         <Notice
-          message={`${countOf(draftCount, 'parked sighting')} will be left out. Open the transect to complete ${draftCount === 1 ? 'it' : 'them'}.`}
+          message={`${countOf(draftCount, 'parked sighting')} will be left out. Open the survey to complete ${draftCount === 1 ? 'it' : 'them'}.`}
         />
       )}
       <ScopeChoice surveys={surveys} surveyId={surveyId} onChange={setSurveyId} />

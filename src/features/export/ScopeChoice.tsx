@@ -1,42 +1,50 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { countOf } from '../../domain/numbers';
+import type { CountedSurvey } from '../../domain/findings';
+import { countOf, sumOf } from '../../domain/numbers';
+import { formatSpan } from '../../domain/survey';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { RadioRow } from '../../ui/RadioRow';
 import { Sheet } from '../../ui/Sheet';
 
-interface Option {
-  id: string;
-  name: string;
-  pointCount: number;
-}
-
 interface Props {
   /** Oldest first. */
-  surveys: Option[];
+  surveys: CountedSurvey[];
   surveyId: string | undefined;
   onChange: (surveyId: string | undefined) => void;
 }
 
-/** The whole project, or one transect: the newest unless another is picked. */
+function contentsOf(surveys: CountedSurvey[]): string {
+  const points = countOf(
+    sumOf(surveys, ({ pointCount }) => pointCount),
+    'point',
+  );
+  const flights = countOf(
+    sumOf(surveys, ({ flightCount }) => flightCount),
+    'flight',
+  );
+  return surveys.some(({ kind }) => kind === 'watch') ? `${points}, ${flights}` : points;
+}
+
+/** The whole project, or one survey: the newest unless another is picked. */
 export function ScopeChoice({ surveys, surveyId, onChange }: Props): ReactElement {
   const [picking, setPicking] = useState(false);
   const offered = surveys.find(({ id }) => id === surveyId) ?? surveys.at(-1);
-  const total = surveys.reduce((sum, { pointCount }) => sum + pointCount, 0);
 
-  function option({ id, name, pointCount }: Option): ReactElement {
+  function option(survey: CountedSurvey): ReactElement {
     const pick = (): void => {
-      onChange(id);
+      onChange(survey.id);
       setPicking(false);
     };
     return (
       <RadioRow
-        label={name}
-        detail={countOf(pointCount, 'point')}
-        selected={id === surveyId}
+        label={survey.name}
+        detail={contentsOf([survey])}
+        hint={formatSpan(survey)}
+        selected={survey.id === surveyId}
         onPress={pick}
       />
     );
@@ -47,19 +55,20 @@ export function ScopeChoice({ surveys, surveyId, onChange }: Props): ReactElemen
       <View role="radiogroup" aria-label="Scope">
         <RadioRow
           label="Whole project"
-          detail={countOf(total, 'point')}
+          detail={contentsOf(surveys)}
           selected={!surveyId}
           onPress={() => onChange(undefined)}
         />
         {offered && option(offered)}
       </View>
       {surveys.length > 1 && (
-        <Button kind="plain" label="Choose another transect" onPress={() => setPicking(true)} />
+        <Button kind="plain" label="Choose another survey" onPress={() => setPicking(true)} />
       )}
       {picking && (
-        <Sheet title="Which transect?" scroll={false} onClose={() => setPicking(false)}>
+        <Sheet title="Which survey?" scroll={false} onClose={() => setPicking(false)}>
           <FlatList
             data={[...surveys].reverse()}
+            keyExtractor={({ id }) => id}
             contentContainerStyle={layout.list}
             renderItem={({ item }) => option(item)}
           />

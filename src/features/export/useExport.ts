@@ -1,58 +1,41 @@
 import { getLocales } from 'expo-localization';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
-import { useDatabase } from '../../data/DataProvider';
 import { useSettings } from '../../data/useSettings';
+import { useTask, type Task } from '../../data/useTask';
 import { STANDARD_CSV } from '../../formats/csv';
 import { newId, now } from '../../platform/device';
-import { files } from '../../platform/files';
 import { sharing } from '../../platform/sharing';
+import type { Database } from '../../store/database';
 import type { ExportRecord } from '../../store/exports';
-import { exportSurveys, type ExportRequest } from '../../transfer/exportSurveys';
-import { showBanner } from '../../ui/overlays';
+import type { ExportRequest } from '../../transfer/exportSurveys';
 
-interface Exporter {
-  run: (what: Pick<ExportRequest, 'project' | 'surveyId' | 'formats'>) => Promise<void>;
-  cancel: () => void;
-  /** Null unless an export is running. */
-  percent: number | null;
+type Circumstances = Pick<ExportRequest, 'dialect' | 'now' | 'newId' | 'signal' | 'onProgress'>;
+
+export interface Exporter {
+  run: (write: (db: Database, circumstances: Circumstances) => Promise<ExportRecord[]>) => void;
+  task: Task;
   /** The files of the last run: none if there was nothing to export. */
   made: ExportRecord[] | null;
 }
 
+/** Makes files. A browser downloads them at once. */
 export function useExport(): Exporter {
-  const db = useDatabase();
   const { csvStyle } = useSettings();
-  const running = useRef<AbortController>(null);
-  const [percent, setPercent] = useState<number | null>(null);
+  const task = useTask();
   const [made, setMade] = useState<ExportRecord[] | null>(null);
+  const dialect =
+    csvStyle === 'excel'
+      ? { byteOrderMark: true, decimalComma: getLocales()[0].decimalSeparator === ',' }
+      : STANDARD_CSV;
 
-  const run: Exporter['run'] = async (what) => {
-    if (running.current) return;
-    const { signal } = (running.current = new AbortController());
-    const dialect =
-      csvStyle === 'excel'
-        ? { byteOrderMark: true, decimalComma: getLocales()[0].decimalSeparator === ',' }
-        : STANDARD_CSV;
-    setMade(null);
-    try {
-      const records = await exportSurveys(db, files, {
-        ...what,
-        dialect,
-        now: now(),
-        newId,
-        signal,
-        onProgress: (share) => setPercent(Math.floor(share * 100)),
-      });
+  const run: Exporter['run'] = (write) =>
+    task.run('Not exported.', async (db, progress) => {
+      setMade(null);
+      const records = await write(db, { ...progress, dialect, now: now(), newId });
       setMade(records);
       if (sharing.verb === 'Download') for (const { filePath } of records) await sharing.share(filePath);
-    } catch (error) {
-      if (!signal.aborted) showBanner(`Not exported. ${(error as Error).message}`);
-    } finally {
-      running.current = null;
-      setPercent(null);
-    }
-  };
+    });
 
-  return { run, cancel: () => running.current?.abort(), percent, made };
+  return { run, task, made };
 }

@@ -4,15 +4,19 @@ import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useDatabase } from '../../data/DataProvider';
+import { useSite } from '../../data/useSite';
 import { dependsOn } from '../../data/useStoreQuery';
 import { formatLength } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
-import { formatSpan } from '../../domain/survey';
+import { positionsOf } from '../../domain/shapes';
+import { effortMs, formatSpan, stateOf } from '../../domain/survey';
+import { formatSixtieths, MINUTE_MS } from '../../domain/time';
+import { isArc, viewshedOf, type VantagePoint } from '../../domain/vantagePoint';
 import { MiniMap } from '../../map/MiniMap';
 import { now } from '../../platform/device';
 import { HISTORY_PAGE, loadHistory, type HistoryEntry } from '../../store/history';
-import { observations, periods, projects, surveys, tracks } from '../../store/schema';
+import { flights as flightsTable, observations, projects, surveys, tracks } from '../../store/schema';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,12 +27,13 @@ import { Touchable } from '../../ui/Touchable';
 
 export function History({ project, header }: { project: Project; header: ReactElement }): ReactElement {
   const db = useDatabase();
+  const vantagePoints = useSite(project.id)?.vantagePoints;
   const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
     queryKey: ['history', project.id, project.updatedAt],
     queryFn: ({ pageParam }) => loadHistory(db, project, pageParam),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.length === HISTORY_PAGE ? offset + HISTORY_PAGE : null),
-    meta: dependsOn([projects, surveys, periods, observations, tracks]),
+    meta: dependsOn([projects, surveys, flightsTable, observations, tracks]),
     // Behind the map it would be read again with every fix.
     enabled: useIsFocused(),
   });
@@ -37,7 +42,10 @@ export function History({ project, header }: { project: Project; header: ReactEl
     <FlatList
       data={data?.pages.flat()}
       keyExtractor={({ survey }) => survey.id}
-      renderItem={({ item }) => <SurveyCard {...item} />}
+      renderItem={({ item }) => (
+        <SurveyCard {...item} point={vantagePoints?.find(({ id }) => id === item.survey.vantagePointId)} />
+      )}
+      extraData={vantagePoints}
       onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       contentContainerStyle={layout.list}
       ListHeaderComponent={header}
@@ -55,25 +63,37 @@ export function History({ project, header }: { project: Project; header: ReactEl
 
 function SurveyCard({
   survey,
-  paused,
-  endOffsetMin,
   pointCount,
+  flightCount,
+  unfinishedCount,
   lengthM,
   sketch,
   points,
-}: HistoryEntry): ReactElement {
-  const state = paused ? 'paused' : survey.status;
-  const span = formatSpan(survey, endOffsetMin, now());
-  const totals = [countOf(pointCount, 'point'), lengthM > 0 && formatLength(lengthM)]
-    .filter(Boolean)
-    .join(' · ');
+  flights,
+  point,
+}: HistoryEntry & { point?: VantagePoint }): ReactElement {
+  const state = stateOf(survey);
+  const span = formatSpan(survey, now());
+  const figures =
+    survey.kind === 'watch'
+      ? [
+          countOf(flightCount, 'flight'),
+          `${formatSixtieths(effortMs(survey.periods, now().at) / MINUTE_MS)} h`,
+          unfinishedCount > 0 && `${unfinishedCount} unfinished`,
+        ]
+      : [countOf(pointCount, 'point'), lengthM > 0 && formatLength(lengthM)];
+  const totals = figures.filter(Boolean).join(' · ');
+  const outline =
+    point && isArc(point.viewshed)
+      ? [positionsOf(viewshedOf(point))]
+      : [...sketch, ...flights.map(({ line }) => line)];
   return (
     <Touchable
       label={`${survey.name}, ${state}, ${span}, ${totals}`}
-      onPress={() => router.push(`/transect/${survey.id}`)}
+      onPress={() => router.push(`/${survey.kind}/${survey.id}`)}
     >
       <Card style={[layout.centredRow, { gap: space.md }]}>
-        <MiniMap sketch={sketch} points={points} />
+        <MiniMap sketch={outline} points={points} flights={flights} />
         <View style={layout.fill}>
           <View style={layout.centredRow}>
             <Text variant="heading" numberOfLines={2} style={layout.shrink}>

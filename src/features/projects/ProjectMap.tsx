@@ -3,25 +3,29 @@ import { useMemo, type ReactElement } from 'react';
 import { useScene } from '../../data/useSite';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Project } from '../../domain/project';
-import { pointFeatures } from '../../map/features';
+import { flightFeatures, pointFeatures } from '../../map/features';
 import { FittedMap } from '../../map/FittedMap';
-import { loadMapPoints } from '../../store/history';
-import { observations } from '../../store/schema';
+import { loadMapFlights, loadMapPoints } from '../../store/history';
+import { flights, observations } from '../../store/schema';
 import { EmptyState } from '../../ui/EmptyState';
 
 export function ProjectMap({ project }: { project: Project }): ReactElement | null {
   const scene = useScene(project);
-  const points = useStoreQuery(
-    ['project-points', project.id],
-    [observations],
-    (db) => loadMapPoints(db, project),
+  const birds = useStoreQuery(
+    ['project-birds', project.id],
+    [observations, flights],
+    async (db) => ({ points: await loadMapPoints(db, project), lines: await loadMapFlights(db, project) }),
     { gcTime: 0, structuralSharing: false },
   ).data;
   const view = useMemo(
     () =>
-      points &&
-      scene && { scene, data: { points: pointFeatures(points) }, focus: [...scene.extent, ...points] },
-    [points, scene],
+      birds &&
+      scene && {
+        scene,
+        data: { points: pointFeatures(birds.points), flights: flightFeatures(birds.lines) },
+        focus: [...scene.extent, ...birds.points, ...birds.lines.flatMap(({ line }) => line.slice(-1))],
+      },
+    [birds, scene],
   );
   if (!view) return null;
   if (view.focus.length === 0)

@@ -62,7 +62,10 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   const [swiping, setSwiping] = useState(false);
   const present = now();
   const last = { ...present, at: project.lastActivityAt };
-  const transects = countOf(project.transectCount, 'transect');
+  const transects = [
+    countOf(project.transectCount, 'transect'),
+    ...(project.watchCount > 0 ? [countOf(project.watchCount, 'watch', 'watches')] : []),
+  ].join(', ');
 
   async function askToDelete(): Promise<void> {
     const message = `This removes its ${transects}, all their points and tracks, and its exported files. It cannot be undone.`;

@@ -1,7 +1,8 @@
 import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useSite } from '../../data/useSite';
 import { formatRange } from '../../domain/bands';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
@@ -12,12 +13,15 @@ import { Row } from '../../ui/Row';
 import { Screen, type ScreenProps } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
-import { useStartTransect } from '../transect';
+import { useStartTransect } from '../survey';
+import { StartWatchSheet } from '../watch';
 import { History } from './History';
 import { ProjectMap } from './ProjectMap';
 
 export function SurveysTab({ project, frame }: { project: Project; frame: ScreenProps }): ReactElement {
   const start = useStartTransect(project.id);
+  const vantagePoints = useSite(project.id)?.vantagePoints ?? [];
+  const [planning, setPlanning] = useState(false);
   const wide = useWide();
   const focused = useIsFocused();
   return (
@@ -30,9 +34,12 @@ export function SurveysTab({ project, frame }: { project: Project; frame: Screen
             kind="outline"
             label="Export"
             onPress={() => router.push(`/project/${project.id}/export`)}
-            style={layout.fill}
+            style={vantagePoints.length === 0 && layout.fill}
           />
           <Button large label="Start transect" onPress={start} style={layout.main} />
+          {vantagePoints.length > 0 && (
+            <Button large label="Start watch" onPress={() => setPlanning(true)} style={layout.main} />
+          )}
         </>
       }
     >
@@ -42,6 +49,9 @@ export function SurveysTab({ project, frame }: { project: Project; frame: Screen
         </View>
         {wide && focused && <ProjectMap project={project} />}
       </View>
+      {planning && (
+        <StartWatchSheet project={project} vantagePoints={vantagePoints} onClose={() => setPlanning(false)} />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { bandForHeight, type HeightBand } from '../../domain/bands';
 import { parseDecimal } from '../../domain/numbers';
 import { layout } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
+import { RemarkFields } from './RemarkFields';
 import type { FormPart } from './useRecordForm';
 
 export function DetailFields({
@@ -39,13 +40,7 @@ export function DetailFields({
           containerStyle={layout.fill}
         />
       </View>
-      <TextField
-        label="Age/sex"
-        autoCapitalize="none"
-        value={values.ageSex}
-        onChangeText={(ageSex) => change({ ageSex })}
-      />
-      <TextField label="Notes" multiline value={values.notes} onChangeText={(notes) => change({ notes })} />
+      <RemarkFields values={values} change={change} />
     </>
   );
 }

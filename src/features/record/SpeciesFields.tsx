@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, Keyboard, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../ui/layout';
+import type { RecordValues } from '../../domain/draft';
 import { MAX_COUNT } from '../../domain/observation';
 import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
 import type { SpeciesFinder } from '../../domain/species/search';
@@ -10,18 +11,21 @@ import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { FieldError, TextField } from '../../ui/TextField';
 import { space, target } from '../../ui/theme';
-import type { FormPart } from './useRecordForm';
 
 const SUGGESTIONS = 8;
 
+type Values = Pick<RecordValues, 'speciesText' | 'species' | 'count'>;
+
+interface Props {
+  values: Values;
+  errors: { speciesText?: string; count?: string };
+  change: (changes: Partial<Values>) => void;
+  finder: SpeciesFinder;
+  chips: SpeciesRef[];
+}
+
 /** Suggestions take the chips' own row, so nothing below moves while the user types. */
-export function SpeciesFields({
-  values,
-  errors,
-  change,
-  finder,
-  chips,
-}: FormPart & { finder: SpeciesFinder; chips: SpeciesRef[] }): ReactElement {
+export function SpeciesFields({ values, errors, change, finder, chips }: Props): ReactElement {
   const query = values.species ? '' : values.speciesText.trim();
   const offered = useMemo(() => (query ? finder.search(query, SUGGESTIONS) : chips), [query, finder, chips]);
   const chosenId = values.species && speciesId(values.species);

@@ -35,14 +35,17 @@ function atCurrentFix(): Partial<RecordValues> {
   return fix ? { place: placeAtFix(fix), fixWarning: fixWarning(fix, now().at) } : {};
 }
 
-function atPosition(bird: Position): Partial<RecordValues> {
+function atPosition(bird: Position, standpoint?: Position): Partial<RecordValues> {
   const fix = currentFix();
-  const { place, distanceM } = placeByHand(bird, fix && !fixWarning(fix, now().at) ? fix : null);
+  const { place, distanceM } = placeByHand(
+    bird,
+    standpoint ?? (fix && !fixWarning(fix, now().at) ? fix : null),
+  );
   return { place, distanceM: numberText(distanceM) };
 }
 
 /** Opens the record form. The first tap stores the time and place, and the form does not wait for that. */
-export function useRecorder(surveyId: string): Recorder {
+export function useRecorder(surveyId: string, standpoint?: Position): Recorder {
   const stored = useStoreQuery(['drafts', surveyId], [drafts], (db) => loadDrafts(db, surveyId), {
     gcTime: 0,
   }).data;
@@ -79,7 +82,7 @@ export function useRecorder(surveyId: string): Recorder {
     open,
     parked: stored?.filter(({ id, parked }) => parked && id !== open?.id) ?? [],
     addPoint: () => begin(atCurrentFix()),
-    addPointAt: (position) => begin(atPosition(position)),
+    addPointAt: (position) => begin(atPosition(position, standpoint)),
     sameAgain: last
       ? () => begin({ ...repeatValues(last.observation, last.bands), ...atCurrentFix() })
       : null,

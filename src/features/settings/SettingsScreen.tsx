@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { useSaveSettings, useSettings } from '../../data/useSettings';
 import { Card } from '../../ui/Card';
+import { Choices } from '../../ui/Choices';
 import { Row, SwitchRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -40,9 +41,16 @@ export function SettingsScreen(): ReactElement {
         />
         <SwitchRow
           label="Keep the screen awake"
-          detail="During a transect. It uses more battery."
+          detail="During a transect, as it always is in a watch. It uses more battery."
           value={settings.keepAwake}
           onChange={(keepAwake) => save({ keepAwake })}
+        />
+        <Choices
+          label="Buzz during a timed flight, every"
+          options={[10, 15, 20, 30, 60, 0]}
+          nameOf={(seconds) => (seconds ? `${seconds} s` : 'never')}
+          value={settings.buzzSeconds}
+          onChange={(buzzSeconds) => save({ buzzSeconds })}
         />
       </Card>
       <Card title="Your findings stay here">

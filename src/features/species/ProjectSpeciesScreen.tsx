@@ -9,7 +9,7 @@ import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/re
 import { now } from '../../platform/device';
 import { setTargetSpecies } from '../../store/projects';
 import { assignSpecies, loadFreeText, type FreeText } from '../../store/recordedSpecies';
-import { observations } from '../../store/schema';
+import { flights, observations, tallies } from '../../store/schema';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
@@ -60,7 +60,7 @@ export function ProjectSpeciesScreen({ projectId }: { projectId: string }): Reac
 }
 
 function TypedNames({ projectId }: { projectId: string }): ReactElement {
-  const names = useStoreQuery(['free-text', projectId], [observations], (db) =>
+  const names = useStoreQuery(['free-text', projectId], [observations, flights, tallies], (db) =>
     loadFreeText(db, projectId),
   ).data;
   const [open, setOpen] = useState<FreeText>();

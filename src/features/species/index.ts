@@ -1,3 +1,4 @@
 export { ProjectSpeciesScreen } from './ProjectSpeciesScreen';
 export { SpeciesScreen } from './SpeciesScreen';
-export { useSurveySpecies } from './useSpecies';
+export { SpeciesPicker } from './SpeciesPicker';
+export { useSurveySpecies, type SurveySpecies } from './useSpecies';

@@ -12,7 +12,7 @@ import {
   type SpeciesIndex,
 } from '../../domain/species/search';
 import { loadEarlierSpecies, loadSurveySpecies } from '../../store/recordedSpecies';
-import { observations, species } from '../../store/schema';
+import { flights, observations, species, tallies } from '../../store/schema';
 import { loadSpeciesList } from '../../store/species';
 
 const EARLIER_CHIPS = 8;
@@ -28,11 +28,13 @@ export function useSpeciesIndex(): SpeciesIndex | undefined {
   ).data;
 }
 
+export interface SurveySpecies {
+  finder: SpeciesFinder;
+  chips: SpeciesRef[];
+}
+
 /** Chips are the targets, then those of earlier surveys, then this survey's new ones: so none moves during it. */
-export function useSurveySpecies(
-  project: Project,
-  surveyId: string,
-): { finder: SpeciesFinder; chips: SpeciesRef[] } | null {
+export function useSurveySpecies(project: Project, surveyId: string): SurveySpecies | null {
   const index = useSpeciesIndex();
   const earlier = useStoreQuery(
     ['earlier-species', surveyId],
@@ -40,7 +42,7 @@ export function useSurveySpecies(
     (db) => loadEarlierSpecies(db, project.id, surveyId),
     { gcTime: 0 },
   ).data;
-  const current = useStoreQuery(['survey-species', surveyId], [observations], (db) =>
+  const current = useStoreQuery(['survey-species', surveyId], [observations, flights, tallies], (db) =>
     loadSurveySpecies(db, surveyId),
   ).data;
   const targets = project.targetSpecies;

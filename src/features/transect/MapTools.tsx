@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { formatLength } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
-import { effortMs, stateOf, type TimedSurvey } from '../../domain/survey';
-import { formatClock, formatElapsed } from '../../domain/time';
+import { effortMs, stateOf, type Survey } from '../../domain/survey';
+import { formatElapsed } from '../../domain/time';
 import { tracks } from '../../store/schema';
 import { loadTrackSummary } from '../../store/tracks';
 import { IconButton } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
+
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
 import { LocationNotice } from '../location';
 import type { Recorder } from '../record';
+import { ParkedChips } from '../survey';
 
 interface Props {
-  survey: TimedSurvey;
+  survey: Survey;
   pointCount: number;
   recorder: Recorder;
   onList: (() => void) | null;
@@ -34,13 +35,7 @@ export function MapTools({ survey, pointCount, recorder, onList, onDetails, onPa
         {state === 'paused' && <Notice message="Paused: no track is recorded, and the time is not effort." />}
         {state === 'finished' && <Totals survey={survey} pointCount={pointCount} />}
         <View style={styles.parked}>
-          {recorder.parked.map((draft) => (
-            <Chip
-              key={draft.id}
-              label={`Parked ${formatClock({ at: draft.observedAt, offsetMin: draft.offsetMin })} ${draft.values.speciesText}`.trim()}
-              onPress={() => recorder.resume(draft)}
-            />
-          ))}
+          <ParkedChips recorder={recorder} />
         </View>
       </View>
       <View style={styles.buttons}>

@@ -1,19 +1,11 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { effortMs, stateOf, type TimedSurvey } from '../../domain/survey';
+import { useNow } from '../../data/useNow';
+import { effortMs, stateOf, type Survey } from '../../domain/survey';
 import { formatElapsed, MINUTE_MS } from '../../domain/time';
 import { fixWarning, type Fix } from '../../domain/track';
-import { now } from '../../platform/device';
-import { Text } from '../../ui/Text';
-import { Touchable } from '../../ui/Touchable';
 import { useCurrentFix } from '../location';
-
-interface FigureProps {
-  value: string;
-  label: string;
-  alarming?: boolean;
-}
+import { Figure, FigureRow, type FigureProps } from '../survey';
 
 /** The age of the last fix is the only true sign that tracking is alive. */
 function gpsFigure(fix: Fix | null, nowMs: number): FigureProps {
@@ -35,57 +27,25 @@ function gpsFigure(fix: Fix | null, nowMs: number): FigureProps {
   };
 }
 
-function Figure({ value, label, alarming }: FigureProps): ReactElement {
-  return (
-    <View style={styles.figure}>
-      <Text variant="figure" tone={alarming ? 'danger' : 'ink'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {value}
-      </Text>
-      <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 export function TransectHeader({
   survey,
   pointCount,
   onList,
 }: {
-  survey: TimedSurvey;
+  survey: Survey;
   pointCount: number;
   onList: () => void;
 }): ReactElement {
   const fix = useCurrentFix();
-  const [nowMs, setNowMs] = useState(() => now().at);
-  useEffect(() => {
-    const timer = setInterval(() => setNowMs(now().at), 1000);
-    return () => clearInterval(timer);
-  }, []);
+  const nowMs = useNow();
   const paused = stateOf(survey) === 'paused';
   const points = pointCount === 1 ? 'point' : 'points';
 
   return (
-    <View style={styles.row}>
+    <FigureRow>
       <Figure value={formatElapsed(effortMs(survey.periods, nowMs))} label={paused ? 'paused' : 'elapsed'} />
       <Figure {...(paused ? { value: 'Off', label: 'GPS' } : gpsFigure(fix, nowMs))} />
-      <Touchable label={`${pointCount} ${points}`} onPress={onList} style={styles.figure}>
-        <Figure value={String(pointCount)} label={points} />
-      </Touchable>
-    </View>
+      <Figure value={String(pointCount)} label={points} onPress={onList} />
+    </FigureRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    maxWidth: 356,
-    marginRight: 'auto',
-    paddingRight: 8,
-  },
-  figure: { alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,58 +1,55 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useProject } from '../../data/useProject';
 import { useSettings } from '../../data/useSettings';
 import { useStoreQuery } from '../../data/useStoreQuery';
-import { useSurvey } from '../../data/useSurvey';
+
 import type { Project } from '../../domain/project';
-import { formatSpan, stateOf, type TimedSurvey } from '../../domain/survey';
+import { formatSpan, stateOf, type Survey } from '../../domain/survey';
 import { now } from '../../platform/device';
 import { loadMapPoints } from '../../store/history';
 import { observations } from '../../store/schema';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-import { Missing } from '../../ui/Missing';
+
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { space, target, themedStyles, useWide } from '../../ui/theme';
 import { PointSheet, RecordSheets, useRecorder } from '../record';
-import { DetailsSheet } from './DetailsSheet';
+import { DetailsSheet, KeepAwake, PointList, surveyScreen, useLifecycle } from '../survey';
 import { MapTools } from './MapTools';
-import { PointList } from './PointList';
+
 import { TransectHeader } from './TransectHeader';
 import { TransectMap } from './TransectMap';
-import { useLifecycle } from './useLifecycle';
 
-export function TransectScreen({ surveyId }: { surveyId: string }): ReactElement {
-  const survey = useSurvey(surveyId);
-  const project = useProject(survey?.projectId);
-  return survey && project ? (
-    <Transect survey={survey} project={project} />
-  ) : (
-    <Missing what="transect" loading={survey !== null} />
-  );
-}
+export const TransectScreen = surveyScreen('transect', Transect);
 
-function Transect({ survey, project }: { survey: TimedSurvey; project: Project }): ReactElement {
+function Transect({
+  survey,
+  project,
+  open,
+}: {
+  survey: Survey;
+  project: Project;
+  open?: string;
+}): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const bottom = useSafeAreaInsets().bottom + space.md;
   const { keepAwake } = useSettings();
   const recorder = useRecorder(survey.id);
-  const { pause, carryOn, finish } = useLifecycle(survey.id);
+  const { pause, carryOn, finish } = useLifecycle(survey);
   const points = useStoreQuery(
     ['points', survey.id, project.updatedAt],
     [observations],
     (db) => loadMapPoints(db, project, survey.id),
     { gcTime: 0 },
   ).data;
-  const [sheet, setSheet] = useState<'list' | 'details' | null>(null);
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<'list' | 'details' | null>(open === 'details' ? open : null);
+  const [selectedId, setSelectedId] = useState(open ?? null);
 
   const state = stateOf(survey);
   const finished = state === 'finished';
@@ -72,7 +69,7 @@ function Transect({ survey, project }: { survey: TimedSurvey; project: Project }
       layout="fill"
       back={`/project/${project.id}`}
       title={survey.name}
-      subtitle={formatSpan(survey, survey.periods.at(-1)?.endOffsetMin ?? null, now())}
+      subtitle={formatSpan(survey, now())}
       header={
         finished ? undefined : <TransectHeader survey={survey} pointCount={pointCount} onList={showList} />
       }
@@ -134,7 +131,7 @@ function Transect({ survey, project }: { survey: TimedSurvey; project: Project }
           {list}
         </Sheet>
       )}
-      {sheet === 'details' && <DetailsSheet survey={survey} onClose={closeSheet} />}
+      {sheet === 'details' && <DetailsSheet survey={survey} project={project} onClose={closeSheet} />}
       {selectedId && (
         <PointSheet
           project={project}
@@ -147,11 +144,6 @@ function Transect({ survey, project }: { survey: TimedSurvey; project: Project }
       {keepAwake && state === 'active' && <KeepAwake />}
     </Screen>
   );
-}
-
-function KeepAwake(): null {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 const useStyles = themedStyles((theme) => ({

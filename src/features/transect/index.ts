@@ -1,2 +1,1 @@
 export { TransectScreen } from './TransectScreen';
-export { useStartTransect } from './useLifecycle';

@@ -35,6 +35,7 @@ describe('the same layout', () => {
       'a title, empty rows, tabs and upper case',
       `\ufeffLayout v3\r\n\r\n${LAYOUT_CSV.replace(/^.*/, (header) => header.toUpperCase()).replaceAll(',', '\t')}\t\t\n`,
     ],
+    ['a row of totals', `${LAYOUT_CSV}Total,168.755,-10.492,270,390`],
     [
       'degrees, minutes and seconds',
       'Name,Lat,Long\nT1,56°15′07.2″N,3°30′10.8″W\nT2,N 56 15.24,W 3 29.82\nTür 3,56.249° N,3.492 W',

@@ -50,6 +50,36 @@ CREATE TABLE `fixes` (
 	CONSTRAINT "fix_position" CHECK(lat between -90 and 90 and lon between -180 and 180)
 );
 --> statement-breakpoint
+CREATE TABLE `flight_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`values` text NOT NULL,
+	FOREIGN KEY (`id`) REFERENCES `flights`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `flights` (
+	`id` text PRIMARY KEY NOT NULL,
+	`survey_id` text NOT NULL,
+	`species_id` text NOT NULL,
+	`species_key` integer,
+	`scientific_name` text DEFAULT '' NOT NULL,
+	`common_name` text DEFAULT '' NOT NULL,
+	`count` integer NOT NULL,
+	`behaviour` text,
+	`age_sex` text DEFAULT '' NOT NULL,
+	`notes` text DEFAULT '' NOT NULL,
+	`started_at` integer NOT NULL,
+	`offset_min` integer NOT NULL,
+	`ended_at` integer,
+	`taps` text NOT NULL,
+	`band_times` text NOT NULL,
+	`line` text NOT NULL,
+	`alive_at` integer NOT NULL,
+	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "flight_count" CHECK(typeof(count) = 'integer' and count between 1 and 10000),
+	CONSTRAINT "flight_order" CHECK(ended_at >= started_at)
+);
+--> statement-breakpoint
+CREATE INDEX `flights_by_survey` ON `flights` (`survey_id`,`started_at`);--> statement-breakpoint
 CREATE TABLE `layers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
@@ -97,19 +127,6 @@ CREATE TABLE `observations` (
 );
 --> statement-breakpoint
 CREATE INDEX `observations_by_survey` ON `observations` (`survey_id`,`observed_at`);--> statement-breakpoint
-CREATE TABLE `periods` (
-	`survey_id` text NOT NULL,
-	`number` integer NOT NULL,
-	`started_at` integer NOT NULL,
-	`start_offset_min` integer NOT NULL,
-	`ended_at` integer,
-	`end_offset_min` integer,
-	PRIMARY KEY(`survey_id`, `number`),
-	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade,
-	CONSTRAINT "period_order" CHECK(ended_at >= started_at)
-);
---> statement-breakpoint
-CREATE UNIQUE INDEX `one_open_period` ON `periods` (`survey_id`) WHERE ended_at is null;--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -153,12 +170,18 @@ CREATE TABLE `surveys` (
 	`weather` text DEFAULT '' NOT NULL,
 	`wind_dir_deg` integer,
 	`wind_speed_ms` real,
+	`vantage_point_id` text,
+	`planned_min` integer,
+	`target_species` text DEFAULT '[]' NOT NULL,
+	`periods` text NOT NULL,
 	`started_at` integer NOT NULL,
 	`offset_min` integer NOT NULL,
 	`finished_at` integer,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`vantage_point_id`) REFERENCES `vantage_points`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT "survey_status" CHECK(status = iif(finished_at is null, 'active', 'finished')),
+	CONSTRAINT "survey_kind" CHECK(kind = iif(vantage_point_id is null, 'transect', 'watch')),
 	CONSTRAINT "survey_travel" CHECK(travel in ('walked', 'driven')),
 	CONSTRAINT "survey_wind" CHECK(wind_dir_deg between 0 and 359 and wind_speed_ms >= 0)
 );
@@ -166,6 +189,21 @@ CREATE TABLE `surveys` (
 CREATE UNIQUE INDEX `surveys_id_unique` ON `surveys` (`id`);--> statement-breakpoint
 CREATE INDEX `surveys_by_project` ON `surveys` (`project_id`,`started_at`);--> statement-breakpoint
 CREATE UNIQUE INDEX `one_active_survey` ON `surveys` (`status`) WHERE status = 'active';--> statement-breakpoint
+CREATE TABLE `tallies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`survey_id` text NOT NULL,
+	`at` integer NOT NULL,
+	`offset_min` integer NOT NULL,
+	`species_id` text NOT NULL,
+	`species_key` integer,
+	`scientific_name` text DEFAULT '' NOT NULL,
+	`common_name` text DEFAULT '' NOT NULL,
+	`count` integer NOT NULL,
+	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "tally_count" CHECK(typeof(count) = 'integer' and count between 1 and 10000)
+);
+--> statement-breakpoint
+CREATE INDEX `tallies_by_survey` ON `tallies` (`survey_id`,`at`);--> statement-breakpoint
 CREATE TABLE `tracks` (
 	`survey_key` integer PRIMARY KEY NOT NULL,
 	`summary` text NOT NULL,
@@ -194,3 +232,20 @@ CREATE TABLE `vantage_points` (
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "vantage_point_position" CHECK(lat between -90 and 90 and lon between -180 and 180)
 );
+--> statement-breakpoint
+CREATE TABLE `weather` (
+	`id` text PRIMARY KEY NOT NULL,
+	`survey_id` text NOT NULL,
+	`at` integer NOT NULL,
+	`offset_min` integer NOT NULL,
+	`wind_from` text,
+	`wind_beaufort` integer,
+	`cloud_oktas` integer,
+	`rain` text,
+	`visibility_km` real,
+	`temperature_c` real,
+	FOREIGN KEY (`survey_id`) REFERENCES `surveys`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "weather_scales" CHECK(wind_beaufort between 0 and 12 and cloud_oktas between 0 and 8 and visibility_km >= 0)
+);
+--> statement-breakpoint
+CREATE INDEX `weather_by_survey` ON `weather` (`survey_id`,`at`);

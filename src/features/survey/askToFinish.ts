@@ -1,10 +1,11 @@
 import { countOf } from '../../domain/numbers';
 import { formatClock, formatDay } from '../../domain/time';
 import { now } from '../../platform/device';
-import type { Ending, Loose } from '../../store/surveys';
+import type { Loose } from '../../store/looseEnds';
+import type { Ending } from '../../store/surveys';
 import { choose } from '../../ui/overlays';
 
-/** Raises unfinished drafts, and offers an earlier end for a transect that was left running. */
+/** Raises unfinished drafts, and offers an earlier end for a survey that was left running. */
 export async function askToFinish(
   { survey, draftCount, idleSince }: Loose,
   title: string,
@@ -14,7 +15,8 @@ export async function askToFinish(
   const lines = [
     lead,
     draftCount > 0 && `${countOf(draftCount, 'parked sighting')} will be in no export until completed.`,
-    since && `The last record or movement was ${since}. Ending there keeps the idle time out of your effort.`,
+    since &&
+      `${survey.kind === 'watch' ? 'Nothing was planned or recorded after' : 'The last record or movement was'} ${since}. Ending there keeps the idle time out of your effort.`,
   ];
   const answer = await choose({
     title,

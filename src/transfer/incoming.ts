@@ -11,24 +11,14 @@ export function refuseAbove(limitBytes: number, { sizeBytes }: PickedFile): void
     );
 }
 
-/** Into the app's own folder, a piece at a time. */
-export async function copyIn(
-  files: FileStore,
+export async function* piecesOf(
   file: PickedFile,
-  path: string,
-  progress: Progress,
-): Promise<void> {
-  const sink = await files.create(path);
-  try {
-    for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_BYTES) {
-      await reach(progress, offset / file.sizeBytes);
-      await sink.write(await file.read(offset, CHUNK_BYTES));
-    }
-  } catch (error) {
-    await sink.close().catch(() => undefined);
-    throw error;
+  progress: Progress = {},
+): AsyncGenerator<Uint8Array<ArrayBuffer>> {
+  for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_BYTES) {
+    await reach(progress, offset / file.sizeBytes);
+    yield await file.read(offset, CHUNK_BYTES);
   }
-  await sink.close();
 }
 
 export async function withSqlFile<T>(

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useStoreQuery } from '../../data/useStoreQuery';
-import { NO_ZONE_COLOUR, ZONE_COLOURS, type Turbine } from '../../domain/bands';
+import { colourOf, type Turbine } from '../../domain/bands';
 import { compassPoint } from '../../domain/direction';
 import { titleOf, zoneOfRecord, type Observation } from '../../domain/observation';
 import { formatClock } from '../../domain/time';
@@ -21,6 +21,21 @@ function describe({ observedAt, offsetMin, bandLabel, directionDeg, behaviour }:
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+export function PointRow({
+  record,
+  turbine,
+  onPress,
+}: {
+  record: Observation;
+  turbine: Turbine;
+  onPress: (id: string) => void;
+}): ReactElement {
+  const dot = <View style={[styles.dot, { backgroundColor: colourOf(zoneOfRecord(record, turbine)) }]} />;
+  return (
+    <Row label={titleOf(record)} detail={describe(record)} leading={dot} onPress={() => onPress(record.id)} />
+  );
 }
 
 export function PointList({
@@ -50,15 +65,7 @@ export function PointList({
           />
         )
       }
-      renderItem={({ item }) => {
-        const zone = zoneOfRecord(item, turbine);
-        const dot = (
-          <View style={[styles.dot, { backgroundColor: zone ? ZONE_COLOURS[zone] : NO_ZONE_COLOUR }]} />
-        );
-        return (
-          <Row label={titleOf(item)} detail={describe(item)} leading={dot} onPress={() => onPress(item.id)} />
-        );
-      }}
+      renderItem={({ item }) => <PointRow record={item} turbine={turbine} onPress={onPress} />}
     />
   );
 }

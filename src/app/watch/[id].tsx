@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { WatchScreen } from '../../features/watch';
+
+export { CrashScreen as ErrorBoundary } from '../../features/shell';
+
+export default function Route(): ReactElement {
+  const { id, open } = useLocalSearchParams<{ id: string; open?: string }>();
+  return <WatchScreen key={id} surveyId={id} open={open} />;
+}

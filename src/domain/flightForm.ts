@@ -1,0 +1,103 @@
+import { z } from 'zod';
+
+import type { HeightBand } from './bands';
+import type { ChosenBand, RecordValues } from './draft';
+import { durationS, type Flight } from './flight';
+import type { Position } from './geo';
+import { optionalNumberField } from './numbers';
+import type { Behaviour } from './observation';
+import { bandChoices, countField, NO_SPECIES, sameBand } from './recordForm';
+import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
+import { periodHolding, startOf, type Period } from './survey';
+import { formatClock } from './time';
+import { clockText, momentWithin, OUTSIDE_EFFORT } from './timesForm';
+import { clockField, nextShowing } from './typedTime';
+
+/** The flight form as the user left it. */
+export interface FlightValues extends Pick<
+  RecordValues,
+  'speciesText' | 'species' | 'count' | 'behaviour' | 'ageSex' | 'notes'
+> {
+  start: string;
+  /** Highest first. */
+  times: { band: ChosenBand; seconds: string }[];
+  line: Position[];
+}
+
+export function flightValues(flight: Flight, bands: readonly HeightBand[]): FlightValues {
+  const { bandTimes, behaviour, ageSex, notes, line } = flight;
+  return {
+    speciesText: speciesName(flight),
+    species: flight.speciesId ? fromColumns(flight) : null,
+    count: String(flight.count),
+    behaviour,
+    ageSex,
+    notes,
+    line,
+    start: flight.endedAt === null ? '' : clockText(startOf(flight)),
+    times: bandChoices(bands, ...bandTimes.map(({ band }) => band)).map((band) => ({
+      band,
+      seconds: String(bandTimes.find((time) => sameBand(band, time.band))?.seconds || ''),
+    })),
+  };
+}
+
+const fields = z.object({
+  speciesText: z.string().trim().min(1, NO_SPECIES),
+  species: z.custom<SpeciesRef | null>(),
+  count: countField,
+  behaviour: z.custom<Behaviour | null>(),
+  ageSex: z.string().trim(),
+  notes: z.string().trim(),
+  start: clockField,
+  times: z.array(
+    z.object({
+      band: z.custom<ChosenBand>(),
+      seconds: optionalNumberField({ min: 0, max: 86_400, whole: true, message: 'Give whole seconds.' }),
+    }),
+  ),
+  line: z.custom<Position[]>(),
+});
+
+/** Gives the flight as corrected. Times that the user left alone stay exactly as they were taken. */
+export function flightSchema(
+  flight: Flight,
+  periods: readonly Period[],
+  resolve: (text: string) => SpeciesRef,
+): z.ZodType<Flight, FlightValues> {
+  return fields.transform(({ speciesText, species, start, times, ...details }, context) => {
+    function refuse(path: string, message: string): never {
+      context.addIssue({ code: 'custom', path: [path], message });
+      return z.NEVER;
+    }
+    const bandTimes = times.flatMap(({ band, seconds }) => (seconds ? [{ band, seconds }] : [])).reverse();
+    const seconds = durationS({ bandTimes });
+    if (seconds === 0) return refuse('times', 'Give the seconds that it spent in at least one band.');
+    const described = { ...flight, ...details, ...toColumns(species ?? resolve(speciesText)), bandTimes };
+    const sameStart = flight.endedAt !== null && start === clockField.parse(clockText(startOf(flight)));
+    if (sameStart && seconds === durationS(flight)) return described;
+
+    const moment = sameStart ? startOf(flight) : momentWithin(periods, start);
+    if (!moment) return refuse('start', OUTSIDE_EFFORT);
+    const endedAt = moment.at + seconds * 1000;
+    if (!periodHolding(periods, moment.at, endedAt))
+      return refuse('times', 'These seconds run past the end of the watch, or into a break.');
+    return { ...described, startedAt: moment.at, offsetMin: moment.offsetMin, endedAt };
+  });
+}
+
+/** When an interrupted flight ended: after its last tap, and no later than `latestMs`. */
+export function lostAtSchema(
+  flight: Flight,
+  latestMs: number,
+): z.ZodType<{ time: number }, { time: string }> {
+  const lastTap = { at: flight.taps.at(-1)?.at ?? flight.startedAt, offsetMin: flight.offsetMin };
+  const range = [lastTap, { ...lastTap, at: latestMs }].map((moment) =>
+    formatClock(moment, { seconds: true }),
+  );
+  return z.object({
+    time: clockField
+      .transform((clockMs) => nextShowing(clockMs, lastTap).at)
+      .refine((at) => at <= latestMs, `It must be between ${range.join(' and ')}.`),
+  });
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { optionalNumberField } from './numbers';
+import type { Period } from './survey';
+import { HOUR_MS, type Moment } from './time';
+import { clockText, momentWithin, OUTSIDE_EFFORT } from './timesForm';
+import { clockField } from './typedTime';
+
+export const WINDS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW', 'variable'] as const;
+export const RAINS = ['none', 'drizzle', 'showers', 'rain', 'heavy rain', 'snow'] as const;
+
+/** Whatever was not noted is null. */
+export interface Weather extends Moment {
+  id: string;
+  surveyId: string;
+  windFrom: (typeof WINDS)[number] | null;
+  windBeaufort: number | null;
+  cloudOktas: number | null;
+  rain: (typeof RAINS)[number] | null;
+  visibilityKm: number | null;
+  temperatureC: number | null;
+}
+
+const UNKNOWN = {
+  windFrom: null,
+  windBeaufort: null,
+  cloudOktas: null,
+  rain: null,
+  visibilityKm: null,
+  temperatureC: null,
+};
+
+/** A new note starts as a copy of the last. */
+export function nextWeather(
+  id: string,
+  surveyId: string,
+  { at, offsetMin }: Moment,
+  last?: Weather,
+): Weather {
+  return { ...UNKNOWN, ...last, id, surveyId, at, offsetMin };
+}
+
+/** At the start, and then each hour. */
+export function isWeatherDue(last: Weather | undefined, nowMs: number): boolean {
+  return !last || nowMs - last.at >= HOUR_MS;
+}
+
+export function describeWeather({
+  windFrom,
+  windBeaufort,
+  cloudOktas,
+  rain,
+  visibilityKm,
+  temperatureC,
+}: Weather): string {
+  const wind = [windFrom, windBeaufort === null ? null : `force ${windBeaufort}`].filter(Boolean).join(' ');
+  return [
+    wind && `wind ${wind}`,
+    cloudOktas !== null && `cloud ${cloudOktas}/8`,
+    rain === 'none' ? 'dry' : rain,
+    visibilityKm !== null && `visibility ${visibilityKm} km`,
+    temperatureC !== null && `${temperatureC} °C`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+const fields = z.object({
+  time: clockField,
+  windFrom: z.enum(WINDS).nullable(),
+  windBeaufort: z.number().nullable(),
+  cloudOktas: z.number().nullable(),
+  rain: z.enum(RAINS).nullable(),
+  visibilityKm: optionalNumberField({ min: 0, max: 100, message: 'Visibility is in km, from 0 to 100.' }),
+  temperatureC: optionalNumberField({ min: -60, max: 60, message: 'Temperature must be −60 to 60 °C.' }),
+});
+
+export function weatherSchema(
+  note: Weather,
+  periods: readonly Period[],
+): z.ZodType<Weather, z.input<typeof fields>> {
+  return fields.transform(({ time, ...conditions }, context) => {
+    const moment = time === clockField.parse(clockText(note)) ? note : momentWithin(periods, time);
+    if (!moment) context.addIssue({ code: 'custom', path: ['time'], message: OUTSIDE_EFFORT });
+    if (Object.values(conditions).every((value) => value === null))
+      context.addIssue({ code: 'custom', message: 'Give at least one reading.' });
+    return { ...note, ...moment, ...conditions };
+  });
+}

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAction } from '../../data/useAction';
+import { useSite } from '../../data/useSite';
+import { numberText, roundTo } from '../../domain/numbers';
+import type { Project } from '../../domain/project';
+import { speciesName } from '../../domain/species/ref';
+import { TRAVEL_MODES, type Survey } from '../../domain/survey';
+import { transectDetailsSchema, watchDetailsSchema, type SurveyDetails } from '../../domain/surveyForm';
+import { now } from '../../platform/device';
+import { saveSurveyDetails } from '../../store/surveys';
+import { Button } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
+import { FormSheet } from '../../ui/FormSheet';
+import { layout } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
+import { NumberField, TextField } from '../../ui/TextField';
+import { useSchemaForm } from '../../ui/useSchemaForm';
+import { RecentValues } from './RecentValues';
+import { SurveyActions } from './SurveyActions';
+
+interface Props {
+  survey: Survey;
+  project: Project;
+  onClose: () => void;
+}
+
+type Saving = Props & { save: (details: SurveyDetails) => void };
+
+export function DetailsSheet(props: Props): ReactElement {
+  const { mutate } = useAction((db, details: SurveyDetails) =>
+    saveSurveyDetails(db, props.survey.id, details, now().at),
+  );
+  const Details = props.survey.kind === 'watch' ? WatchDetails : TransectDetails;
+  return <Details {...props} save={(details) => mutate(details, { onSuccess: props.onClose })} />;
+}
+
+function TransectDetails({ survey, project, save, onClose }: Saving): ReactElement {
+  const { name, observer, route, travel, weather, windDirDeg, windSpeedMs } = survey;
+  const form = useSchemaForm(
+    transectDetailsSchema,
+    {
+      name,
+      observer,
+      route,
+      travel,
+      weather,
+      windDirDeg: numberText(windDirDeg),
+      windSpeedMs: numberText(windSpeedMs),
+    },
+    save,
+  );
+  return (
+    <FormSheet title="Transect details" form={form} onClose={onClose}>
+      <TextField label="Name" {...form.field('name')} />
+      <RecentValues name="observer" projectId={project.id} {...form.field('observer')} />
+      <RecentValues name="route" projectId={project.id} {...form.field('route')} />
+      <Choices
+        hideLabel
+        label="Way of travel"
+        options={TRAVEL_MODES}
+        value={form.values.travel}
+        onChange={(mode) => form.change({ travel: mode })}
+      />
+      <TextField label="Weather" {...form.field('weather')} />
+      <View style={layout.row}>
+        <NumberField label="Wind from (°)" {...form.field('windDirDeg')} />
+        <NumberField label="Wind speed (m/s)" {...form.field('windSpeedMs')} />
+      </View>
+      <SurveyActions survey={survey} />
+    </FormSheet>
+  );
+}
+
+function WatchDetails({ survey, project, save, onClose }: Saving): ReactElement {
+  const { name, observer, vantagePointId, plannedMin, targetSpecies } = survey;
+  const points = useSite(project.id)?.vantagePoints ?? [];
+  const form = useSchemaForm(
+    watchDetailsSchema,
+    {
+      name,
+      observer,
+      targetSpecies,
+      vantagePointId: vantagePointId ?? '',
+      plannedMin: String(roundTo((plannedMin ?? 0) / 60, 2)),
+    },
+    save,
+  );
+  const [timed, listed] = [form.values, project].map(
+    (owner) => owner.targetSpecies.map(speciesName).join(', ') || 'all',
+  );
+  return (
+    <FormSheet title="Watch details" form={form} onClose={onClose}>
+      <TextField label="Name" {...form.field('name')} />
+      <RecentValues name="observer" projectId={project.id} {...form.field('observer')} />
+      <Choices
+        label="Vantage point"
+        options={points}
+        nameOf={(point) => point.name}
+        value={points.find(({ id }) => id === form.values.vantagePointId)}
+        onChange={({ id }) => form.change({ vantagePointId: id })}
+      />
+      <NumberField label="Planned length (h)" containerStyle={null} {...form.field('plannedMin')} />
+      <Hint>{`Species timed in this watch: ${timed}.`}</Hint>
+      {timed !== listed && (
+        <Button
+          kind="plain"
+          label="Use the project’s target list"
+          onPress={() => form.change({ targetSpecies: project.targetSpecies })}
+        />
+      )}
+      <SurveyActions survey={survey} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,95 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Stretch } from '../../domain/timesForm';
+import { clockField } from '../../domain/typedTime';
+import { Button } from '../../ui/Button';
+import { layout } from '../../ui/layout';
+import { SwitchRow } from '../../ui/Row';
+import { Hint } from '../../ui/Text';
+import { FieldError, NumberField, TextField } from '../../ui/TextField';
+import type { SchemaForm } from '../../ui/useSchemaForm';
+
+type Form = Pick<SchemaForm<{ stretches: Stretch[] }>, 'values' | 'errors' | 'change'>;
+
+function endsEarlier({ from, to }: Stretch): boolean {
+  return (clockField.safeParse(to).data ?? Infinity) < (clockField.safeParse(from).data ?? 0);
+}
+
+/** A survey's times: one line for each stretch between breaks. */
+export function StretchFields({
+  form: {
+    values: { stretches },
+    errors,
+    change,
+  },
+}: {
+  form: Form;
+}): ReactElement {
+  const last = stretches.at(-1);
+  return (
+    <>
+      {stretches.map((stretch, index) => {
+        const set = (changes: Partial<Stretch>): void =>
+          change({ stretches: stretches.map((each) => (each === stretch ? { ...each, ...changes } : each)) });
+        return (
+          <Fragment key={index}>
+            {index > 0 && <Hint>After a break:</Hint>}
+            <View style={layout.row}>
+              <TextField
+                label="Date"
+                value={stretch.date}
+                onChangeText={(date) => set({ date })}
+                containerStyle={{ flex: 1.35 }}
+              />
+              <NumberField
+                label="From"
+                placeholder="0630"
+                value={stretch.from}
+                onChangeText={(from) => set({ from })}
+              />
+              <NumberField
+                label="To"
+                placeholder="0930"
+                value={stretch.to}
+                onChangeText={(to) => set({ to })}
+              />
+            </View>
+            {['date', 'from', 'to'].map((name) => (
+              <FieldError key={name} message={errors[`stretches.${index}.${name}`]} />
+            ))}
+            {(stretch.nights > 0 || endsEarlier(stretch)) && (
+              <SwitchRow
+                label={stretch.nights > 1 ? `Ends ${stretch.nights} days later` : 'Ends the next day'}
+                value={stretch.nights > 0}
+                onChange={(on) => set({ nights: Number(on) })}
+              />
+            )}
+          </Fragment>
+        );
+      })}
+      <View style={layout.row}>
+        <Button
+          kind="plain"
+          icon="plus"
+          label="Add a break"
+          onPress={() =>
+            change({
+              stretches: [
+                ...stretches,
+                { date: last?.date ?? '', from: '', to: '', nights: 0, stored: last?.stored ?? null },
+              ],
+            })
+          }
+        />
+        {stretches.length > 1 && (
+          <Button
+            kind="plain"
+            label="Remove the last"
+            onPress={() => change({ stretches: stretches.slice(0, -1) })}
+          />
+        )}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { useProject } from '../../data/useProject';
+import { useSurvey } from '../../data/useSurvey';
+import type { Project } from '../../domain/project';
+import type { Survey } from '../../domain/survey';
+import { Missing } from '../../ui/Missing';
+
+interface Opening {
+  /** The record, or the sheet, to show at once. */
+  open?: string;
+}
+
+/** Shows the screen once its survey and project have been read. */
+export function surveyScreen(
+  kind: Survey['kind'],
+  Loaded: ComponentType<Opening & { survey: Survey; project: Project }>,
+): (props: Opening & { surveyId: string }) => ReactElement {
+  return function SurveyScreen({ surveyId, open }) {
+    const survey = useSurvey(surveyId);
+    const project = useProject(survey?.projectId);
+    return survey?.kind === kind && project ? (
+      <Loaded survey={survey} project={project} open={open} />
+    ) : (
+      <Missing what={kind} loading={survey === undefined || survey?.kind === kind} />
+    );
+  };
+}

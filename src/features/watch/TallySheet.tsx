@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAction } from '../../data/useAction';
+import { useNow } from '../../data/useNow';
+import { fromColumns, speciesId, speciesName, toColumns, type SpeciesRef } from '../../domain/species/ref';
+import type { Survey } from '../../domain/survey';
+import { blockOf, TALLY_MS, tallyBlocks, type Tally } from '../../domain/tally';
+import { formatClock } from '../../domain/time';
+import { newId, now } from '../../platform/device';
+import { addToTally } from '../../store/watchNotes';
+import { Button, IconButton } from '../../ui/Button';
+import { Choices } from '../../ui/Choices';
+import { layout } from '../../ui/layout';
+import { Row } from '../../ui/Row';
+import { Sheet } from '../../ui/Sheet';
+import { Hint, Text } from '../../ui/Text';
+import { SpeciesPicker } from '../species';
+
+const STEPS = [1, 5, 10, 50, 100];
+
+interface Props {
+  survey: Survey;
+  tallies: readonly Tally[];
+  /** Those seen here before. */
+  offered: readonly SpeciesRef[];
+  onStartFlight: (() => void) | null;
+  onClose: () => void;
+}
+
+/** Counts of the species that are not timed. During a watch it moves on to each new five minutes by itself. */
+export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }: Props): ReactElement {
+  const blocks = tallyBlocks(survey.periods, useNow());
+  const [chosen, setChosen] = useState(survey.status === 'finished' ? 0 : null);
+  const [step, setStep] = useState(1);
+  const [listed, setListed] = useState(() => [...offered, ...tallies.map(fromColumns)]);
+  const { mutate } = useAction(addToTally);
+  const index = chosen ?? blocks.length - 1;
+  const block = blocks[index] ?? now();
+  const targets = survey.targetSpecies.map(speciesId);
+  const species = [...new Map(listed.map((ref) => [speciesId(ref), ref]))].filter(
+    ([id]) => !targets.includes(id) || tallies.some((tally) => tally.speciesId === id),
+  );
+  const tallyOf = (id: string): Tally | undefined =>
+    tallies.find((tally) => tally.speciesId === id && blockOf(tally, blocks) === index);
+  const move = (by: number): void => setChosen(index + by === blocks.length - 1 ? null : index + by);
+
+  function add(ref: SpeciesRef, count: number): void {
+    const { at, offsetMin } = tallyOf(speciesId(ref)) ?? block;
+    mutate({ id: newId(), surveyId: survey.id, at, offsetMin, ...toColumns(ref), count });
+  }
+
+  return (
+    <Sheet
+      title="Tally"
+      onClose={onClose}
+      footer={
+        onStartFlight && <Button large label="Start flight" onPress={onStartFlight} style={layout.fill} />
+      }
+    >
+      <View style={layout.centredRow}>
+        <IconButton icon="back" label="Earlier" disabled={index === 0} onPress={() => move(-1)} />
+        <Text
+          variant="figure"
+          style={[layout.fill, { textAlign: 'center' }]}
+        >{`${formatClock(block)} – ${formatClock({ ...block, at: block.at + TALLY_MS })}`}</Text>
+        <IconButton
+          icon="forward"
+          label="Later"
+          disabled={index === blocks.length - 1}
+          onPress={() => move(1)}
+        />
+      </View>
+      {species.length === 0 && (
+        <Hint>Tallies are for species that are not timed. Find one below; after that it takes one tap.</Hint>
+      )}
+      <View>
+        {species.map(([id, ref]) => (
+          <View key={id} style={layout.centredRow}>
+            <Row
+              label={speciesName(ref)}
+              trailing={<Text variant="figure">{tallyOf(id)?.count ?? 0}</Text>}
+              onPress={() => add(ref, step)}
+              style={layout.fill}
+            />
+            <IconButton
+              icon="minus"
+              label={`Fewer ${speciesName(ref)}`}
+              disabled={!tallyOf(id)}
+              onPress={() => add(ref, -step)}
+            />
+          </View>
+        ))}
+      </View>
+      <Choices label="Birds for each tap" options={STEPS} value={step} onChange={setStep} />
+      <SpeciesPicker
+        onPick={(ref) => {
+          setListed([...listed, ref]);
+          add(ref, step);
+        }}
+      />
+    </Sheet>
+  );
+}

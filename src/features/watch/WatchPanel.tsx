@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { gapsIn, nameOfFlight } from '../../domain/flight';
+import type { Project } from '../../domain/project';
+import { stateOf, type Survey } from '../../domain/survey';
+import { Button } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { layout } from '../../ui/layout';
+import { Hint } from '../../ui/Text';
+import { space, themedStyles } from '../../ui/theme';
+import type { Recorder } from '../record';
+import { ParkedChips } from '../survey';
+import { ChipStrip } from './ChipStrip';
+import { LiveFlights } from './LiveFlights';
+import type { FlightTimer } from './useFlightTimer';
+import type { WatchLog } from './useWatchLog';
+import { WeatherPrompt } from './WeatherPrompt';
+
+interface Props {
+  survey: Survey;
+  project: Project;
+  log: WatchLog;
+  timer: FlightTimer;
+  recorder: Recorder;
+  onOpen: (what: string) => void;
+  onCarryOn: () => void;
+}
+
+/** All that is under the thumb. Start flight never moves. */
+export function WatchPanel({
+  survey,
+  project,
+  log: { flights, weather },
+  timer,
+  recorder,
+  onOpen,
+  onCarryOn,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + space.md;
+  const state = stateOf(survey);
+  const { current, start } = timer;
+  const undo = state === 'active' ? timer.undo : null;
+  const unfinished = flights
+    .filter((flight) => flight.endedAt !== null && (flight.draft || gapsIn(flight).length > 0))
+    .reverse();
+
+  return (
+    <View style={[styles.panel, { paddingBottom: bottom }]}>
+      {current && <LiveFlights timer={timer} current={current} flights={flights} project={project} />}
+      {!current && state === 'active' && (
+        <WeatherPrompt last={weather.at(-1)} onRecord={() => onOpen('weather')} />
+      )}
+      {!current && (unfinished.length + recorder.parked.length > 0 || undo) && (
+        <ChipStrip undo={undo}>
+          {unfinished.map((flight) => (
+            <Chip
+              key={flight.id}
+              label={`${nameOfFlight(flight, flights)}: ${flight.draft ? 'not saved' : `add ${gapsIn(flight)[0]}`}`}
+              onPress={() => onOpen(flight.id)}
+              style={styles.unfinished}
+            />
+          ))}
+          <ParkedChips recorder={recorder} />
+        </ChipStrip>
+      )}
+      {state === 'paused' && <Hint>On a break: this time is not effort.</Hint>}
+      <View style={layout.row}>
+        {state === 'active' ? (
+          <>
+            <Button large kind="outline" label="Tally" onPress={() => onOpen('tally')} style={layout.fill} />
+            <Button large label="Start flight" disabled={!start} onPress={start} style={layout.main} />
+          </>
+        ) : (
+          <>
+            {state === 'finished' && (
+              <Button
+                large
+                kind="outline"
+                label="Export"
+                onPress={() => router.push(`/project/${project.id}/export?survey=${survey.id}`)}
+                style={layout.fill}
+              />
+            )}
+            <Button
+              large
+              kind={state === 'finished' ? 'outline' : 'filled'}
+              label={state === 'finished' ? 'Continue watch' : 'Resume'}
+              onPress={onCarryOn}
+              style={layout.main}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  panel: {
+    flexShrink: 1,
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+    borderTopWidth: 1,
+    borderColor: theme.line,
+    backgroundColor: theme.surface,
+  },
+  unfinished: { backgroundColor: theme.warningGround },
+}));

@@ -1,0 +1,74 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+
+import { nameOfFlight, newFlight } from '../../domain/flight';
+import type { Project } from '../../domain/project';
+import { startOf, stateOf, type Survey } from '../../domain/survey';
+import { nextWeather } from '../../domain/weather';
+import { newId, now } from '../../platform/device';
+import { Sheet } from '../../ui/Sheet';
+import { PointSheet, type Recorder } from '../record';
+import type { SurveySpecies } from '../species';
+import { DetailsSheet } from '../survey';
+import { FlightSheet } from './FlightSheet';
+import { TallySheet } from './TallySheet';
+import type { WatchLog } from './useWatchLog';
+import type { WatchMap } from './useWatchMap';
+import { WeatherSheet } from './WeatherSheet';
+
+interface Props {
+  /** A record's id, or the name of a sheet. */
+  open: string;
+  survey: Survey;
+  project: Project;
+  log: WatchLog;
+  list: ReactNode;
+  species: SurveySpecies;
+  map: WatchMap;
+  recorder: Recorder;
+  onStartFlight: (() => void) | null;
+  onClose: () => void;
+}
+
+/** Whichever sheet is open. Give it `open` as its key. */
+export function WatchSheets({ open, log, list, recorder, ...shared }: Props): ReactElement | null {
+  const { survey, project, species, onClose } = shared;
+  const [fresh] = useState(() => ({
+    id: newId(),
+    moment: stateOf(survey) === 'active' ? now() : startOf(survey),
+  }));
+  const flight = log.flights.find(({ id, endedAt }) => id === open && endedAt !== null);
+  const note = log.weather.find(({ id }) => id === open);
+
+  if (flight) return <FlightSheet {...shared} flight={flight} title={nameOfFlight(flight, log.flights)} />;
+  if (note) return <WeatherSheet {...shared} isStored note={note} />;
+  switch (open) {
+    case 'list':
+      return (
+        <Sheet title="This watch" scroll={false} onClose={onClose}>
+          {list}
+        </Sheet>
+      );
+    case 'details':
+      return <DetailsSheet {...shared} />;
+    case 'paper':
+      return (
+        <FlightSheet
+          {...shared}
+          flight={{ ...newFlight(fresh.id, survey.id, fresh.moment), draft: null }}
+          title="New flight"
+        />
+      );
+    case 'tally':
+      return <TallySheet {...shared} tallies={log.tallies} offered={species.chips} />;
+    case 'weather':
+      return (
+        <WeatherSheet
+          {...shared}
+          isStored={false}
+          note={nextWeather(fresh.id, survey.id, fresh.moment, log.weather.at(-1))}
+        />
+      );
+    default:
+      return <PointSheet observationId={open} project={project} recorder={recorder} onClose={onClose} />;
+  }
+}

@@ -1,0 +1,2 @@
+export { StartWatchSheet } from './StartWatchSheet';
+export { WatchScreen } from './WatchScreen';

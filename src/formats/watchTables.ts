@@ -1,0 +1,164 @@
+import { formatRange, type HeightRange } from '../domain/bands';
+import { byId, type CountedSurvey, type Findings } from '../domain/findings';
+import { directionOf, durationS, type BandTime, type Flight } from '../domain/flight';
+
+import { roundTo, sumOf } from '../domain/numbers';
+import { speciesName, type SpeciesColumns } from '../domain/species/ref';
+import { effortMs, endOf, startOf } from '../domain/survey';
+import type { Tally } from '../domain/tally';
+import { formatIso } from '../domain/time';
+import { visibleKm2 } from '../domain/vantagePoint';
+import type { Weather } from '../domain/weather';
+import { dataTable, type Column, type DataTable } from './dataTable';
+
+export function surveyColumns<Row extends { surveyId: string }>({
+  project,
+  surveys,
+  site,
+}: Findings): Column<Row>[] {
+  const [surveyOf, pointOf] = [byId(surveys), byId(site.vantagePoints)];
+  return [
+    ['project', 'string', 'The project’s name', () => project.name],
+    ['survey_id', 'string', 'Joins the tables', (row) => row.surveyId],
+    ['survey', 'string', 'The survey’s name', (row) => surveyOf.get(row.surveyId)?.name],
+    [
+      'vantage_point',
+      'string',
+      'Blank for a transect',
+      (row) => pointOf.get(surveyOf.get(row.surveyId)?.vantagePointId ?? null)?.name,
+    ],
+    ['observer', 'string', 'Who surveyed', (row) => surveyOf.get(row.surveyId)?.observer],
+  ];
+}
+
+export const BIRD_COLUMNS: Column<SpeciesColumns & { count: number }>[] = [
+  ['species_scientific', 'string', 'Blank for a name that was typed freely', (row) => row.scientificName],
+  ['species_common', 'string', 'As recorded', (row) => row.commonName],
+  ['count', 'int', 'Birds', (row) => row.count],
+];
+
+export const TIME = 'ISO 8601, with the UTC offset in force';
+
+const flightColumns = (findings: Findings): Column<Flight>[] => [
+  ...surveyColumns(findings),
+  ['flight_id', 'string', 'Joins the tables and map layers', (flight) => flight.id],
+  ['started_at', 'string', TIME, (flight) => formatIso(startOf(flight))],
+  ...BIRD_COLUMNS,
+  [
+    'duration_s',
+    'int',
+    'The whole flight. Blank if its timing was never ended',
+    (flight) => (flight.endedAt === null ? null : durationS(flight)),
+  ],
+  ['direction_deg', 'int', 'From the start of its line to the end, by true north', directionOf],
+  ['behaviour', 'string', 'As recorded', (flight) => flight.behaviour],
+  ['age_sex', 'string', 'As recorded', (flight) => flight.ageSex],
+  ['notes', 'string', 'As recorded', (flight) => flight.notes],
+];
+
+/** A row for each band of each flight. */
+export function flightBandTable(findings: Findings): DataTable {
+  const rows = findings.flights.flatMap((flight) =>
+    (flight.bandTimes.length > 0 ? flight.bandTimes : [{}]).map((time: Partial<BandTime>) => ({
+      ...flight,
+      ...time,
+    })),
+  );
+  return dataTable('flights', rows, [
+    ...flightColumns(findings),
+    ['height_band', 'string', 'Blank if no height was given', ({ band }) => band?.label],
+    ['band_min_m', 'double', 'The band’s bottom, when it was chosen', ({ band }) => band?.minM],
+    ['band_max_m', 'double', 'The band’s top. Blank if it had none', ({ band }) => band?.maxM],
+    ['seconds', 'int', 'In this band. Multiply by count for bird-seconds', ({ seconds }) => seconds],
+  ]);
+}
+
+/** A row for each flight, with a column for each band, as a map layer needs. */
+export function flightLineTable(findings: Findings): DataTable {
+  const used = findings.flights.flatMap(({ bandTimes }) => bandTimes.flatMap(({ band }) => band ?? []));
+  const nameOf = ({ minM, maxM }: HeightRange): string => `s_${minM}_${maxM ?? 'up'}`.replaceAll('.', 'p');
+  const bands = [...new Map(used.map((band) => [nameOf(band), band]))].sort(
+    ([, a], [, b]) => a.minM - b.minM,
+  );
+  return dataTable('flights', findings.flights, [
+    ...flightColumns(findings),
+    ...bands.map(([name, { minM, maxM }]): Column<Flight> => [
+      name,
+      'int',
+      `Seconds at ${formatRange({ minM, maxM })}`,
+      ({ bandTimes }) =>
+        sumOf(bandTimes, ({ band, seconds }) => (band?.minM === minM && band.maxM === maxM ? seconds : 0)),
+    ]),
+  ]);
+}
+
+export function tallyTable(findings: Findings): DataTable {
+  return dataTable<Tally>('tallies', findings.tallies, [
+    ...surveyColumns(findings),
+    ['started_at', 'string', `The start of the five minutes. ${TIME}`, formatIso],
+    ...BIRD_COLUMNS,
+  ]);
+}
+
+export function weatherTable(findings: Findings): DataTable {
+  return dataTable<Weather>('weather', findings.weather, [
+    ...surveyColumns(findings),
+    ['noted_at', 'string', TIME, formatIso],
+    ['wind_from', 'string', 'Compass point', (note) => note.windFrom],
+    ['wind_beaufort', 'int', 'Force, 0 to 12', (note) => note.windBeaufort],
+    ['cloud_oktas', 'int', 'Eighths of the sky', (note) => note.cloudOktas],
+    ['rain', 'string', 'Or snow', (note) => note.rain],
+    ['visibility_km', 'double', 'Kilometres', (note) => note.visibilityKm],
+    ['temperature_c', 'double', 'Degrees Celsius', (note) => note.temperatureC],
+  ]);
+}
+
+/** Every survey, those with no birds too. One still running counts up to `nowMs`. */
+export function effortTable(findings: Findings, nowMs: number): DataTable {
+  const pointOf = byId(findings.site.vantagePoints);
+  const rows = findings.surveys.map((survey) => ({
+    ...survey,
+    surveyId: survey.id,
+    end: endOf(survey),
+    point: pointOf.get(survey.vantagePointId),
+  }));
+  const effortS = ({ periods }: CountedSurvey): number => Math.round(effortMs(periods, nowMs) / 1000);
+  return dataTable('effort', rows, [
+    ...surveyColumns(findings),
+    ['kind', 'string', 'transect or watch', (row) => row.kind],
+    ['started_at', 'string', TIME, (row) => formatIso(startOf(row))],
+    ['finished_at', 'string', 'Blank while it is active', ({ end }) => end && formatIso(end)],
+    ['effort_s', 'int', 'Seconds of survey, without breaks', effortS],
+    [
+      'break_s',
+      'int',
+      'Seconds of pauses and breaks',
+      (row) =>
+        Math.round(
+          sumOf(
+            row.periods.map(
+              ({ startedAt }, index) => startedAt - (row.periods[index - 1]?.endedAt ?? startedAt),
+            ),
+            Number,
+          ) / 1000,
+        ),
+    ],
+    ['route', 'string', 'Of a transect', (row) => row.route],
+    ['travel', 'string', 'Of a transect: walked or driven', (row) => (row.point ? null : row.travel)],
+    ['length_m', 'int', 'Of a transect', (row) => row.trackM && Math.round(row.trackM)],
+    [
+      'viewshed_km2',
+      'double',
+      'Of a watch: the ground in view',
+      ({ point }) => point && roundTo(visibleKm2(point.viewshed), 4),
+    ],
+    [
+      'target_species',
+      'string',
+      'Of a watch: those it was timing',
+      (row) => row.point && (row.targetSpecies.map(speciesName).join('; ') || 'all'),
+    ],
+    ['points', 'int', 'Point records', (row) => row.pointCount],
+    ['flights', 'int', 'Timed flights', (row) => row.flightCount],
+  ]);
+}

@@ -1,0 +1,31 @@
+import type { FileStore } from '../domain/platform';
+
+export type Chunks =
+  AsyncIterable<string | Uint8Array<ArrayBuffer>> | Iterable<string | Uint8Array<ArrayBuffer>>;
+
+const encoder = new TextEncoder();
+export const toBytes = (chunk: string | Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> =>
+  typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+
+/** Gives the size of the file. */
+export async function writeFile(files: FileStore, path: string, chunks: Chunks): Promise<number> {
+  const sink = await files.create(path);
+  let sizeBytes = 0;
+  let writing = Promise.resolve();
+  try {
+    for await (const chunk of chunks) {
+      const bytes = toBytes(chunk);
+      sizeBytes += bytes.length;
+      await writing;
+      // The next chunk is made while this one is written; a failure is met at the next await.
+      writing = sink.write(bytes);
+      writing.catch(() => undefined);
+    }
+    await writing;
+  } catch (error) {
+    await sink.close().catch(() => undefined);
+    throw error;
+  }
+  await sink.close();
+  return sizeBytes;
+}
