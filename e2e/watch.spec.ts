@@ -10,6 +10,7 @@ async function withVantagePoint(app, page) {
   await app.addVantagePoint();
   await app.tab('Surveys');
   await app.press('Start watch');
+  await expect(app.text('New watch')).toBeVisible();
 }
 
 async function startWatch(app, page) {
@@ -68,7 +69,7 @@ test('three hours with a break, two overlapping flights and a reload give the se
   await clock('07:00:00');
   await app.press('Unchanged', 'Tally');
   await app.field('Find a species').fill('Raven');
-  await app.press('Raven', 'Raven', 'Close');
+  await app.press('Common Raven', 'Common Raven', 'Close');
   await clock('07:30:00');
   await app.press('Take a break');
   await expect(app.button('Resume')).toBeVisible();
@@ -92,7 +93,7 @@ test('three hours with a break, two overlapping flights and a reload give the se
   ]);
   expect(effort).toMatchObject([{ effort_s: '10800', break_s: '1800', flights: '2' }]);
   expect(tallies).toMatchObject([
-    { species_common: 'Raven', count: '2', started_at: '2027-05-12T07:00:00+01:00' },
+    { species_common: 'Common Raven', count: '2', started_at: '2027-05-12T07:00:00+01:00' },
   ]);
   expect(weather.map((row) => [row.noted_at.slice(11, 16), row.wind_from, row.wind_beaufort].join())).toEqual(
     ['06:00,SW,3', '07:00,SW,3'],

@@ -2,12 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { csvParse } from 'd3-dsv';
 
-import { expect, test as base } from './fixtures';
+import { expect, guard, test as base } from './fixtures';
 
 export const START = { latitude: 56.25, longitude: -3.5, accuracy: 4 };
 
 /** Does what a surveyor does, through the controls that a surveyor sees. */
-function surveyor(page, context, testInfo) {
+export function surveyor(page, context, testInfo) {
   const button = (name) => page.getByRole('button', { name, exact: true });
   const radio = (name) => page.getByRole('radio', { name, exact: true });
   const field = (name) => page.getByRole('textbox', { name, exact: true });
@@ -164,6 +164,15 @@ export const test = base.extend({
   permissions: [['geolocation'], { scope: 'test' }],
   geolocation: START,
   app: ({ page, context }, provide, testInfo) => provide(surveyor(page, context, testInfo)),
+  /** Opens a second browser profile. */
+  async colleague({ browser }, provide, testInfo) {
+    const context = await browser.newContext();
+    const page = await context.newPage();
+    const { verify } = await guard(context, page);
+    await provide(async () => ({ page, app: surveyor(page, context, testInfo) }));
+    verify();
+    await context.close();
+  },
 });
 
 export { expect };

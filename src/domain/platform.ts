@@ -1,3 +1,4 @@
+import type { Moment } from './time';
 import type { Fix } from './track';
 
 export type SqlValue = string | number | null;
@@ -13,6 +14,11 @@ export interface SqlConnection {
 /** A SQLite file other than the app's own. A browser holds it in memory, and writes it back only if told to. */
 export interface SqlFile extends SqlConnection {
   close(options?: { save: boolean }): Promise<void>;
+}
+
+export interface Device {
+  now(): Moment;
+  newId(): string;
 }
 
 export type LocationAccess = 'granted' | 'undecided' | 'denied' | 'approximate' | 'off';
@@ -32,6 +38,8 @@ export interface FileStore {
   create(path: string): Promise<FileSink>;
   /** An empty database if the file is not there. */
   openSql(path: string): Promise<SqlFile>;
+  /** Makes it the schema `file` of that connection, until the function given back is called. */
+  attachSql(connection: SqlConnection, path: string): Promise<SqlFile['close']>;
   /** The largest file that can be taken in: of any kind, and to be opened by `openSql`. */
   limits: { anyBytes: number; sqlBytes: number };
   /** A file or a folder; nothing happens if it is not there. */

@@ -13,3 +13,8 @@ export async function reach({ signal, onProgress }: Progress, share: number): Pr
   }
   if (signal?.aborted) throw new Error('It was cancelled.');
 }
+
+/** For one stage of the work, whose own 0 to 1 covers this part of the whole. */
+export function partOf({ signal, onProgress }: Progress, from: number, to: number): Progress {
+  return { signal, onProgress: onProgress && ((share) => onProgress(from + share * (to - from))) };
+}

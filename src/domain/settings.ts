@@ -2,6 +2,8 @@ export const SPECIES_LANGUAGES = ['en', 'de', 'es', 'fr', 'pl'] as const;
 export type SpeciesLanguage = (typeof SPECIES_LANGUAGES)[number];
 
 export interface Settings {
+  /** Signs this device's changes, and is the observer of its new surveys. */
+  author: string;
   onlineTiles: boolean;
   /** Blank for OpenStreetMap. */
   tileAddress: string;
@@ -14,6 +16,7 @@ export interface Settings {
 }
 
 export const DEFAULT_SETTINGS: Settings = {
+  author: '',
   onlineTiles: true,
   tileAddress: '',
   tileCredit: '',

@@ -42,6 +42,8 @@ export interface Survey extends Timing {
   plannedMin: number | null;
   /** The species that it was timing. None listed means all. */
   targetSpecies: SpeciesRef[];
+  /** It came in a file while still active, so its end is only its last known activity. */
+  endGuessed: boolean;
   updatedAt: number;
 }
 

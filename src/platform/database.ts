@@ -1,4 +1,5 @@
 import { openDatabase, type Database } from '../store/database';
+import { newId, now } from './device';
 import { claimSoleUse } from './soleUse';
 import { connect } from './sqlite';
 
@@ -8,7 +9,7 @@ let opening: Promise<Database> | undefined;
 export function database(): Promise<Database> {
   opening ??= claimSoleUse()
     .then(connect)
-    .then(openDatabase)
+    .then((connection) => openDatabase(connection, { now, newId }))
     .catch((error: unknown) => {
       opening = undefined;
       throw error;

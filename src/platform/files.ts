@@ -7,9 +7,8 @@ import { toConnection } from './sqlConnection';
 
 export const fileAt = (path: string): File => new File(Paths.document, path);
 
-/** For SQLite and the map engine, which take a path and not an address. */
-export const absolutePath = (path: string): string =>
-  decodeURIComponent(fileAt(path).uri.replace('file://', ''));
+/** For SQLite, which takes a path and not an address. */
+const absolutePath = (path: string): string => decodeURIComponent(fileAt(path).uri.replace('file://', ''));
 
 export const files: FileStore = {
   async create(path) {
@@ -20,6 +19,7 @@ export const files: FileStore = {
   },
   limits: { anyBytes: 4e9, sqlBytes: 4e9 },
   async openSql(path) {
+    fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true });
     const absolute = absolutePath(path);
     const cut = absolute.lastIndexOf('/');
     const handle = await openDatabaseAsync(
@@ -28,6 +28,10 @@ export const files: FileStore = {
       absolute.slice(0, cut),
     );
     return { ...toConnection(handle), close: () => handle.closeAsync() };
+  },
+  async attachSql(connection, path) {
+    await connection.query('attach ? as file', [absolutePath(path)]);
+    return () => connection.exec('detach file');
   },
   async remove(path) {
     const file = fileAt(path);

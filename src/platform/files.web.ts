@@ -1,3 +1,5 @@
+import { backupDatabaseAsync } from 'expo-sqlite';
+
 import type { FileStore } from '../domain/platform';
 import { createFile, loadDatabase, locate, saveFile } from './originFiles';
 import { toConnection } from './sqlConnection';
@@ -10,10 +12,34 @@ export const files: FileStore = {
     return {
       ...toConnection(handle),
       async close(options) {
-        if (options?.save) await saveFile(path, await handle.serializeAsync());
-        await handle.closeAsync();
+        try {
+          if (options?.save) await saveFile(path, await handle.serializeAsync());
+        } finally {
+          await handle.closeAsync();
+        }
       },
     };
+  },
+  async attachSql(connection, path) {
+    const { handle } = connection as ReturnType<typeof toConnection>;
+    const source = await loadDatabase(path);
+    await handle.execAsync("attach ':memory:' as file");
+    async function detach(options?: { save: boolean }): Promise<void> {
+      try {
+        if (options?.save) await saveFile(path, await handle.serializeAsync('file'));
+      } finally {
+        await handle.execAsync('detach file');
+      }
+    }
+    try {
+      await backupDatabaseAsync({ sourceDatabase: source, destDatabase: handle, destDatabaseName: 'file' });
+      return detach;
+    } catch (error) {
+      await detach();
+      throw error;
+    } finally {
+      await source.closeAsync();
+    }
   },
   async remove(path) {
     const [folder, name] = await locate(path);

@@ -4,12 +4,16 @@ import { shareAsync } from 'expo-sharing';
 import type { Sharing } from '../domain/platform';
 import { fileAt } from './files';
 
-const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
-const KML = { mimeType: 'application/vnd.google-earth.kml+xml', UTI: 'com.google.earth.kml' };
+const TYPES: Record<string, { mimeType: string; UTI: string }> = {
+  csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
+  kml: { mimeType: 'application/vnd.google-earth.kml+xml', UTI: 'com.google.earth.kml' },
+  zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
+};
+const ANY = { mimeType: 'application/octet-stream', UTI: 'public.data' };
 
 export const sharing: Sharing = {
   verb: 'Share',
-  share: (path) => shareAsync(fileAt(path).uri, path.endsWith('.csv') ? CSV : KML),
+  share: (path) => shareAsync(fileAt(path).uri, TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? ANY),
   async email(paths, subject) {
     if (!(await isAvailableAsync()))
       throw new Error('No mail account is set up on this phone. Use Share instead.');

@@ -2,8 +2,9 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 
 import type { SqlConnection } from '../domain/platform';
 
-export function toConnection(handle: SQLiteDatabase): SqlConnection {
+export function toConnection(handle: SQLiteDatabase): SqlConnection & { handle: SQLiteDatabase } {
   return {
+    handle,
     exec: (sql) => handle.execAsync(sql),
     async query(sql, params) {
       const statement = await handle.prepareAsync(sql);

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { seedSurvey } from '../testing/fixtures';
-import { nodeConnection, testDatabase } from '../testing/nodeDatabase';
+import { NODE_DEVICE, nodeConnection, testDatabase } from '../testing/nodeDatabase';
 import { openDatabase } from './database';
 import { NewerDatabaseError } from './errors';
 import { migrate } from './migrate';
@@ -17,7 +17,7 @@ test('a database from a newer version is refused and left as it was', async () =
   const connection = nodeConnection(path);
   await connection.exec('PRAGMA user_version = 99');
   const before = readFileSync(path);
-  await expect(openDatabase(connection)).rejects.toThrow(NewerDatabaseError);
+  await expect(openDatabase(connection, NODE_DEVICE)).rejects.toThrow(NewerDatabaseError);
   expect(readFileSync(path)).toEqual(before);
 });
 
@@ -47,7 +47,7 @@ test('a write that fails leaves nothing and announces nothing', async () => {
   const heard = jest.fn();
   db.subscribe(heard);
   const failing = db.write(async (tx) => {
-    await tx.delete(projects);
+    await tx.update(projects).set({ name: 'Renamed' });
     throw new Error('Halfway');
   });
   const reading = loadProjects(db);

@@ -1,7 +1,9 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import type { SqlConnection, SqlValue } from '../domain/platform';
+import { SHARED } from '../domain/log/shared';
+import type { Device, SqlConnection, SqlValue } from '../domain/platform';
 import { explainFailure } from './errors';
+import { signSql, startLogSql } from './log/triggers';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
 
@@ -10,39 +12,52 @@ export type Queries = SqliteRemoteDatabase;
 
 type Listener = (tableNames: ReadonlySet<string>) => void;
 
+export interface WriteOptions {
+  /** For work that keeps the log itself, or must leave no trace in it. */
+  unlogged?: boolean;
+  /** Attaches a file for the length of the transaction, and gives the way to detach it. */
+  attach?: (connection: SqlConnection) => Promise<() => Promise<void>>;
+}
+
 /** All work takes its turn on one connection, so nothing reads or joins another's transaction. */
 export interface Database {
   read<T>(work: (q: Queries) => Promise<T>): Promise<T>;
   /** One transaction. It resolves once the change is on disk. */
-  write<T>(work: (tx: Queries) => Promise<T>): Promise<T>;
+  write<T>(work: (tx: Queries) => Promise<T>, options?: WriteOptions): Promise<T>;
   /** Hears which tables each committed write named; cascades are not listed. Returns the way to stop. */
   subscribe(listener: Listener): () => void;
 }
 
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
 
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  // The browser's SQLite allows WAL only under an exclusive lock.
-  await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL');
-  await migrate(connection);
-  await connection.exec(
-    'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-  );
-
-  const listeners = new Set<Listener>();
-  let written = new Set<string>();
-  let queue: Promise<unknown> = Promise.resolve();
-
-  const queries = drizzle(
+export function queriesOn(connection: SqlConnection, onWrite?: (table: string) => void): Queries {
+  return drizzle(
     async (sql, params: SqlValue[], method) => {
       const table = WRITTEN_TABLE.exec(sql)?.[1];
-      if (table) written.add(table);
+      if (table) onWrite?.(table);
       const rows = await connection.query(sql, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
     undefined,
     { casing: 'snake_case' },
   );
+}
+
+export async function openDatabase(connection: SqlConnection, device: Device): Promise<Database> {
+  // The browser's SQLite allows WAL only under an exclusive lock.
+  await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL');
+  await migrate(connection);
+  await connection.exec(
+    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; ${startLogSql(device.newId())}`,
+  );
+
+  const listeners = new Set<Listener>();
+  let written = new Set<string>();
+  let queue: Promise<unknown> = Promise.resolve();
+  const queries = queriesOn(connection, (table) => {
+    written.add(table);
+    if (table in SHARED) written.add('changes');
+  });
 
   function enqueue<T>(work: () => Promise<T>): Promise<T> {
     const turn = queue.then(work).catch((error: unknown) => {
@@ -54,13 +69,22 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
 
   return {
     read: (work) => enqueue(() => work(queries)),
-    write: (work) =>
+    write: (work, { unlogged, attach } = {}) =>
       enqueue(async () => {
         const tableNames = (written = new Set());
-        const result = await inTransaction(connection, () => work(queries));
-        // Apart from the write, so that a listener that throws cannot make a saved record look lost.
-        for (const listener of listeners) void Promise.resolve(tableNames).then(listener);
-        return result;
+        const detach = await attach?.(connection);
+        try {
+          const result = await inTransaction(
+            connection,
+            () => work(queries),
+            signSql(device.now(), !unlogged),
+          );
+          // Apart from the write, so that a listener that throws cannot make a saved record look lost.
+          for (const listener of listeners) void Promise.resolve(tableNames).then(listener);
+          return result;
+        } finally {
+          await detach?.();
+        }
       }),
     subscribe(listener) {
       listeners.add(listener);

@@ -3,11 +3,10 @@ import { NewerDatabaseError } from './errors';
 import bundled from './migrations/bundle.json';
 import { inTransaction } from './transaction';
 
+export const MIGRATIONS: readonly string[] = bundled;
+
 /** Brings the schema up to date, by `user_version`. A newer database is refused untouched. */
-export async function migrate(
-  connection: SqlConnection,
-  migrations: readonly string[] = bundled,
-): Promise<void> {
+export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
   const version = Number((await connection.query('PRAGMA user_version', []))[0]?.[0]);
   if (version > migrations.length) throw new NewerDatabaseError();
   if (version === migrations.length) return;

@@ -10,6 +10,8 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 
+import type { Change } from '../domain/log/changes';
+import { SHARED_TABLES } from '../domain/log/shared';
 import type { Flight } from '../domain/flight';
 import type { FlightValues } from '../domain/flightForm';
 import { RAINS, WINDS } from '../domain/weather';
@@ -131,6 +133,7 @@ export const surveys = sqliteTable(
     startedAt: integer().notNull(),
     offsetMin: integer().notNull(),
     finishedAt: integer(),
+    endGuessed: integer({ mode: 'boolean' }).notNull().default(false),
     updatedAt: integer().notNull(),
   },
   (table) => [
@@ -283,6 +286,35 @@ export const weather = sqliteTable(
     ),
   ],
 );
+
+/** Written by the triggers of `log/triggers.ts`. */
+export const changes = sqliteTable(
+  'changes',
+  {
+    id: text().primaryKey(),
+    projectId: projectId(),
+    surveyId: text(),
+    tableName: text({ enum: SHARED_TABLES }).notNull(),
+    recordId: text().notNull(),
+    kind: text({ enum: ['save', 'delete'] }).notNull(),
+    author: words(),
+    at: integer().notNull(),
+    offsetMin: integer().notNull(),
+    stamp: integer().notNull(),
+    backedUp: integer({ mode: 'boolean' }).notNull().default(false),
+    fields: text({ mode: 'json' }).$type<Change['fields']>(),
+    saw: text({ mode: 'json' }).$type<Change['saw']>().notNull(),
+    record: text({ mode: 'json' }).$type<Change['record']>(),
+  },
+  (table) => [
+    index('changes_by_record').on(table.recordId),
+    index('changes_by_project').on(table.projectId, table.backedUp),
+    check('change_kind', sql`kind = 'save' or (kind = 'delete' and record is null)`),
+  ],
+);
+
+/** The records that a merge left in conflict. Whether one still is can be read from its changes. */
+export const disputes = sqliteTable('disputes', { recordId: text().primaryKey(), projectId: projectId() });
 
 /** The user's own list. Its id is `speciesId()`, so a species is on it once. */
 export const species = sqliteTable('species', {

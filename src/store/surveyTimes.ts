@@ -66,7 +66,7 @@ export function correctTimes(db: Database, id: string, periods: Period[], update
       );
 
     if (shifts) await shiftContents(tx, id, byMs, offsetByMin);
-    await changeSurvey(tx, id, { ...timing, updatedAt });
+    await changeSurvey(tx, id, { ...timing, endGuessed: false, updatedAt });
     await rebuildSummary(tx, survey.key);
   });
 }

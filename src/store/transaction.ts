@@ -1,8 +1,13 @@
 import type { SqlConnection } from '../domain/platform';
 
-export async function inTransaction<T>(connection: SqlConnection, work: () => Promise<T>): Promise<T> {
-  await connection.exec('BEGIN IMMEDIATE');
+/** `opening` is SQL that goes with the BEGIN, to save a trip to the engine. */
+export async function inTransaction<T>(
+  connection: SqlConnection,
+  work: () => Promise<T>,
+  opening = '',
+): Promise<T> {
   try {
+    await connection.exec(`BEGIN IMMEDIATE; ${opening}`);
     const result = await work();
     await connection.exec('COMMIT');
     return result;

@@ -5,28 +5,56 @@ import type { Queries } from './database';
 
 export const sqlName = (key: string): string => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
+/** For `in`: any number of values as one parameter. */
+export const listOf = (values: Iterable<string | number>): SQL =>
+  sql`(select value from json_each(${JSON.stringify([...values])}))`;
+
+/** The first column of every row. */
+export async function column<Value>(q: Queries, select: SQL): Promise<Value[]> {
+  const [row] = await q.values<[string]>(
+    sql`with found (value) as (${select}) select json_group_array(value) from found`,
+  );
+  return JSON.parse(row?.[0] ?? '[]') as Value[];
+}
+
 const BATCH_ROWS = 2000;
 
-/** As `select()` gives them, but built by SQLite and the JSON parser, which is many times faster without a JIT. */
+export function inBatches<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / BATCH_ROWS) }, (_, index) =>
+    items.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
+  );
+}
+
+/**
+ * Rows as `select()` gives them, apart from booleans, which stay 0 or 1. SQLite and the JSON parser build them,
+ * which is many times faster without a JIT.
+ */
+export async function* streamRows<Table extends SQLiteTable>(
+  q: Queries,
+  table: Table,
+  where: SQL,
+  schema = 'main',
+): AsyncGenerator<Table['$inferSelect'][]> {
+  const members = Object.entries(getTableColumns(table)).map(
+    ([key, { dataType }]) =>
+      `'${key}', ${dataType === 'json' ? `json("${sqlName(key)}")` : `"${sqlName(key)}"`}`,
+  );
+  const source = sql`${sql.raw(schema)}.${table}`;
+  for (const batch of inBatches(await column<number>(q, sql`select rowid from ${source} where ${where}`))) {
+    const [row] = await q.values<[string]>(
+      sql`select json_group_array(json_object(${sql.raw(members.join())})) from ${source} where rowid in ${listOf(batch)}`,
+    );
+    yield JSON.parse(row?.[0] ?? '[]') as Table['$inferSelect'][];
+  }
+}
+
 export async function wholeRows<Table extends SQLiteTable>(
   q: Queries,
   table: Table,
   where: SQL,
+  schema?: string,
 ): Promise<Table['$inferSelect'][]> {
-  const members = Object.entries(getTableColumns(table)).map(
-    ([key, { dataType }]) => `'${key}', ${dataType === 'json' ? `json(${sqlName(key)})` : sqlName(key)}`,
-  );
-  const rows: Table['$inferSelect'][] = [];
-  const [[listed] = ['[]']] = await q.values<[string]>(
-    sql`select json_group_array(rowid) from ${table} where ${where}`,
-  );
-  const rowIds = JSON.parse(listed) as number[];
-  for (let start = 0; start < rowIds.length; start += BATCH_ROWS) {
-    const batch = JSON.stringify(rowIds.slice(start, start + BATCH_ROWS));
-    const [[json] = ['[]']] = await q.values<[string]>(
-      sql`select json_group_array(json_object(${sql.raw(members.join())})) from ${table} where rowid in (select value from json_each(${batch}))`,
-    );
-    rows.push(...(JSON.parse(json) as Table['$inferSelect'][]));
-  }
-  return rows;
+  const batches = [];
+  for await (const batch of streamRows(q, table, where, schema)) batches.push(batch);
+  return batches.flat();
 }

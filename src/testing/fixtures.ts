@@ -52,6 +52,7 @@ export function aSurvey(changes: Partial<Survey> = {}): Survey {
     windSpeedMs: null,
     vantagePointId: null,
     plannedMin: null,
+    endGuessed: false,
     targetSpecies: [],
     periods: [
       { startedAt, startOffsetMin: offsetMin, endedAt: finishedAt, endOffsetMin: finishedAt && offsetMin },

@@ -1,7 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
-import type { SqlFile } from '../domain/platform';
+import type { Device, SqlFile } from '../domain/platform';
 import { openDatabase, type Database } from '../store/database';
 
 export function nodeConnection(path = ':memory:'): SqlFile {
@@ -26,9 +27,11 @@ export function nodeConnection(path = ':memory:'): SqlFile {
   };
 }
 
+export const NODE_DEVICE: Device = { now: () => ({ at: Date.now(), offsetMin: 0 }), newId: randomUUID };
+
 /** The app's database on real SQLite, in memory unless given a path. */
-export function testDatabase(path?: string): Promise<Database> {
-  return openDatabase(nodeConnection(path));
+export function testDatabase(path?: string, device = NODE_DEVICE): Promise<Database> {
+  return openDatabase(nodeConnection(path), device);
 }
 
 /** From here on, a write that needs a new page fails as on a full disk. Returns the way to free space. */

@@ -25,6 +25,10 @@ export function nodeFiles(root: string): FileStore {
       await mkdir(dirname(join(root, path)), { recursive: true });
       return nodeConnection(join(root, path));
     },
+    async attachSql(connection, path) {
+      await connection.query('attach ? as file', [join(root, path)]);
+      return () => connection.exec('detach file');
+    },
     remove: (path) => rm(join(root, path), { recursive: true, force: true }),
   };
 }

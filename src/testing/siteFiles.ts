@@ -92,11 +92,12 @@ export function anMbtiles(
   return db.serialize();
 }
 
-export function aPmtiles(): Buffer {
+export function aPmtiles(gzip?: (bytes: Buffer) => Buffer): Buffer {
+  const pack = gzip ?? ((bytes: Buffer) => bytes);
   const tile = aPng();
   const parts = [
-    Buffer.from([1, 0, 1, tile.length, 1]),
-    Buffer.from('{"attribution":"Hill Maps"}'),
+    pack(Buffer.from([1, 0, 1, tile.length, 1])),
+    pack(Buffer.from('{"attribution":"Hill Maps"}')),
     Buffer.alloc(0),
     tile,
   ];
@@ -107,8 +108,8 @@ export function aPmtiles(): Buffer {
     header.writeUInt32LE(part.length, 16 + index * 16);
     return offset + part.length;
   }, header.length);
-  // Clustered, nothing compressed, PNG, zoom 0 to 0.
-  header.set([1, 1, 1, 2, 0, 0], 96);
+  // Clustered, how the index and the tiles are packed, PNG, zoom 0 to 0.
+  header.set([1, gzip ? 2 : 1, 1, 2, 0, 0], 96);
   [-180, -85, 180, 85].forEach((degrees, index) => header.writeInt32LE(degrees * 1e7, 102 + index * 4));
   return Buffer.concat([header, ...parts]);
 }

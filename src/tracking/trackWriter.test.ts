@@ -9,7 +9,7 @@ import { openDatabase } from '../store/database';
 import { continueSurvey, pauseSurvey } from '../store/surveys';
 import { addFixes, isRecording, loadTrack, loadTrackSummary } from '../store/tracks';
 import { aSurvey, seedSurvey, T0 } from '../testing/fixtures';
-import { fillDisk, nodeConnection, testDatabase } from '../testing/nodeDatabase';
+import { fillDisk, NODE_DEVICE, nodeConnection, testDatabase } from '../testing/nodeDatabase';
 import { describeSamples, readSample } from '../testing/samples';
 import { aFix } from '../testing/tracks';
 import { trackWriter } from './trackWriter';
@@ -42,7 +42,7 @@ test('R2: a gap is neither drawn nor counted', async () => {
 test('R3: after a restart five fixes are kept, and recording resumes', async () => {
   const path = join(mkdtempSync(join(tmpdir(), 'track-')), 'surveys.db');
   const connection = nodeConnection(path);
-  const first = await openDatabase(connection);
+  const first = await openDatabase(connection, NODE_DEVICE);
   await seedSurvey(first);
   for (const seconds of [0, 10, 20, 30, 40]) await addFixes(first, [aFix(seconds)]);
   connection.close();

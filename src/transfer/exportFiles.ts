@@ -5,6 +5,7 @@ import type { Database } from '../store/database';
 import { addExports, deleteExportRecord, loadExports, type ExportRecord } from '../store/exports';
 import { deleteProject } from '../store/projects';
 import { basemapFolder } from './basemaps';
+import { INCOMING, OUTGOING } from './projectFiles';
 
 const exportFolder = (projectId: string): string => `exports/${projectId}`;
 
@@ -69,6 +70,6 @@ export async function deleteProjectAndFiles(
   projectId: string,
 ): Promise<void> {
   await deleteProject(db, projectId);
-  await files.remove(exportFolder(projectId));
-  await files.remove(basemapFolder(projectId));
+  for (const folder of [exportFolder(projectId), basemapFolder(projectId), OUTGOING, INCOMING])
+    await files.remove(folder);
 }

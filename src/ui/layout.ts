@@ -15,5 +15,5 @@ export const layout = StyleSheet.create({
   split: { flex: 1, flexDirection: 'row' },
   side: { width: 400 },
   /** A map inside a sheet or card. */
-  inset: { height: 260, borderRadius: radius.card, overflow: 'hidden' },
+  inset: { height: 300, borderRadius: radius.card, overflow: 'hidden' },
 });

@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { useDatabase } from '../../data/DataProvider';
 import { useAction } from '../../data/useAction';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
 import { formatClock, formatDay } from '../../domain/time';
 import { now } from '../../platform/device';
 import { files } from '../../platform/files';
+import { countNotBackedUp } from '../../store/projectFile/write';
 import { loadProjects, type ProjectSummary } from '../../store/projects';
 import { projects, surveys } from '../../store/schema';
 import { deleteProjectAndFiles } from '../../transfer/exportFiles';
@@ -16,33 +18,56 @@ import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
-import { confirm } from '../../ui/overlays';
+import { confirmDelete } from '../../ui/overlays';
 import { Screen } from '../../ui/Screen';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
+import { TaskNotice } from '../../ui/TaskNotice';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
+import { describeCounts, OpenSheet, useBackup, useOpenFile } from '../backup';
 
 export function ProjectsScreen(): ReactElement {
   const summaries = useStoreQuery(['projects'], [projects, surveys], loadProjects).data;
+  const opener = useOpenFile();
+  const { task, backUp } = useBackup();
   return (
     <Screen
       title="Projects"
       layout="column"
       actions={<IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
       footer={
-        <Button
-          large
-          icon="plus"
-          label="Create"
-          onPress={() => router.push('/project/new')}
-          style={layout.fill}
-        />
+        opener.task.percent !== null && !opener.preview ? (
+          <TaskNotice doing="Checking the file" task={opener.task} />
+        ) : task.percent !== null ? (
+          <TaskNotice doing="Backing up" task={task} />
+        ) : (
+          <>
+            <Button large kind="outline" label="Open project file" onPress={opener.choose} />
+            <Button
+              large
+              icon="plus"
+              label="Create"
+              onPress={() => router.push('/project/new')}
+              style={layout.fill}
+            />
+          </>
+        )
       }
     >
+      {opener.preview && <OpenSheet preview={opener.preview} opener={opener} />}
       <FlatList
         data={summaries}
         contentContainerStyle={layout.list}
         renderItem={({ item }) => <ProjectCard project={item} />}
+        ListFooterComponent={
+          summaries?.length ? (
+            <Button
+              kind="plain"
+              label="Back up all projects"
+              onPress={() => backUp('All projects', { projectIds: summaries.map(({ id }) => id) })}
+            />
+          ) : null
+        }
         ListEmptyComponent={
           summaries && (
             <EmptyState
@@ -57,7 +82,8 @@ export function ProjectsScreen(): ReactElement {
 }
 
 function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
-  const remove = useAction((db) => deleteProjectAndFiles(db, files, project.id)).mutate;
+  const db = useDatabase();
+  const remove = useAction(() => deleteProjectAndFiles(db, files, project.id)).mutate;
   // In a browser, letting go of a swipe is also a click.
   const [swiping, setSwiping] = useState(false);
   const present = now();
@@ -68,8 +94,16 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   ].join(', ');
 
   async function askToDelete(): Promise<void> {
-    const message = `This removes its ${transects}, all their points and tracks, and its exported files. It cannot be undone.`;
-    if (await confirm({ title: `Delete “${project.name}”?`, message, label: 'Delete', danger: true }))
+    const waiting = describeCounts(await countNotBackedUp(db, project.id));
+    const loss = waiting
+      ? `In no backup, and so lost for good: ${waiting}.`
+      : 'All of its data is in a backup, which can bring it back.';
+    if (
+      await confirmDelete(
+        `“${project.name}”`,
+        `This removes its ${transects}, with their records and tracks, its basemaps and its exported files.\n\n${loss}`,
+      )
+    )
       remove();
   }
 

@@ -4,15 +4,18 @@ import { View } from 'react-native';
 
 import { useSite } from '../../data/useSite';
 import { formatRange } from '../../domain/bands';
+import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Screen, type ScreenProps } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { useWide } from '../../ui/theme';
+import { BackupNotice, useDisputes } from '../backup';
 import { useStartTransect } from '../survey';
 import { StartWatchSheet } from '../watch';
 import { History } from './History';
@@ -59,18 +62,30 @@ export function SurveysTab({ project, frame }: { project: Project; frame: Screen
 function SetUp({ project }: { project: Project }): ReactElement {
   const targets = project.targetSpecies.map(speciesName);
   const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
+  const disputes = useDisputes(project.id);
+  const openTeam = (): void => router.push(`/project/${project.id}/team`);
   return (
-    <Card style={{ paddingTop: 0, gap: 0 }}>
-      <Row
-        label="Target species"
-        detail={
-          targets.length > 3
-            ? `${targets.slice(0, 3).join(', ')} and ${targets.length - 3} more`
-            : targets.join(', ') || 'Choose some to record them in one tap'
-        }
-        onPress={() => router.push(`/project/${project.id}/species`)}
-      />
-      <Hint>{`Bands: ${bands.join(' · ')}`}</Hint>
-    </Card>
+    <View style={layout.stack}>
+      {disputes.length > 0 && (
+        <Notice
+          message={`${countOf(disputes.length, 'conflict')} from merging`}
+          action={{ label: 'Decide', onPress: openTeam }}
+        />
+      )}
+      <BackupNotice project={project} />
+      <Card style={{ paddingTop: 0, gap: 0 }}>
+        <Row label="Backup and team" onPress={openTeam} style={{ minHeight: 48 }} />
+        <Row
+          label="Target species"
+          detail={
+            targets.length > 3
+              ? `${targets.slice(0, 3).join(', ')} and ${targets.length - 3} more`
+              : targets.join(', ') || 'Choose some to record them in one tap'
+          }
+          onPress={() => router.push(`/project/${project.id}/species`)}
+        />
+        <Hint>{`Bands: ${bands.join(' · ')}`}</Hint>
+      </Card>
+    </View>
   );
 }

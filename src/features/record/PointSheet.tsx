@@ -6,7 +6,8 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import { titleOf, type Observation } from '../../domain/observation';
 import type { Project } from '../../domain/project';
 import { now } from '../../platform/device';
-import { addObservation, deleteObservation, loadObservation } from '../../store/observations';
+import { undoDelete } from '../../store/log/undo';
+import { deleteObservation, loadObservation } from '../../store/observations';
 import { observations } from '../../store/schema';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
@@ -14,6 +15,7 @@ import { layout } from '../../ui/layout';
 import { confirmDelete, showToast } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 
+import { HistoryRow } from '../backup';
 import { pointFacts } from './pointFacts';
 import type { Recorder } from './useRecorder';
 
@@ -32,11 +34,11 @@ export function PointSheet({ observationId, project, recorder, onClose }: Props)
     (db) => loadObservation(db, observationId),
     { gcTime: 0 },
   ).data;
-  const restore = useAction(addObservation).mutate;
+  const restore = useAction(undoDelete).mutate;
   const remove = useAction(async (db, doomed: Observation) => {
-    await deleteObservation(db, doomed, now().at);
+    const deleted = await deleteObservation(db, doomed, now().at);
     onClose();
-    showToast(`${titleOf(doomed)} deleted`, { label: 'Undo', onPress: () => restore(doomed) });
+    showToast(`${titleOf(doomed)} deleted`, { label: 'Undo', onPress: () => restore(deleted) });
   }).mutate;
   if (!record) return null;
 
@@ -62,6 +64,7 @@ export function PointSheet({ observationId, project, recorder, onClose }: Props)
       }
     >
       <Facts facts={pointFacts(record, project, site?.turbines ?? [])} />
+      <HistoryRow recordId={record.id} />
     </Sheet>
   );
 }

@@ -7,15 +7,21 @@ import { Choices } from '../../ui/Choices';
 import { Row, SwitchRow } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { AuthorSheet } from './AuthorSheet';
 import { TileServerSheet } from './TileServerSheet';
 
 export function SettingsScreen(): ReactElement {
   const settings = useSettings();
   const save = useSaveSettings();
-  const [editingServer, setEditingServer] = useState(false);
+  const [sheet, setSheet] = useState<'author' | 'server' | null>(null);
   return (
     <Screen title="Settings" back="/">
       <Card>
+        <Row
+          label="Your name"
+          detail={settings.author || 'Not set. It signs your changes.'}
+          onPress={() => setSheet('author')}
+        />
         <Row
           label="Species list"
           detail="Your own names and codes, language, import"
@@ -37,7 +43,7 @@ export function SettingsScreen(): ReactElement {
         <Row
           label="Tile server"
           detail={settings.tileAddress.split('/')[2] ?? 'OpenStreetMap'}
-          onPress={() => setEditingServer(true)}
+          onPress={() => setSheet('server')}
         />
         <SwitchRow
           label="Keep the screen awake"
@@ -55,11 +61,12 @@ export function SettingsScreen(): ReactElement {
       </Card>
       <Card title="Your findings stay here">
         <Text tone="muted">
-          There is no account, cloud backup or analytics. A lost device takes its records with it, so export
+          There is no account, cloud backup or analytics. A lost device takes its records with it, so back up
           often.
         </Text>
       </Card>
-      {editingServer && <TileServerSheet settings={settings} onClose={() => setEditingServer(false)} />}
+      {sheet === 'author' && <AuthorSheet author={settings.author} onClose={() => setSheet(null)} />}
+      {sheet === 'server' && <TileServerSheet settings={settings} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -3,20 +3,22 @@ import { View } from 'react-native';
 
 import { chooseFile } from '../../data/chooseFile';
 import { useAction } from '../../data/useAction';
-import { bearingDeg } from '../../domain/geo';
+import { bearingDeg, distanceM, formatLength } from '../../domain/geo';
 import { fit } from '../../domain/mercator';
 import type { PickedFile } from '../../domain/platform';
 import { nextName } from '../../domain/site';
 import { vantagePointSchema, viewshedValues } from '../../domain/siteForms';
-import { describeViewshed, isAssumed } from '../../domain/vantagePoint';
+import { describeViewshed, isAssumed, type VantagePoint } from '../../domain/vantagePoint';
 import { deleteVantagePoint, saveVantagePoint } from '../../store/site';
+import { combineVantagePoints } from '../../store/teams';
 import { Button } from '../../ui/Button';
 import { FormSheet } from '../../ui/FormSheet';
 import { layout } from '../../ui/layout';
-import { confirmDelete } from '../../ui/overlays';
+import { choose, confirmDelete } from '../../ui/overlays';
 import { Hint, Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
+import { HistoryRow } from '../backup';
 import { ImportViewshedSheet } from './ImportViewshedSheet';
 import { LandmarkFields } from './LandmarkFields';
 import type { LandmarkProps } from './TurbineSheet';
@@ -26,6 +28,7 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
   const [file, setFile] = useState<PickedFile | null>(null);
   const save = useAction(saveVantagePoint).mutate;
   const remove = useAction(deleteVantagePoint).mutate;
+  const combine = useAction((db, keptId: string) => combineVantagePoints(db, id, keptId)).mutate;
   const middle = fit(site.turbines, 1)?.centre;
   const form = useSchemaForm(
     vantagePointSchema,
@@ -39,6 +42,21 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
     (details) => save({ id, projectId: project.id, ...details }, { onSuccess: onClose }),
   );
   const viewshed = vantagePointSchema.safeParse({ ...form.values, name: '-', position: {} }).data?.viewshed;
+
+  async function askToCombine(gone: VantagePoint): Promise<void> {
+    const others = site.vantagePoints
+      .filter((other) => other.id !== id)
+      .sort((a, b) => distanceM(gone, a) - distanceM(gone, b));
+    const keptId = await choose({
+      title: `Combine ${gone.name} into`,
+      message: `${gone.name} goes. Its watches become the other’s, and use that one’s viewshed.`,
+      choices: others.map((other) => ({
+        label: `${other.name}, ${formatLength(distanceM(gone, other))} away`,
+        value: other.id,
+      })),
+    });
+    if (keptId) combine(keptId, { onSuccess: onClose });
+  }
 
   return (
     <FormSheet
@@ -77,6 +95,10 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
       {form.values.polygon && (
         <Button kind="plain" label="Use an arc instead" onPress={() => form.change({ polygon: null })} />
       )}
+      {point && site.vantagePoints.length > 1 && (
+        <Button kind="plain" label="Combine with another" onPress={() => askToCombine(point)} />
+      )}
+      <HistoryRow recordId={id} />
       {file && (
         <ImportViewshedSheet
           file={file}

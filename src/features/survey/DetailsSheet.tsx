@@ -33,7 +33,14 @@ export function DetailsSheet(props: Props): ReactElement {
     saveSurveyDetails(db, props.survey.id, details, now().at),
   );
   const Details = props.survey.kind === 'watch' ? WatchDetails : TransectDetails;
-  return <Details {...props} save={(details) => mutate(details, { onSuccess: props.onClose })} />;
+  // A move to another project changes the vantage point under the form.
+  return (
+    <Details
+      key={props.project.id}
+      {...props}
+      save={(details) => mutate(details, { onSuccess: props.onClose })}
+    />
+  );
 }
 
 function TransectDetails({ survey, project, save, onClose }: Saving): ReactElement {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { formatLength } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
+import type { Project } from '../../domain/project';
 import { effortMs, stateOf, type Survey } from '../../domain/survey';
 import { formatElapsed } from '../../domain/time';
 import { tracks } from '../../store/schema';
@@ -12,12 +13,14 @@ import { IconButton } from '../../ui/Button';
 
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
+import { BackupNotice } from '../backup';
 import { LocationNotice } from '../location';
 import type { Recorder } from '../record';
 import { ParkedChips } from '../survey';
 
 interface Props {
   survey: Survey;
+  project: Project;
   pointCount: number;
   recorder: Recorder;
   onList: (() => void) | null;
@@ -26,7 +29,15 @@ interface Props {
 }
 
 /** What floats over the top of the map: notices, parked sightings and the lesser actions. */
-export function MapTools({ survey, pointCount, recorder, onList, onDetails, onPause }: Props): ReactElement {
+export function MapTools({
+  survey,
+  project,
+  pointCount,
+  recorder,
+  onList,
+  onDetails,
+  onPause,
+}: Props): ReactElement {
   const state = stateOf(survey);
   return (
     <View style={styles.tools}>
@@ -34,6 +45,7 @@ export function MapTools({ survey, pointCount, recorder, onList, onDetails, onPa
         {state === 'active' && <LocationNotice />}
         {state === 'paused' && <Notice message="Paused: no track is recorded, and the time is not effort." />}
         {state === 'finished' && <Totals survey={survey} pointCount={pointCount} />}
+        {state === 'finished' && <BackupNotice project={project} />}
         <View style={styles.parked}>
           <ParkedChips recorder={recorder} />
         </View>

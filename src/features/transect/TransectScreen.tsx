@@ -92,6 +92,7 @@ function Transect({
             />
           )}
           <MapTools
+            project={project}
             survey={survey}
             pointCount={pointCount}
             recorder={recorder}

@@ -10,16 +10,18 @@ import { BEHAVIOURS } from '../../domain/observation';
 import type { Project } from '../../domain/project';
 import type { Survey } from '../../domain/survey';
 import { deleteFlight, keepFlightDraft, saveFlight, type DraftedFlight } from '../../store/flights';
+import { undoDelete } from '../../store/log/undo';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { layout } from '../../ui/layout';
-import { confirmDelete, confirmDiscard } from '../../ui/overlays';
+import { confirmDelete, confirmDiscard, showToast } from '../../ui/overlays';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { FieldError, NumberField } from '../../ui/TextField';
 import { space } from '../../ui/theme';
 import { useSchemaForm } from '../../ui/useSchemaForm';
+import { HistoryRow } from '../backup';
 import { RemarkFields, SpeciesFields } from '../record';
 import type { SurveySpecies } from '../species';
 import { DrawSheet } from './DrawSheet';
@@ -53,7 +55,12 @@ export function FlightSheet({
   const isStored = flight.endedAt !== null;
   const [drawing, setDrawing] = useState(false);
   const save = useAction(saveFlight).mutate;
-  const remove = useAction(deleteFlight).mutate;
+  const restore = useAction(undoDelete).mutate;
+  const remove = useAction(async (db) => {
+    const deleted = await deleteFlight(db, flight.id);
+    onClose();
+    showToast(`${title} deleted`, { label: 'Undo', onPress: () => restore(deleted) });
+  }).mutate;
   const keep = useAction((db, values: FlightValues | null) => keepFlightDraft(db, flight.id, values)).mutate;
   const form = useSchemaForm(
     flightSchema(flight, survey.periods, species.finder.resolve),
@@ -137,8 +144,7 @@ export function FlightSheet({
             kind="danger"
             label="Delete"
             onPress={async () =>
-              (await confirmDelete(title, 'It cannot be undone.')) &&
-              remove(flight.id, { onSuccess: onClose })
+              (await confirmDelete(title, 'You have five seconds to undo it.')) && remove()
             }
           />
           {flight.draft && (
@@ -146,6 +152,7 @@ export function FlightSheet({
           )}
         </View>
       )}
+      <HistoryRow recordId={flight.id} />
       {drawing && (
         <DrawSheet
           map={map}

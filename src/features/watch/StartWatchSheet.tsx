@@ -10,7 +10,8 @@ import { formatDay } from '../../domain/time';
 import { stretchesSchema, type Stretch } from '../../domain/timesForm';
 import type { VantagePoint } from '../../domain/vantagePoint';
 import { now, offsetAt } from '../../platform/device';
-import { hasWatches, loadRecentValues } from '../../store/surveys';
+import { loadSettings } from '../../store/settings';
+import { hasWatches } from '../../store/surveys';
 import { Choices } from '../../ui/Choices';
 import { FormSheet } from '../../ui/FormSheet';
 import { SwitchRow } from '../../ui/Row';
@@ -31,7 +32,7 @@ export function StartWatchSheet(props: Props): ReactElement | null {
     [],
     async (db) => ({
       isFirst: !(await hasWatches(db, id)),
-      observer: (await loadRecentValues(db, 'observer', id))[0] ?? '',
+      observer: (await loadSettings(db)).author,
     }),
     { gcTime: 0 },
   ).data;

@@ -11,6 +11,7 @@ import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { BackupNotice } from '../backup';
 import type { Recorder } from '../record';
 import { ParkedChips } from '../survey';
 import { ChipStrip } from './ChipStrip';
@@ -67,6 +68,7 @@ export function WatchPanel({
           <ParkedChips recorder={recorder} />
         </ChipStrip>
       )}
+      {state === 'finished' && <BackupNotice project={project} />}
       {state === 'paused' && <Hint>On a break: this time is not effort.</Hint>}
       <View style={layout.row}>
         {state === 'active' ? (

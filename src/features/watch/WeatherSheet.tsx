@@ -15,6 +15,8 @@ import { confirmDelete } from '../../ui/overlays';
 import { NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 
+import { HistoryRow } from '../backup';
+
 const upTo = (top: number): number[] => Array.from({ length: top + 1 }, (_, index) => index);
 
 interface Props {
@@ -103,6 +105,7 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
         />
         <NumberField label="Time" {...form.field('time')} />
       </View>
+      <HistoryRow recordId={note.id} />
     </FormSheet>
   );
 }

@@ -32,7 +32,7 @@ export interface FlightTimer {
   undo: (() => void) | null;
 }
 
-type Write = (db: Database) => Promise<void>;
+type Write = (db: Database) => Promise<unknown>;
 
 /** Every tap is stamped from the clock at once, and stored as it is made. */
 export function useFlightTimer(surveyId: string, flights: readonly DraftedFlight[]): FlightTimer {

@@ -14,6 +14,33 @@ CREATE TABLE `basemaps` (
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`survey_id` text,
+	`table_name` text NOT NULL,
+	`record_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`author` text DEFAULT '' NOT NULL,
+	`at` integer NOT NULL,
+	`offset_min` integer NOT NULL,
+	`stamp` integer NOT NULL,
+	`backed_up` integer DEFAULT false NOT NULL,
+	`fields` text,
+	`saw` text NOT NULL,
+	`record` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "change_kind" CHECK(kind = 'save' or (kind = 'delete' and record is null))
+);
+--> statement-breakpoint
+CREATE INDEX `changes_by_record` ON `changes` (`record_id`);--> statement-breakpoint
+CREATE INDEX `changes_by_project` ON `changes` (`project_id`,`backed_up`);--> statement-breakpoint
+CREATE TABLE `disputes` (
+	`record_id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`survey_id` text NOT NULL,
@@ -177,6 +204,7 @@ CREATE TABLE `surveys` (
 	`started_at` integer NOT NULL,
 	`offset_min` integer NOT NULL,
 	`finished_at` integer,
+	`end_guessed` integer DEFAULT false NOT NULL,
 	`updated_at` integer NOT NULL,
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`vantage_point_id`) REFERENCES `vantage_points`(`id`) ON UPDATE no action ON DELETE no action,

@@ -1,0 +1,72 @@
+import { chromium } from '@playwright/test';
+
+import { seeded } from '../src/testing/random';
+import { expect, START, surveyor, test } from './support/app';
+import { guard } from './support/fixtures';
+
+const KILLS = 10;
+
+test('a browser that is killed ten times loses no record that it called saved', async ({
+  baseURL,
+  launchOptions,
+  viewport,
+}, testInfo) => {
+  test.setTimeout(400_000);
+  const random = seeded(10);
+  const saved = [];
+  let url = '/';
+
+  for (let life = 0; life <= KILLS; life++) {
+    const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
+      ...launchOptions,
+      baseURL,
+      viewport,
+      serviceWorkers: 'block',
+      permissions: ['geolocation'],
+      geolocation: START,
+    });
+    const page = await context.newPage();
+    await guard(context, page);
+    const app = surveyor(page, context, testInfo);
+    await page.goto(url);
+    if (life === 0) {
+      await app.createProject();
+      await app.startTransect();
+      url = page.url();
+    }
+    await expect(app.text('±4 m').first()).toBeVisible();
+
+    if (life === KILLS) {
+      // The last kill may have left a form open.
+      if (await app.dial.isVisible()) await app.press('Later');
+      const notes = (await app.finishAndReadCsv()).map((row) => row.notes);
+      expect(saved.filter((note) => !notes.includes(note))).toEqual([]);
+      expect(saved.length).toBeGreaterThanOrEqual(KILLS);
+
+      await context.close();
+      return;
+    }
+
+    async function saveOne() {
+      await expect(app.dial.or(app.button('Add point')).first()).toBeVisible();
+      if (!(await app.dial.isVisible())) await app.press('Add point');
+      const notes = `life ${life} record ${saved.length}`;
+      await app.describe({ notes });
+      await app.save();
+      saved.push(notes);
+    }
+    await saveOne();
+
+    const { processInfo } = await (
+      await context.browser().newBrowserCDPSession()
+    ).send('SystemInfo.getProcessInfo');
+    const saving = (async () => {
+      for (;;) await saveOne();
+    })().catch(() => undefined);
+    await new Promise((resolve) => setTimeout(resolve, random.below(1500)));
+    const closed = new Promise((resolve) => context.on('close', resolve));
+    // The browser's own process leads the group that holds all the others.
+    process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');
+    await Promise.all([closed, saving]);
+  }
+});

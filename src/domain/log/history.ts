@@ -1,0 +1,139 @@
+import { formatRange } from '../bands';
+import { formatBandTimes, type Flight } from '../flight';
+import { formatPosition, type Position } from '../geo';
+import { countOf } from '../numbers';
+import { titleOf, type Observation } from '../observation';
+import type { Project } from '../project';
+import { speciesName } from '../species/ref';
+import { formatSpan, startOf, type Survey } from '../survey';
+import { formatClock, formatDay, type Moment } from '../time';
+import { describeViewshed, type VantagePoint } from '../vantagePoint';
+import {
+  byStamp,
+  combine,
+  liveSaves,
+  sawBefore,
+  valueOf,
+  type Change,
+  type Save,
+  type Values,
+} from './changes';
+import type { SharedTable } from './shared';
+
+type Any = Project & Omit<Survey, 'kind'> & Observation & Flight & VantagePoint & Moment & Position;
+
+const when = (moment: Moment): string => `${formatDay(moment)} ${formatClock(moment, { seconds: true })}`;
+const parts = (...some: unknown[]): string => some.filter(Boolean).join(', ');
+
+/** A field's name, and how to put its value where plain text will not do. */
+const FIELDS: Record<string, [label: string, describe?: (values: Any) => string]> = {
+  turbine: [
+    'Turbine',
+    ({ hubHeightM, rotorDiameterM }) =>
+      parts(hubHeightM && `hub ${hubHeightM} m`, rotorDiameterM && `rotor ${rotorDiameterM} m`),
+  ],
+  bands: ['Height bands', ({ bands }) => parts(...bands.map((band) => !band.retired && formatRange(band)))],
+  targetSpecies: ['Target species', ({ targetSpecies }) => parts(...targetSpecies.map(speciesName))],
+  gridEpsg: ['Grid (EPSG)'],
+  analysisArea: [
+    'Analysis area',
+    ({ analysisArea: area }) => (area ? ('bufferM' in area ? `${area.bufferM} m buffer` : 'a layer') : ''),
+  ],
+  viewshed: ['Viewshed', ({ viewshed }) => describeViewshed(viewshed)],
+  position: ['Position', formatPosition],
+  home: [
+    'Project or vantage point',
+    ({ projectId, vantagePointId }) => `id ${(vantagePointId ?? projectId).slice(0, 8)}`,
+  ],
+  times: [
+    'Times',
+    (survey) =>
+      parts(formatSpan(survey), survey.periods.length > 1 && countOf(survey.periods.length - 1, 'break')),
+  ],
+  time: ['Time', ({ at, observedAt, offsetMin }) => when({ at: at ?? observedAt, offsetMin })],
+  timing: [
+    'Timing',
+    (flight) => `${when(startOf(flight))}, ${formatBandTimes(flight.bandTimes) || 'being timed'}`,
+  ],
+  line: [
+    'Line',
+    ({ line }) => (line[0] ? `${countOf(line.length, 'point')} from ${formatPosition(line[0])}` : ''),
+  ],
+  species: ['Species', speciesName],
+  height: ['Height', ({ bandLabel, heightM }) => parts(bandLabel, heightM !== null && `${heightM} m`)],
+  directionDeg: ['Direction (°)'],
+  distanceM: ['Distance (m)'],
+  rotorDiameterM: ['Rotor diameter (m)'],
+  ageSex: ['Age/sex'],
+  windDirDeg: ['Wind from (°)'],
+  windSpeedMs: ['Wind speed (m/s)'],
+  plannedMin: ['Planned length (min)'],
+  windBeaufort: ['Wind force'],
+  cloudOktas: ['Cloud (eighths)'],
+  visibilityKm: ['Visibility (km)'],
+  temperatureC: ['Temperature (°C)'],
+};
+
+export function labelOf(field: string): string {
+  return (
+    FIELDS[field]?.[0] ??
+    field
+      .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
+      .replace(/^./, (letter) => letter.toUpperCase())
+  );
+}
+
+export function describeValue(save: Pick<Save, 'tableName' | 'record'>, field: string): string {
+  const values = valueOf(save, field);
+  const plain = values[field] ?? '';
+  return (
+    (FIELDS[field]?.[1]?.(values as unknown as Any) ??
+      (typeof plain === 'object' ? JSON.stringify(plain) : String(plain))) ||
+    'blank'
+  );
+}
+
+export function titleOfRecord(table: SharedTable, values: Values): string {
+  const record = values as unknown as Any;
+  const moment = { at: record.observedAt ?? record.startedAt ?? record.at, offsetMin: record.offsetMin };
+  const bird = (): string => (speciesName(record) ? titleOf(record) : 'no species');
+  const titles: Record<SharedTable, () => string> = {
+    projects: () => `Project ${record.name}`,
+    turbines: () => `Turbine ${record.name}`,
+    layers: () => `Layer ${record.name}`,
+    vantage_points: () => `Vantage point ${record.name}`,
+    surveys: () => `${record.name}, ${formatDay(moment)}`,
+    observations: () => `${bird()}, ${when(moment)}`,
+    flights: () => `Flight, ${bird()}, ${when(moment)}`,
+    tallies: () => `Tally, ${bird()}, ${when(moment)}`,
+    weather: () => `Weather, ${when(moment)}`,
+  };
+  return titles[table]();
+}
+
+export const signatureOf = (change: Change): string => `${change.author || 'Name not set'}, ${when(change)}`;
+
+function linesOf(save: Save, saves: readonly Save[]): string[] {
+  if (save.fields === null) return ['Recorded'];
+  if (save.fields.length === 0) return ['Kept after a delete'];
+  const record = combine(saves.filter((earlier) => earlier.stamp < save.stamp && sawBefore(save, earlier)));
+  return save.fields.flatMap((field) => {
+    const [before, after] = [record && describeValue({ ...save, record }, field), describeValue(save, field)];
+    // A tap on a height button shows in the flight's timing once that ends.
+    if (before === after && after.endsWith('being timed')) return [];
+    return `${labelOf(field)}: ${before === null || before === after ? 'set to' : `${before} →`} ${after}`;
+  });
+}
+
+/** Who changed which field, when, and from what; newest first. */
+export function historyOf(changes: readonly Change[]): { id: string; signature: string; lines: string[] }[] {
+  const saves = liveSaves(changes);
+  return [...saves, ...changes.filter(({ kind }) => kind === 'delete')]
+    .sort((a, b) => byStamp(b, a))
+    .map((change) => ({
+      id: change.id,
+      signature: signatureOf(change),
+      lines: change.record ? linesOf(change as Save, saves) : ['Deleted'],
+    }))
+    .filter(({ lines }) => lines.length > 0);
+}

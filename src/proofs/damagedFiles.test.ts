@@ -1,0 +1,121 @@
+import { gzipSync } from 'node:zlib';
+
+import { readSiteLayer } from '../formats/siteLayer';
+import { readSpeciesList } from '../formats/speciesList';
+import { aDevice, everything, seedEverything } from '../testing/devices';
+import { aFile, scratchFolders } from '../testing/nodeFiles';
+import { seeded } from '../testing/random';
+import {
+  anMbtiles,
+  aPmtiles,
+  aShapefile,
+  BOUNDARY,
+  LAYOUT_CSV,
+  layoutAs,
+  zipped,
+} from '../testing/siteFiles';
+import { deleteBasemap, importBasemap } from '../transfer/basemaps';
+import { previewProjectFile } from '../transfer/projectFiles';
+
+const newFolder = scratchFolders();
+const COPIES = 1000;
+
+/** Cut short, with a piece missing, repeated or zeroed, or with bytes changed. */
+function damage(original, random) {
+  const bytes = Buffer.from(original);
+  const [at, length] = [random.below(bytes.length), 1 + random.below(40)];
+  const kind = random.below(6);
+  if (kind === 0) return bytes.subarray(0, at);
+  if (kind === 1) return Buffer.concat([bytes.subarray(0, at), bytes.subarray(at + length)]);
+  if (kind === 2) return Buffer.concat([bytes.subarray(0, at + length), bytes.subarray(at)]);
+  if (kind === 3) return bytes.fill(random.pick([0, 255]), at, Math.min(bytes.length, at + length));
+  // Most of a small database is empty space, where damage would prove nothing.
+  const used = [...bytes.keys()].filter((index) => bytes[index] !== 0);
+  for (let count = random.below(3); count >= 0; count--)
+    bytes[kind === 4 ? random.pick(used) : random.below(bytes.length)] = random.pick([
+      random.below(256),
+      random.pick(bytes),
+    ]);
+  return bytes;
+}
+
+/** Ours are sentences; an engine's or a library's are of another class, or have no full stop. */
+const isClear = (error) =>
+  !['TypeError', 'RangeError', 'SyntaxError'].includes(error?.name) &&
+  /^[A-Z][^]{10,}\.$/.test(error?.message);
+
+async function expectResultOrClearError(read, spoil) {
+  const random = seeded(6);
+  const unclear = [];
+  let refused = 0;
+  for (let copy = 0; copy < COPIES; copy++) {
+    await read(spoil(random)).catch((error) =>
+      isClear(error) ? refused++ : unclear.push(`${copy}: ${error?.stack?.slice(0, 300) ?? error}`),
+    );
+  }
+  expect(unclear).toEqual([]);
+  expect(refused).toBeGreaterThan(COPIES / 20);
+}
+
+const only = (files) => Object.values(files)[0];
+
+test.each([
+  ['a.csv', () => LAYOUT_CSV],
+  ['a.kml', () => only(layoutAs('a.kml', '-f', 'KML'))],
+  ['a.kmz', () => zipped({ 'doc.kml': only(layoutAs('a.kml', '-f', 'KML')) })],
+  ['a.gpx', () => only(layoutAs('a.gpx'))],
+  ['a.geojson', () => BOUNDARY],
+  ['a.zip', () => zipped(aShapefile())],
+])('the layer reader, on %s', async (name, make) => {
+  const original = make();
+  await expectResultOrClearError(
+    (bytes) => readSiteLayer(name, bytes),
+    (random) => damage(original, random),
+  );
+});
+
+test('the layer reader, on a sound zip of a damaged shapefile', async () => {
+  const parts = aShapefile();
+  await expectResultOrClearError(
+    (bytes) => readSiteLayer('a.zip', bytes),
+    (random) => {
+      const name = random.pick(['layout.shp', 'layout.dbf', 'layout.prj', 'layout.cpg']);
+      return zipped({ ...parts, [name]: damage(parts[name], random) });
+    },
+  );
+});
+
+test('the species list reader', async () => {
+  const original =
+    'Common name;Scientific name;Code\r\n"Mäusebussard";Buteo buteo;BZ\r\nRed Kite;Milvus milvus;KT\r\n';
+  await expectResultOrClearError(readSpeciesList, (random) => damage(original, random));
+});
+
+test.each([
+  ['MBTiles', anMbtiles],
+  ['PMTiles', aPmtiles],
+  ['PMTiles packed with gzip', () => aPmtiles(gzipSync)],
+])('the %s reader', async (_kind, make) => {
+  const [{ db, files }, original] = [await aDevice(newFolder(), 'A'), make()];
+  await seedEverything(db);
+  await expectResultOrClearError(
+    async (bytes) =>
+      deleteBasemap(
+        db,
+        files,
+        await importBasemap(db, files, { id: 'map', projectId: 'project', file: aFile('a', bytes) }),
+      ),
+    (random) => damage(original, random),
+  );
+});
+
+test('the project file reader', async () => {
+  const [a, b] = [await aDevice(newFolder(), 'A'), await aDevice(newFolder(), 'B')];
+  await seedEverything(a.db);
+  const [original, before] = [await (await a.backUp()).read(), await everything(b.db)];
+  await expectResultOrClearError(
+    (bytes) => previewProjectFile(b.db, b.files, aFile('a', bytes)),
+    (random) => damage(original, random),
+  );
+  expect(await everything(b.db)).toEqual(before);
+}, 240_000);

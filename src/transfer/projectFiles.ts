@@ -1,0 +1,131 @@
+import type { FileStore, PickedFile } from '../domain/platform';
+import { partOf, type Progress } from '../domain/progress';
+import type { Moment } from '../domain/time';
+import { fileName } from '../formats/fileName';
+import { readSqliteHeader, SQLITE_HEADER_BYTES } from '../formats/sqliteHeader';
+import type { Database, WriteOptions } from '../store/database';
+import { migrate, MIGRATIONS } from '../store/migrate';
+import { checkFile, damaged, schemaOf } from '../store/projectFile/check';
+import { blameFile, mergeFile, type Merged } from '../store/projectFile/merge';
+import { fillFile, type Contents } from '../store/projectFile/write';
+import { piecesOf, refuseAbove, withSqlFile } from './incoming';
+import { writeFile } from './writeFile';
+
+/** "BIRD" */
+const APPLICATION_ID = 0x42495244;
+/** Each holds one file at a time. */
+export const OUTGOING = 'outgoing';
+export const INCOMING = 'incoming';
+const OPENED = `${INCOMING}/project`;
+
+function attaching(files: FileStore, path: string, save: boolean): WriteOptions {
+  return {
+    unlogged: true,
+    async attach(connection) {
+      const detach = await files.attachSql(connection, path);
+      return () => detach({ save });
+    },
+  };
+}
+
+export interface Backup {
+  path: string;
+  /** To be marked once the file has left the app. */
+  freshChangeIds: string[];
+}
+
+/** Writes the file, then reads it back as another device would. */
+export async function writeProjectFile(
+  db: Database,
+  files: FileStore,
+  request: Contents & Progress & { title: string; now: Moment },
+): Promise<Backup> {
+  const path = `${OUTGOING}/${fileName(request.title, request.now, 'birdsurvey', [], request.setUpOnly ? 'set-up' : undefined)}`;
+  await files.remove(OUTGOING);
+  try {
+    const schema = await withSqlFile(
+      files,
+      path,
+      async (file) => {
+        await migrate(file);
+        await file.exec(`pragma application_id = ${APPLICATION_ID}`);
+        return schemaOf(file);
+      },
+      { save: true },
+    );
+    const { counts, freshChangeIds } = await db.write(
+      (tx) => fillFile(tx, request, partOf(request, 0, 0.4)),
+      attaching(files, path, true),
+    );
+    await withSqlFile(files, path, async (file) => {
+      await checkFile(file, schema, partOf(request, 0.4, 1));
+      for (const [table, count] of Object.entries(counts)) {
+        if ((await file.query(`select count(*) from ${table}`, []))[0]?.[0] !== count)
+          throw new Error('The file did not read back whole.');
+      }
+    });
+    return { path, freshChangeIds: request.setUpOnly ? [] : freshChangeIds };
+  } catch (error) {
+    await files.remove(OUTGOING);
+    throw error;
+  }
+}
+
+async function takeIn(files: FileStore, picked: PickedFile, progress: Progress): Promise<void> {
+  refuseAbove(files.limits.sqlBytes, picked);
+  const header = readSqliteHeader(await picked.read(0, SQLITE_HEADER_BYTES), picked.sizeBytes);
+  if (header?.cutShort) throw damaged();
+  if (header?.applicationId !== APPLICATION_ID)
+    throw new Error('This is not a project file. Those end in .birdsurvey, and are made by Back up.');
+  if (header.userVersion > MIGRATIONS.length)
+    throw new Error('The project file is from a newer version of the app. Update the app to open it.');
+
+  const ownSchema = await withSqlFile(files, `${INCOMING}/blank`, async (blank) => {
+    await migrate(blank, MIGRATIONS.slice(0, header.userVersion));
+    return schemaOf(blank);
+  });
+  await writeFile(files, OPENED, piecesOf(picked, partOf(progress, 0, 0.2)));
+  await withSqlFile(files, OPENED, (file) => checkFile(file, ownSchema, partOf(progress, 0.2, 1)), {
+    save: header.userVersion < MIGRATIONS.length,
+  });
+}
+
+class TakeBack extends Error {}
+
+/** Checks the file, and says what opening it would do by doing it and taking it back. Close it afterwards. */
+export async function previewProjectFile(
+  db: Database,
+  files: FileStore,
+  picked: PickedFile,
+  progress: Progress = {},
+): Promise<Merged> {
+  await closeProjectFile(files);
+  let preview: Merged | undefined;
+  try {
+    await takeIn(files, picked, partOf(progress, 0, 0.5));
+    return await db
+      .write<never>(
+        async (tx) => {
+          preview = await mergeFile(tx, [], partOf(progress, 0.5, 1));
+          throw new TakeBack();
+        },
+        attaching(files, OPENED, false),
+      )
+      .catch((error: Error) => (error instanceof TakeBack && preview ? preview : blameFile(error)));
+  } catch (error) {
+    await closeProjectFile(files);
+    throw error;
+  }
+}
+
+/** Merges the file that was previewed: all of it, or none. `restore` names deleted records to bring back. */
+export function applyProjectFile(
+  db: Database,
+  files: FileStore,
+  restore: string[] = [],
+  progress: Progress = {},
+): Promise<Merged> {
+  return db.write((tx) => mergeFile(tx, restore, progress), attaching(files, OPENED, false)).catch(blameFile);
+}
+
+export const closeProjectFile = (files: FileStore): Promise<void> => files.remove(INCOMING);
