@@ -104,9 +104,9 @@ export async function writeRecords(
 
 /** A survey's log, and its records', follow it to the project that it is in. */
 export async function rehome(tx: Queries): Promise<void> {
-  await tx.run(sql`update changes set project_id = moved.project_id
-    from (select distinct surveys.id, surveys.project_id from surveys join changes on record_id = surveys.id where changes.project_id <> surveys.project_id) as moved
-    where changes.survey_id = moved.id`);
+  await tx.run(
+    sql`update changes set project_id = surveys.project_id from surveys where surveys.id = survey_id and surveys.project_id <> changes.project_id`,
+  );
   await tx.run(
     sql`update disputes set project_id = (select project_id from changes where changes.record_id = disputes.record_id)`,
   );

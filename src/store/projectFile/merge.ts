@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { SHARED_TABLES } from '../../domain/log/shared';
 import { sumOf } from '../../domain/numbers';
 import { reach, type Progress } from '../../domain/progress';
 import type { Queries } from '../database';
@@ -78,6 +79,11 @@ export async function mergeFile(tx: Queries, restore: string[], progress: Progre
   await tx.run(sql`insert or ignore into species select * from file.species`);
   await guessEnds(tx);
   await rehome(tx);
+  // The engine would say so only at the commit, which a preview never reaches.
+  for (const table of SHARED_TABLES) {
+    if ((await tx.values(sql`select 1 from pragma_foreign_key_check(${table}, 'main') limit 1`)).length > 0)
+      throw breaksRule(`a row of ${table} belongs to nothing`);
+  }
   return {
     ...outcome,
     addedFixes,
