@@ -42,6 +42,7 @@ test('three hours with a break, two overlapping flights and a reload give the se
   for (const reading of ['SW', '3', '4/8', 'none']) await app.radio(reading).click();
   await app.field('Visibility (km)').fill('10');
   await app.press('Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await clock('06:10:00');
   await app.press('Start flight');

@@ -55,7 +55,7 @@ export function MapFrame({
   const scaleM = magnitude * ([5, 2].find((step) => step * magnitude <= perPixel * SCALE_PX) ?? 1);
 
   const report = useEffectEvent((settled: Camera) => onSettle?.(settled));
-  useEffect(() => report(camera), [camera]);
+  useEffect(() => void report(camera), [camera]);
 
   return (
     <View testID="map" style={styles.frame}>
