@@ -10,6 +10,7 @@ const LAYERS = [
   'transfer',
   'store',
   'formats',
+  'analysis',
   'domain',
 ];
 

@@ -23,6 +23,13 @@ export interface Timing {
   finishedAt: number | null;
 }
 
+/** Keeps a survey, or a stretch of it, out of every figure. The report lists it. */
+export interface Exclusion {
+  /** Null for the whole survey. */
+  span: [fromMs: number, toMs: number] | null;
+  reason: string;
+}
+
 export interface Survey extends Timing {
   id: string;
   /** This device's short name for the survey, which its many fixes carry in place of the id. */
@@ -37,6 +44,11 @@ export interface Survey extends Timing {
   weather: string;
   windDirDeg: number | null;
   windSpeedMs: number | null;
+  /** Replaces the length of a transect's track. */
+  typedLengthM: number | null;
+  exclusions: Exclusion[];
+  /** The ids of the checks that the user has found to be right as they stand. */
+  acceptedChecks: string[];
   /** These three are a watch's. */
   vantagePointId: string | null;
   plannedMin: number | null;
@@ -115,4 +127,11 @@ export function formatSpan(timing: Timing, present?: Moment): string {
   const from = `${formatDay(start, present)} ${formatClock(start)}`;
   if (!end) return `${from} – now`;
   return `${from} – ${formatDay(end) === formatDay(start) ? '' : `${formatDay(end, present)} `}${formatClock(end)}`;
+}
+
+/** `whole survey`, `06:10 – 06:40` */
+export function formatExcluded({ span }: Exclusion, { periods, offsetMin }: Timing): string {
+  const clock = (at: number): string =>
+    formatClock({ at, offsetMin: periodHolding(periods, at)?.startOffsetMin ?? offsetMin });
+  return span ? span.map(clock).join(' – ') : 'whole survey';
 }

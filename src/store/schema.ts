@@ -21,14 +21,17 @@ import type { Viewshed } from '../domain/vantagePoint';
 import type { HeightBand } from '../domain/bands';
 import type { RecordValues } from '../domain/draft';
 import { BEHAVIOURS } from '../domain/observation';
+import type { BirdInputs, Scenario } from '../domain/modelInputs';
+import { DEFAULT_SEASONS, DEFAULT_TARGET_HOURS, type Season } from '../domain/seasons';
 import type { SpeciesRef } from '../domain/species/ref';
-import { TRAVEL_MODES, type Period } from '../domain/survey';
+import { TRAVEL_MODES, type Exclusion, type Period } from '../domain/survey';
 import type { TrackSummary } from '../domain/trackSummary';
 
 // Columns are snake_case in SQL. After a change here, run `npm run migrations`.
 
 const CASCADE = { onDelete: 'cascade' } as const;
 const words = () => text().notNull().default('');
+const list = <Item>() => text({ mode: 'json' }).$type<Item[]>().notNull().default([]);
 const projectId = () =>
   text()
     .notNull()
@@ -55,9 +58,15 @@ export const projects = sqliteTable(
     hubHeightM: real(),
     rotorDiameterM: real(),
     bands: text({ mode: 'json' }).$type<HeightBand[]>().notNull(),
-    targetSpecies: text({ mode: 'json' }).$type<SpeciesRef[]>().notNull().default([]),
+    targetSpecies: list<SpeciesRef>(),
     gridEpsg: integer(),
     analysisArea: text({ mode: 'json' }).$type<AnalysisArea>(),
+    seasons: text({ mode: 'json' }).$type<Season[]>().notNull().default(DEFAULT_SEASONS),
+    targetHours: real().notNull().default(DEFAULT_TARGET_HOURS),
+    scenarios: list<Scenario>(),
+    birds: list<BirdInputs>(),
+    sensitiveSpecies: list<SpeciesRef>(),
+    exampleSeed: integer(),
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
   },
@@ -126,9 +135,12 @@ export const surveys = sqliteTable(
     weather: words(),
     windDirDeg: integer(),
     windSpeedMs: real(),
+    typedLengthM: real(),
+    exclusions: list<Exclusion>(),
+    acceptedChecks: list<string>(),
     vantagePointId: text().references(() => vantagePoints.id),
     plannedMin: integer(),
-    targetSpecies: text({ mode: 'json' }).$type<SpeciesRef[]>().notNull().default([]),
+    targetSpecies: list<SpeciesRef>(),
     periods: text({ mode: 'json' }).$type<Period[]>().notNull(),
     startedAt: integer().notNull(),
     offsetMin: integer().notNull(),

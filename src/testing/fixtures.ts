@@ -5,6 +5,7 @@ import type { VantagePoint } from '../domain/vantagePoint';
 import { defaultBands } from '../domain/bands';
 import type { Observation } from '../domain/observation';
 import type { Project } from '../domain/project';
+import { DEFAULT_SEASONS, DEFAULT_TARGET_HOURS } from '../domain/seasons';
 import type { Survey } from '../domain/survey';
 import type { Database } from '../store/database';
 import { projects, surveys, vantagePoints } from '../store/schema';
@@ -28,6 +29,12 @@ export function aProject(changes: Partial<Project> = {}): Project {
     targetSpecies: [],
     gridEpsg: null,
     analysisArea: null,
+    seasons: DEFAULT_SEASONS,
+    targetHours: DEFAULT_TARGET_HOURS,
+    scenarios: [],
+    birds: [],
+    sensitiveSpecies: [],
+    exampleSeed: null,
     createdAt: T0,
     updatedAt: T0,
     ...changes,
@@ -50,6 +57,9 @@ export function aSurvey(changes: Partial<Survey> = {}): Survey {
     weather: '',
     windDirDeg: null,
     windSpeedMs: null,
+    typedLengthM: null,
+    exclusions: [],
+    acceptedChecks: [],
     vantagePointId: null,
     plannedMin: null,
     endGuessed: false,

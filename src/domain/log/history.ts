@@ -1,12 +1,13 @@
 import { formatRange } from '../bands';
 import { formatBandTimes, type Flight } from '../flight';
 import { formatPosition, type Position } from '../geo';
+import { describeBird, describeScenario } from '../modelInputs';
 import { countOf } from '../numbers';
 import { titleOf, type Observation } from '../observation';
 import type { Project } from '../project';
 import { speciesName } from '../species/ref';
-import { formatSpan, startOf, type Survey } from '../survey';
-import { formatClock, formatDay, type Moment } from '../time';
+import { formatExcluded, formatSpan, startOf, type Survey } from '../survey';
+import { formatClock, formatDay, MONTHS, type Moment } from '../time';
 import { describeViewshed, type VantagePoint } from '../vantagePoint';
 import {
   byStamp,
@@ -34,6 +35,25 @@ const FIELDS: Record<string, [label: string, describe?: (values: Any) => string]
   ],
   bands: ['Height bands', ({ bands }) => parts(...bands.map((band) => !band.retired && formatRange(band)))],
   targetSpecies: ['Target species', ({ targetSpecies }) => parts(...targetSpecies.map(speciesName))],
+  sensitiveSpecies: [
+    'Sensitive species',
+    ({ sensitiveSpecies }) => parts(...sensitiveSpecies.map(speciesName)),
+  ],
+  seasons: [
+    'Seasons',
+    ({ seasons }) => parts(...seasons.map(({ name, firstMonth }) => `${name} from ${MONTHS[firstMonth]}`)),
+  ],
+  scenarios: [
+    'Turbine scenarios',
+    ({ scenarios }) => scenarios.map((each) => `${each.name} (${describeScenario(each)})`).join('; '),
+  ],
+  birds: ['Bird inputs', ({ birds }) => birds.map(describeBird).join('; ')],
+  exclusions: [
+    'Excluded from analysis',
+    (survey) => survey.exclusions.map((each) => `${formatExcluded(each, survey)}: ${each.reason}`).join('; '),
+  ],
+  acceptedChecks: ['Checks accepted', ({ acceptedChecks }) => String(acceptedChecks.length)],
+  typedLengthM: ['Typed length (m)'],
   gridEpsg: ['Grid (EPSG)'],
   analysisArea: [
     'Analysis area',

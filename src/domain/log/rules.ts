@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { durationS } from '../flight';
+import { FLIGHT_TYPES } from '../modelInputs';
 import { BEHAVIOURS, MAX_COUNT, MAX_HEIGHT_M } from '../observation';
 import { clearsGround } from '../projectForm';
 import { LAYER_KINDS } from '../site';
@@ -86,6 +87,46 @@ const place = {
   observerLat: position.lat.nullable(),
   observerLon: position.lon.nullable(),
 };
+const positive = z.number().positive();
+const percent = between(0, 100);
+const seasons = z
+  .array(z.object({ id: text, name: text, firstMonth: between(0, 11).int() }))
+  .min(1)
+  .refine((all) => new Set(all.map(({ firstMonth }) => firstMonth)).size === all.length, 'seasons overlap');
+const scenario = z.object({
+  id: text,
+  name: text,
+  turbineCount: positive,
+  hubHeightM: positive,
+  rotorDiameterM: positive,
+  rotorRpm: positive,
+  maxChordM: positive,
+  pitchDeg: between(0, 90),
+  bladeCount: positive,
+  operatingPercent: percent,
+  latitudeDeg: position.lat.nullable(),
+});
+const bird = z.object({
+  species: speciesRef,
+  lengthM: positive.nullable(),
+  wingspanM: positive.nullable(),
+  speedMs: positive.nullable(),
+  sizeSource: text,
+  upwindPercent: percent,
+  conduct: z
+    .object({
+      avoidancePercent: percent,
+      nightPercent: percent,
+      flightType: z.enum(FLIGHT_TYPES),
+      source: text,
+    })
+    .nullable(),
+  watchedSince: time.nullable(),
+  density: z
+    .object({ perKm2: z.record(text, size), rotorPercent: z.record(text, percent), source: text })
+    .nullable(),
+});
+
 const ofProject = { id, projectId: id, name: text };
 const ofSurvey = { id, surveyId: id, offsetMin };
 
@@ -101,6 +142,12 @@ export const RECORD_RULES: Record<SharedTable, z.ZodType> = {
       targetSpecies: z.array(speciesRef),
       gridEpsg: z.int().nullable(),
       analysisArea: z.union([z.object({ bufferM: between(1, 1e5) }), z.object({ layerId: id })]).nullable(),
+      seasons,
+      targetHours: positive,
+      scenarios: z.array(scenario),
+      birds: z.array(bird),
+      sensitiveSpecies: z.array(speciesRef),
+      exampleSeed: z.int().nullable(),
       createdAt: time,
     })
     .refine(clearsGround, 'the blades reach the ground'),
@@ -122,6 +169,9 @@ export const RECORD_RULES: Record<SharedTable, z.ZodType> = {
       weather: text,
       windDirDeg: between(0, 359).nullable(),
       windSpeedMs: size.nullable(),
+      typedLengthM: size.nullable(),
+      exclusions: z.array(z.object({ span: z.tuple([time, time]).nullable(), reason: text })),
+      acceptedChecks: z.array(text),
       plannedMin: size.nullable(),
       targetSpecies: z.array(speciesRef),
       periods,

@@ -11,6 +11,7 @@ const alone = (...names: string[]): Record<string, string[]> =>
 export const SHARED = {
   projects: {
     ...alone('name', 'site', 'bands', 'targetSpecies', 'gridEpsg', 'analysisArea', 'createdAt'),
+    ...alone('seasons', 'targetHours', 'scenarios', 'birds', 'sensitiveSpecies', 'exampleSeed'),
     turbine: ['hubHeightM', 'rotorDiameterM'],
   },
   turbines: { ...alone('projectId', 'name', 'rotorDiameterM'), position: POSITION },
@@ -28,6 +29,7 @@ export const SHARED = {
       'plannedMin',
       'targetSpecies',
     ),
+    ...alone('typedLengthM', 'exclusions', 'acceptedChecks'),
     home: ['projectId', 'kind', 'vantagePointId'],
     times: ['periods', 'startedAt', 'offsetMin', 'finishedAt'],
   },
