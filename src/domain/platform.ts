@@ -1,7 +1,7 @@
 import type { Moment } from './time';
 import type { Fix } from './track';
 
-export type SqlValue = string | number | null;
+export type SqlValue = string | number | Uint8Array | null;
 
 /** One open SQLite connection: expo-sqlite in the app, better-sqlite3 under Node. */
 export interface SqlConnection {
@@ -36,6 +36,8 @@ interface FileSink {
 
 export interface FileStore {
   create(path: string): Promise<FileSink>;
+  /** Up to `length` bytes: fewer only at the end of the file. */
+  read(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
   /** An empty database if the file is not there. */
   openSql(path: string): Promise<SqlFile>;
   /** Makes it the schema `file` of that connection, until the function given back is called. */

@@ -1,30 +1,31 @@
+import type { Heading } from './dataTable';
+
+export const TIME = 'ISO 8601, with the UTC offset in force';
+
 /** The points table: the columns of the CSV, and the attributes of the KML. */
-export const COLUMNS = [
-  ['project', 'string'],
-  ['site', 'string'],
-  ['transect', 'string'],
-  ['observer', 'string'],
-  ['observed_at', 'string'],
-  ['species_scientific', 'string'],
-  ['species_common', 'string'],
-  ['count', 'int'],
-  ['lat', 'double'],
-  ['lon', 'double'],
-  ['accuracy_m', 'double'],
-  ['source', 'string'],
-  ['direction_deg', 'int'],
-  ['height_band', 'string'],
-  ['height_m', 'double'],
-  ['behaviour', 'string'],
-  ['distance_m', 'double'],
-  ['age_sex', 'string'],
-  ['notes', 'string'],
-] as const;
+export const COLUMNS: readonly Heading[] = [
+  ['project', 'string', 'The project’s name'],
+  ['site', 'string', 'The site’s name'],
+  ['transect', 'string', 'The survey’s name'],
+  ['observer', 'string', 'Who surveyed'],
+  ['observed_at', 'string', TIME],
+  ['species_scientific', 'string', 'Blank for a name that was typed freely'],
+  ['species_common', 'string', 'As recorded'],
+  ['count', 'int', 'Birds'],
+  ['lat', 'double', 'Where the bird was, in WGS84 degrees'],
+  ['lon', 'double', 'Where the bird was, in WGS84 degrees'],
+  ['accuracy_m', 'double', 'Of the GPS fix. Blank for a manual point'],
+  ['source', 'string', 'gps, or manual if the bird was placed away from the fix'],
+  ['direction_deg', 'int', 'Of flight, from true north'],
+  ['height_band', 'string', 'The band’s label, when it was chosen'],
+  ['height_m', 'double', 'As estimated'],
+  ['behaviour', 'string', 'As recorded'],
+  ['distance_m', 'double', 'From the observer'],
+  ['age_sex', 'string', 'As recorded'],
+  ['notes', 'string', 'As recorded'],
+];
 
-/** The first four columns, which all the points of a transect share. */
-type TransectCells = [project: string, site: string, transect: string, observer: string];
-
-/** The other fifteen, then the band's limits. */
+/** The fifteen columns after the four that a survey's points share, and then what other tables need. */
 export type PointRow = [
   observedAt: string,
   scientificName: string,
@@ -43,17 +44,32 @@ export type PointRow = [
   notes: string,
   bandMinM: number | null,
   bandMaxM: number | null,
+  id: string,
+  speciesKey: number | null,
+  observedAtMs: number,
 ];
+
+/** Places in a `PointRow`. */
+export const POINT = {
+  scientificName: 1,
+  commonName: 2,
+  count: 3,
+  lat: 4,
+  lon: 5,
+  ageSex: 13,
+  notes: 14,
+  bandMinM: 15,
+  bandMaxM: 16,
+  id: 17,
+  speciesKey: 18,
+  observedAtMs: 19,
+} as const;
 
 export const POINT_CELLS = 15;
 
-export interface TransectTable {
-  cells: TransectCells;
-  /** In batches, in time order. */
-  points: AsyncIterable<PointRow[]>;
-}
-
 /** Never in exponent form, which a spreadsheet or GIS may misread; seven decimals of a degree are a centimetre. */
 export function plainNumber(value: number): string {
-  return Math.abs(value) < 1e-6 && value !== 0 ? value.toFixed(7) : String(value);
+  return value < 1e-6 && value > -1e-6 && value !== 0 ? value.toFixed(7) : `${value}`;
 }
+
+export const degrees = (value: number): string => plainNumber(Math.round(value * 1e7) / 1e7);

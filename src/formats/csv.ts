@@ -1,5 +1,7 @@
-import { COLUMNS, plainNumber, POINT_CELLS, type TransectTable } from './columns';
-import type { Cell, DataTable } from './dataTable';
+import { COLUMNS, plainNumber, POINT_CELLS } from './columns';
+import type { Cell, DataTable, Heading } from './dataTable';
+import { sharedCells, type FieldData } from './fieldData';
+import { rowWriter } from './rowWriter';
 
 export interface CsvDialect {
   byteOrderMark: boolean;
@@ -21,45 +23,34 @@ function textCell(text: string): string {
 function styleOf({ byteOrderMark, decimalComma }: CsvDialect) {
   const separator = decimalComma ? ';' : ',';
   const numberCell = decimalComma ? (value: number) => plainNumber(value).replace('.', ',') : plainNumber;
+  const cell = (value: Cell): string =>
+    typeof value === 'number' ? numberCell(value) : value ? textCell(value) : '';
   return {
-    separator,
-    cell: (value: Cell | undefined): string =>
-      typeof value === 'number' ? numberCell(value) : value ? textCell(value) : '',
-    header: (columns: readonly (readonly string[])[]): string =>
+    header: (columns: readonly Heading[]): string =>
       `${byteOrderMark ? '\uFEFF' : ''}${columns.map(([name]) => name).join(separator)}\r\n`,
+    cells: (count: number, first = 0) =>
+      rowWriter(count, (value, index) => (first + index > 0 ? separator : '') + cell(value)),
   };
 }
 
-const CHUNK_ROWS = 1000;
-
-export function* writeCsvTable({ columns, rows }: DataTable, dialect: CsvDialect): Generator<string> {
-  const { separator, cell, header } = styleOf(dialect);
-  yield header(columns);
-  for (let start = 0; start < rows.length; start += CHUNK_ROWS)
-    yield rows
-      .slice(start, start + CHUNK_ROWS)
-      .map((row) => `${row.map(cell).join(separator)}\r\n`)
-      .join('');
-}
-
-/** The table of points, which can be too long to hold. */
-export async function* writeCsv(
-  transects: AsyncIterable<TransectTable>,
+export async function* writeCsvTable(
+  { columns, rows }: DataTable,
   dialect: CsvDialect,
 ): AsyncGenerator<string> {
-  const { separator, cell, header } = styleOf(dialect);
-  yield header(COLUMNS);
+  const { header, cells } = styleOf(dialect);
+  const line = cells(columns.length);
+  yield header(columns);
+  for await (const batch of rows()) yield batch.map((row) => `${line(row)}\r\n`).join('');
+}
 
-  for await (const { cells, points } of transects) {
-    const lead = cells.map(textCell).join(separator);
-    for await (const rows of points) {
-      let chunk = '';
-      for (const row of rows) {
-        chunk += lead;
-        for (let index = 0; index < POINT_CELLS; index++) chunk += separator + cell(row[index]);
-        chunk += '\r\n';
-      }
-      yield chunk;
-    }
+/** The table of points, with its fixed columns. */
+export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGenerator<string> {
+  const { header, cells } = styleOf(dialect);
+  const sharedCount = COLUMNS.length - POINT_CELLS;
+  const [shared, own] = [cells(sharedCount), cells(POINT_CELLS, sharedCount)];
+  yield header(COLUMNS);
+  for (const survey of data.surveys) {
+    const lead = shared(sharedCells(data, survey));
+    for await (const rows of data.points(survey)) yield rows.map((row) => `${lead}${own(row)}\r\n`).join('');
   }
 }

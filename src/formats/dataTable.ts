@@ -1,30 +1,47 @@
 export type Cell = string | number | null;
 export type ColumnType = 'string' | 'int' | 'double';
 
-/** A name, a type, its meaning for the data dictionary, and how a row gives it. */
-export type Column<Row> = [
-  name: string,
-  type: ColumnType,
-  meaning: string,
-  valueOf: (row: Row) => Cell | undefined,
-];
+/** A name, a type, and its meaning for the data dictionary. */
+export type Heading = readonly [name: string, type: ColumnType, meaning: string];
 
-/** One table, for any writer. */
+/** A heading, and how a row gives its cell. */
+export type Column<Row> = readonly [...Heading, valueOf: (row: Row) => Cell | undefined];
+
+/** Rows a batch at a time, so that a writer never holds them all. Each call starts again from the first. */
+export type Batches<Row> = () => AsyncIterable<readonly Row[]> | Iterable<readonly Row[]>;
+
+export function mapBatches<From, To>(
+  batches: Batches<From>,
+  convert: (batch: readonly From[]) => readonly To[],
+): Batches<To> {
+  return async function* () {
+    for await (const batch of batches()) yield convert(batch);
+  };
+}
+
+/** One table, for any writer. A row may hold more cells than there are columns; those are not written. */
 export interface DataTable {
   name: string;
-  columns: readonly (readonly [name: string, type: ColumnType, meaning: string])[];
-  rows: Cell[][];
+  /** What one row is. */
+  about: string;
+  columns: readonly Heading[];
+  rows: Batches<readonly Cell[]>;
+}
+
+export const headingsOf = <Row>(columns: readonly Column<Row>[]): Heading[] =>
+  columns.map(([name, type, meaning]) => [name, type, meaning]);
+
+export function cellReader<Row>(columns: readonly Column<Row>[]): (row: Row) => Cell[] {
+  const readers = columns.map((column) => column[3]);
+  return (row) => readers.map((valueOf) => valueOf(row) ?? null);
 }
 
 export function dataTable<Row>(
   name: string,
-  rows: readonly Row[],
+  about: string,
+  rows: Batches<Row>,
   columns: readonly Column<Row>[],
 ): DataTable {
-  const readers = columns.map((column) => column[3]);
-  return {
-    name,
-    columns: columns.map(([heading, type, meaning]) => [heading, type, meaning]),
-    rows: rows.map((row) => readers.map((valueOf) => valueOf(row) ?? null)),
-  };
+  const cellsOf = cellReader(columns);
+  return { name, about, columns: headingsOf(columns), rows: mapBatches(rows, (batch) => batch.map(cellsOf)) };
 }

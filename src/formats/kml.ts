@@ -1,17 +1,13 @@
-import { NO_ZONE_COLOUR, ZONE_COLOURS, type Turbine } from '../domain/bands';
-import { zoneOfFlight, type Flight } from '../domain/flight';
+import { NO_ZONE_COLOUR, ZONE_COLOURS, type Turbine, type Zone } from '../domain/bands';
+import { zoneOfFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, zoneOfRecord } from '../domain/observation';
-import { COLUMNS, plainNumber, POINT_CELLS, type PointRow, type TransectTable } from './columns';
-import type { Cell, DataTable } from './dataTable';
+import { COLUMNS, degrees, plainNumber, POINT, POINT_CELLS, type PointRow } from './columns';
+import { cellReader, headingsOf, type Cell, type Heading } from './dataTable';
+import { sharedCells, type FieldData } from './fieldData';
+import { rowWriter } from './rowWriter';
+import { flightLineColumns } from './watchTables';
 import { escape } from './xml';
-
-export interface MappedTransect extends TransectTable {
-  segments: () => Promise<Position[][]>;
-}
-
-const lonLat = ({ lon, lat }: Position): string =>
-  `${plainNumber(Number(lon.toFixed(7)))},${plainNumber(Number(lat.toFixed(7)))}`;
 
 /** KML writes a colour as alpha, blue, green, red. */
 const kmlColour = (hex: string): string =>
@@ -26,99 +22,103 @@ const STYLES =
     )
     .join('') + '<Style id="track"><LineStyle><color>ff00d4ff</color><width>3</width></LineStyle></Style>\n';
 
-function schemaOf(id: string, columns: readonly (readonly string[])[]) {
+function schema(id: string, columns: readonly Heading[]): string {
+  const fields = columns.map(([name, type]) => `<SimpleField name="${name}" type="${type}"/>`);
+  return `<Schema name="${id}" id="${id}">${fields.join('')}</Schema>\n`;
+}
+
+/** A row's cells twice over: as HTML for the balloon, where escaping `>` also keeps `]]>` out, and as attributes. */
+function fieldWriters(columns: readonly Heading[]) {
+  const between = (starts: string[], end: string) =>
+    rowWriter(columns.length, (value, index) =>
+      value === null || value === ''
+        ? ''
+        : starts[index] + (typeof value === 'number' ? plainNumber(value) : escape(value)) + end,
+    );
   return {
-    xml: `<Schema name="${id}" id="${id}">${columns.map(([name, type]) => `<SimpleField name="${name}" type="${type}"/>`).join('')}</Schema>\n`,
-    lineStarts: columns.map(([name]) => `${name}: `),
-    dataStarts: columns.map(([name]) => `<SimpleData name="${name}">`),
+    description: between(
+      columns.map(([name]) => `${name}: `),
+      '<br>',
+    ),
+    attributes: between(
+      columns.map(([name]) => `<SimpleData name="${name}">`),
+      '</SimpleData>',
+    ),
   };
-}
-
-const POINTS = schemaOf('points', COLUMNS);
-
-interface Fields {
-  /** HTML inside CDATA, where escaping `>` also keeps `]]>` out. */
-  description: string;
-  data: string;
-}
-
-const NO_FIELDS: Fields = { description: '', data: '' };
-
-function withCells(
-  { lineStarts, dataStarts }: typeof POINTS,
-  { description, data }: Fields,
-  cells: readonly Cell[],
-  firstColumn: number,
-  count: number,
-): Fields {
-  for (let index = 0; index < count; index++) {
-    const value = cells[index];
-    if (value === null || value === undefined || value === '') continue;
-    const text = typeof value === 'number' ? plainNumber(value) : escape(value);
-    description += `${lineStarts[firstColumn + index]}${text}<br>`;
-    data += `${dataStarts[firstColumn + index]}${text}</SimpleData>`;
-  }
-  return { description, data };
 }
 
 function placemark(
   name: string,
-  style: string,
-  schema: string,
-  { description, data }: Fields,
+  zone: Zone | null,
+  schemaId: string,
+  description: string,
+  attributes: string,
   geometry: string,
 ): string {
-  return `<Placemark><name>${escape(name)}</name><description><![CDATA[${description}]]></description><styleUrl>#${style}</styleUrl><ExtendedData><SchemaData schemaUrl="#${schema}">${data}</SchemaData></ExtendedData>${geometry}</Placemark>\n`;
+  return `<Placemark><name>${escape(name)}</name><description><![CDATA[${description}]]></description><styleUrl>#${zone ?? 'none'}</styleUrl><ExtendedData><SchemaData schemaUrl="#${schemaId}">${attributes}</SchemaData></ExtendedData>${geometry}</Placemark>\n`;
 }
 
 const lineString = (line: readonly Position[]): string =>
-  `<LineString><tessellate>1</tessellate><coordinates>${line.map(lonLat).join(' ')}</coordinates></LineString>`;
+  `<LineString><tessellate>1</tessellate><coordinates>${line.map(({ lon, lat }) => `${degrees(lon)},${degrees(lat)}`).join(' ')}</coordinates></LineString>`;
 
-function pointMark(row: PointRow, shared: Fields, turbine: Turbine): string {
-  const [, scientificName, commonName, count, lat, lon] = row;
-  const fields = withCells(POINTS, shared, row, COLUMNS.length - POINT_CELLS, POINT_CELLS);
-  const zone = zoneOfRecord({ bandMinM: row[15], bandMaxM: row[16] }, turbine) ?? 'none';
-  return placemark(
-    titleOf({ commonName, scientificName, count }),
-    zone,
-    'points',
-    fields,
-    `<Point><coordinates>${plainNumber(lon)},${plainNumber(lat)}</coordinates></Point>`,
-  );
-}
+export const zoneOfRow = (row: PointRow, turbine: Turbine): Zone | null =>
+  zoneOfRecord({ bandMinM: row[POINT.bandMinM], bandMaxM: row[POINT.bandMaxM] }, turbine);
 
-/** A folder for each survey, with its points and track, and one for all the flights. `table` has a row for each of those. */
-export async function* writeKml(
-  project: Turbine & { name: string },
-  transects: AsyncIterable<MappedTransect>,
-  flights: readonly Flight[],
-  table: DataTable,
-): AsyncGenerator<string> {
-  const flightSchema = schemaOf('flights', table.columns);
-  yield `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(project.name)}</name>\n${STYLES}${POINTS.xml}${flights.length > 0 ? flightSchema.xml : ''}`;
-  for await (const { cells, points, segments } of transects) {
-    yield `<Folder><name>${escape(cells[2])}</name>\n`;
-    const shared = withCells(POINTS, NO_FIELDS, cells, 0, cells.length);
-    for await (const rows of points) yield rows.map((row) => pointMark(row, shared, project)).join('');
-    const lines = (await segments()).filter((segment) => segment.length > 1);
-    for (const [index, line] of lines.entries()) {
+async function* surveyFolders(data: FieldData): AsyncGenerator<string> {
+  const [shared, own] = [
+    fieldWriters(COLUMNS.slice(0, -POINT_CELLS)),
+    fieldWriters(COLUMNS.slice(-POINT_CELLS)),
+  ];
+  for (const survey of data.surveys) {
+    if (survey.kind === 'watch' && survey.pointCount === 0) continue;
+    const cells = sharedCells(data, survey);
+    const [description, attributes] = [shared.description(cells), shared.attributes(cells)];
+    const mark = (row: PointRow): string =>
+      placemark(
+        titleOf({
+          scientificName: row[POINT.scientificName],
+          commonName: row[POINT.commonName],
+          count: row[POINT.count],
+        }),
+        zoneOfRow(row, data.project),
+        'points',
+        description + own.description(row),
+        attributes + own.attributes(row),
+        `<Point><coordinates>${plainNumber(row[POINT.lon])},${plainNumber(row[POINT.lat])}</coordinates></Point>`,
+      );
+    yield `<Folder><name>${escape(survey.name)}</name>\n`;
+    for await (const rows of data.points(survey)) yield rows.map(mark).join('');
+    for (const [index, line] of (await data.track(survey)).entries())
       yield `<Placemark><name>Track segment ${index + 1}</name><styleUrl>#track</styleUrl>${lineString(line)}</Placemark>\n`;
-    }
     yield '</Folder>\n';
   }
-  if (flights.length > 0) {
-    const marks = flights.map((flight, index) => {
-      const fields = withCells(flightSchema, NO_FIELDS, table.rows[index] ?? [], 0, table.columns.length);
-      const name = flight.speciesId ? titleOf(flight) : 'Flight';
-      return placemark(
-        name,
-        zoneOfFlight(flight, project) ?? 'none',
-        'flights',
-        fields,
-        flight.line.length > 1 ? lineString(flight.line) : '',
-      );
-    });
-    yield `<Folder><name>Flights</name>\n${marks.join('')}</Folder>\n`;
+}
+
+/** A folder for each survey, with its points and track, and one for all the flights. */
+export async function* writeKml(data: FieldData): AsyncGenerator<string> {
+  const { project, surveys } = data;
+  const hasFlights = surveys.some(({ flightCount }) => flightCount > 0);
+  const columns = flightLineColumns(data);
+  yield `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(project.name)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`;
+  yield* surveyFolders(data);
+  if (hasFlights) {
+    const [cellsOf, { description, attributes }] = [cellReader(columns), fieldWriters(headingsOf(columns))];
+    yield '<Folder><name>Flights</name>\n';
+    for await (const flights of data.flights()) {
+      const marks = flights.map((flight) => {
+        const cells = cellsOf(flight);
+        return placemark(
+          flight.speciesId ? titleOf(flight) : 'Flight',
+          zoneOfFlight(flight, project),
+          'flights',
+          description(cells),
+          attributes(cells),
+          flight.line.length > 1 ? lineString(flight.line) : '',
+        );
+      });
+      yield marks.join('');
+    }
+    yield '</Folder>\n';
   }
   yield '</Document></kml>\n';
 }

@@ -1,7 +1,6 @@
-import { formatRange, type HeightRange } from '../domain/bands';
-import { byId, type CountedSurvey, type Findings } from '../domain/findings';
+import { formatRange } from '../domain/bands';
+import { byId, type CountedSurvey } from '../domain/findings';
 import { directionOf, durationS, type BandTime, type Flight } from '../domain/flight';
-
 import { roundTo, sumOf } from '../domain/numbers';
 import { speciesName, type SpeciesColumns } from '../domain/species/ref';
 import { effortMs, endOf, startOf } from '../domain/survey';
@@ -9,13 +8,15 @@ import type { Tally } from '../domain/tally';
 import { formatIso } from '../domain/time';
 import { visibleKm2 } from '../domain/vantagePoint';
 import type { Weather } from '../domain/weather';
-import { dataTable, type Column, type DataTable } from './dataTable';
+import { TIME } from './columns';
+import { dataTable, mapBatches, type Column, type DataTable } from './dataTable';
+import type { FieldData } from './fieldData';
 
 export function surveyColumns<Row extends { surveyId: string }>({
   project,
   surveys,
   site,
-}: Findings): Column<Row>[] {
+}: FieldData): Column<Row>[] {
   const [surveyOf, pointOf] = [byId(surveys), byId(site.vantagePoints)];
   return [
     ['project', 'string', 'The project’s name', () => project.name],
@@ -31,16 +32,14 @@ export function surveyColumns<Row extends { surveyId: string }>({
   ];
 }
 
-export const BIRD_COLUMNS: Column<SpeciesColumns & { count: number }>[] = [
+const BIRD_COLUMNS: Column<SpeciesColumns & { count: number }>[] = [
   ['species_scientific', 'string', 'Blank for a name that was typed freely', (row) => row.scientificName],
   ['species_common', 'string', 'As recorded', (row) => row.commonName],
   ['count', 'int', 'Birds', (row) => row.count],
 ];
 
-export const TIME = 'ISO 8601, with the UTC offset in force';
-
-const flightColumns = (findings: Findings): Column<Flight>[] => [
-  ...surveyColumns(findings),
+const flightColumns = (data: FieldData): Column<Flight>[] => [
+  ...surveyColumns(data),
   ['flight_id', 'string', 'Joins the tables and map layers', (flight) => flight.id],
   ['started_at', 'string', TIME, (flight) => formatIso(startOf(flight))],
   ...BIRD_COLUMNS,
@@ -56,16 +55,17 @@ const flightColumns = (findings: Findings): Column<Flight>[] => [
   ['notes', 'string', 'As recorded', (flight) => flight.notes],
 ];
 
-/** A row for each band of each flight. */
-export function flightBandTable(findings: Findings): DataTable {
-  const rows = findings.flights.flatMap((flight) =>
-    (flight.bandTimes.length > 0 ? flight.bandTimes : [{}]).map((time: Partial<BandTime>) => ({
-      ...flight,
-      ...time,
-    })),
+export function flightBandTable(data: FieldData): DataTable {
+  const rows = mapBatches(data.flights, (flights) =>
+    flights.flatMap((flight) =>
+      (flight.bandTimes.length > 0 ? flight.bandTimes : [{}]).map((time: Partial<BandTime>) => ({
+        ...flight,
+        ...time,
+      })),
+    ),
   );
-  return dataTable('flights', rows, [
-    ...flightColumns(findings),
+  return dataTable('flights', 'One height band of one timed flight', rows, [
+    ...flightColumns(data),
     ['height_band', 'string', 'Blank if no height was given', ({ band }) => band?.label],
     ['band_min_m', 'double', 'The band’s bottom, when it was chosen', ({ band }) => band?.minM],
     ['band_max_m', 'double', 'The band’s top. Blank if it had none', ({ band }) => band?.maxM],
@@ -73,36 +73,36 @@ export function flightBandTable(findings: Findings): DataTable {
   ]);
 }
 
-/** A row for each flight, with a column for each band, as a map layer needs. */
-export function flightLineTable(findings: Findings): DataTable {
-  const used = findings.flights.flatMap(({ bandTimes }) => bandTimes.flatMap(({ band }) => band ?? []));
-  const nameOf = ({ minM, maxM }: HeightRange): string => `s_${minM}_${maxM ?? 'up'}`.replaceAll('.', 'p');
-  const bands = [...new Map(used.map((band) => [nameOf(band), band]))].sort(
-    ([, a], [, b]) => a.minM - b.minM,
-  );
-  return dataTable('flights', findings.flights, [
-    ...flightColumns(findings),
-    ...bands.map(([name, { minM, maxM }]): Column<Flight> => [
-      name,
+/** For a row to each flight, with a column for each band, as a map layer needs. */
+export function flightLineColumns(data: FieldData): Column<Flight>[] {
+  return [
+    ...flightColumns(data),
+    ...data.flightBands.map(({ minM, maxM }): Column<Flight> => [
+      `s_${minM}_${maxM ?? 'up'}`.replaceAll('.', 'p'),
       'int',
       `Seconds at ${formatRange({ minM, maxM })}`,
       ({ bandTimes }) =>
         sumOf(bandTimes, ({ band, seconds }) => (band?.minM === minM && band.maxM === maxM ? seconds : 0)),
     ]),
-  ]);
+  ];
 }
 
-export function tallyTable(findings: Findings): DataTable {
-  return dataTable<Tally>('tallies', findings.tallies, [
-    ...surveyColumns(findings),
-    ['started_at', 'string', `The start of the five minutes. ${TIME}`, formatIso],
-    ...BIRD_COLUMNS,
-  ]);
+export function tallyTable(data: FieldData): DataTable {
+  return dataTable<Tally>(
+    'tallies',
+    'The untimed birds of one species in five minutes of a watch',
+    data.tallies,
+    [
+      ...surveyColumns(data),
+      ['started_at', 'string', `The start of the five minutes. ${TIME}`, formatIso],
+      ...BIRD_COLUMNS,
+    ],
+  );
 }
 
-export function weatherTable(findings: Findings): DataTable {
-  return dataTable<Weather>('weather', findings.weather, [
-    ...surveyColumns(findings),
+export function weatherTable(data: FieldData): DataTable {
+  return dataTable<Weather>('weather', 'One weather note of a watch', data.weather, [
+    ...surveyColumns(data),
     ['noted_at', 'string', TIME, formatIso],
     ['wind_from', 'string', 'Compass point', (note) => note.windFrom],
     ['wind_beaufort', 'int', 'Force, 0 to 12', (note) => note.windBeaufort],
@@ -113,18 +113,18 @@ export function weatherTable(findings: Findings): DataTable {
   ]);
 }
 
-/** Every survey, those with no birds too. One still running counts up to `nowMs`. */
-export function effortTable(findings: Findings, nowMs: number): DataTable {
-  const pointOf = byId(findings.site.vantagePoints);
-  const rows = findings.surveys.map((survey) => ({
+/** A survey that is still running counts up to `nowMs`. */
+export function effortTable(data: FieldData, nowMs: number): DataTable {
+  const pointOf = byId(data.site.vantagePoints);
+  const rows = data.surveys.map((survey) => ({
     ...survey,
     surveyId: survey.id,
     end: endOf(survey),
     point: pointOf.get(survey.vantagePointId),
   }));
   const effortS = ({ periods }: CountedSurvey): number => Math.round(effortMs(periods, nowMs) / 1000);
-  return dataTable('effort', rows, [
-    ...surveyColumns(findings),
+  return dataTable('effort', 'One survey, whether or not it found birds', () => [rows], [
+    ...surveyColumns(data),
     ['kind', 'string', 'transect or watch', (row) => row.kind],
     ['started_at', 'string', TIME, (row) => formatIso(startOf(row))],
     ['finished_at', 'string', 'Blank while it is active', ({ end }) => end && formatIso(end)],

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { FileStore } from '../domain/platform';
@@ -10,12 +10,27 @@ export const fileAt = (path: string): File => new File(Paths.document, path);
 /** For SQLite, which takes a path and not an address. */
 const absolutePath = (path: string): string => decodeURIComponent(fileAt(path).uri.replace('file://', ''));
 
+/** Expo's `File.slice()` would read the whole file. */
+export function readPart(uri: string, offset: number, length: number): Uint8Array<ArrayBuffer> {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 export const files: FileStore = {
   async create(path) {
     const file = fileAt(path);
     file.create({ intermediates: true, overwrite: true });
     const handle = file.open();
     return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
+  },
+  async read(path, offset, length) {
+    const { uri, size } = fileAt(path);
+    return offset < size ? readPart(uri, offset, Math.min(length, size - offset)) : new Uint8Array();
   },
   limits: { anyBytes: 4e9, sqlBytes: 4e9 },
   async openSql(path) {

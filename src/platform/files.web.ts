@@ -1,11 +1,13 @@
 import { backupDatabaseAsync } from 'expo-sqlite';
 
 import type { FileStore } from '../domain/platform';
-import { createFile, loadDatabase, locate, saveFile } from './originFiles';
+import { createFile, loadDatabase, locate, originFile, saveFile } from './originFiles';
 import { toConnection } from './sqlConnection';
 
 export const files: FileStore = {
   create: createFile,
+  read: async (path, offset, length) =>
+    new Uint8Array(await (await originFile(path)).slice(offset, offset + length).arrayBuffer()),
   limits: { anyBytes: 2e9, sqlBytes: 300e6 },
   async openSql(path) {
     const handle = await loadDatabase(path);

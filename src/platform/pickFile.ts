@@ -1,18 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import type { PickedFile } from '../domain/platform';
-
-/** Expo's `File.slice()` would read the whole file. */
-function readPart(uri: string, offset: number, length: number): Uint8Array<ArrayBuffer> {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
-    handle.offset = offset;
-    return handle.readBytes(length);
-  } finally {
-    handle.close();
-  }
-}
+import { readPart } from './files';
 
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0];

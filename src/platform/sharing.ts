@@ -7,6 +7,8 @@ import { fileAt } from './files';
 const TYPES: Record<string, { mimeType: string; UTI: string }> = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
   kml: { mimeType: 'application/vnd.google-earth.kml+xml', UTI: 'com.google.earth.kml' },
+  geojson: { mimeType: 'application/geo+json', UTI: 'public.json' },
+  gpkg: { mimeType: 'application/geopackage+sqlite3', UTI: 'public.database' },
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 const ANY = { mimeType: 'application/octet-stream', UTI: 'public.data' };

@@ -1,7 +1,9 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { CountedSurvey } from '../domain/findings';
+import { periodHolding, type Survey } from '../domain/survey';
 import { formatOffset } from '../domain/time';
+import { FRESH_MS, type TrackFix } from '../domain/track';
 import type { PointRow } from '../formats/columns';
 import type { Database } from './database';
 import { jsonRows } from './jsonRows';
@@ -26,12 +28,12 @@ const POINT_COLUMNS = sql.raw(`
   strftime('%Y-%m-%dT%H:%M:%S', observed_at / 1000 + offset_min * 60, 'unixepoch'),
   scientific_name, common_name, count, ${scaled('lat')}, ${scaled('lon')}, ${whole('accuracy_m')}, source, direction_deg,
   band_label, ${whole('height_m')}, behaviour, ${whole('distance_m')}, age_sex, notes,
-  ${whole('band_min_m')}, ${whole('band_max_m')}, observed_at, row_number, offset_min`);
+  ${whole('band_min_m')}, ${whole('band_max_m')}, id, species_key, observed_at, row_number, offset_min`);
 
-type RawPoint = [...PointRow, observedAt: number, rowNumber: number, offsetMin: number];
+type RawPoint = [...PointRow, rowNumber: number, offsetMin: number];
 
 function finishRow(row: RawPoint): PointRow {
-  row[0] += formatOffset(row[19]);
+  row[0] += formatOffset(row[21]);
   row[4] /= DEGREE;
   row[5] /= DEGREE;
   return row as unknown as PointRow;
@@ -51,7 +53,6 @@ export function loadSurveysInScope(db: Database, { projectId, surveyId }: Scope)
       })
       .from(surveys)
       .where(surveyId ? eq(surveys.id, surveyId) : eq(surveys.projectId, projectId))
-
       .orderBy(surveys.startedAt),
   );
 }
@@ -65,7 +66,32 @@ export async function* streamPoints(db: Database, surveyId: string): AsyncGenera
     yield rows.map(finishRow);
     const last = rows[BATCH_ROWS - 1];
     if (!last) return;
-    after = sql`and (observed_at, rowid) > (${last[17]}, ${last[18]})`;
+    after = sql`and (observed_at, rowid) > (${last[19]}, ${last[20]})`;
+  }
+}
+
+const BATCH_FIXES = 4000;
+const FIX_COLUMNS = sql.raw(`at, period, ${scaled('lat')}, ${scaled('lon')}, cast(accuracy_m as integer)`);
+
+/** The fixes that make up a survey's track, to the centimetre. */
+export async function* streamFixes(db: Database, { key, periods }: Survey): AsyncGenerator<TrackFix[]> {
+  for (let afterMs = 0; ;) {
+    const select = sql`select * from fixes where survey_key = ${key} and at > ${afterMs} order by at limit ${BATCH_FIXES}`;
+    const rows = await db.read((q) =>
+      jsonRows<[number, number, number, number, number]>(q, FIX_COLUMNS, select),
+    );
+    yield rows
+      .map((row) => ({
+        at: row[0],
+        period: row[1],
+        lat: row[2] / DEGREE,
+        lon: row[3] / DEGREE,
+        accuracyM: row[4],
+      }))
+      .filter(({ at }) => periodHolding(periods, at, at, FRESH_MS));
+    const last = rows[BATCH_FIXES - 1];
+    if (!last) return;
+    afterMs = last[0];
   }
 }
 

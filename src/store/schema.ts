@@ -342,7 +342,7 @@ export const exportRecords = sqliteTable('export_records', {
   id: text().primaryKey(),
   projectId: projectId(),
   surveyId: text().references(() => surveys.id, { onDelete: 'set null' }),
-  format: text({ enum: ['csv', 'kml'] }).notNull(),
+  format: text({ enum: ['csv', 'kml', 'geojson', 'gpkg', 'zip'] }).notNull(),
   /** Relative, because iOS moves an app's folder when it is updated. */
   filePath: text().notNull(),
   sizeBytes: integer().notNull(),

@@ -20,6 +20,13 @@ export function nodeFiles(root: string): FileStore {
       const handle = await open(join(root, path), 'w');
       return { write: (bytes) => handle.writeFile(bytes), close: () => handle.close() };
     },
+    async read(path, offset, length) {
+      const handle = await open(join(root, path));
+      const { buffer, bytesRead } = await handle
+        .read(new Uint8Array(length), 0, length, offset)
+        .finally(() => handle.close());
+      return buffer.subarray(0, bytesRead);
+    },
     limits: { anyBytes: 4e9, sqlBytes: 4e9 },
     async openSql(path) {
       await mkdir(dirname(join(root, path)), { recursive: true });

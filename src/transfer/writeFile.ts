@@ -1,4 +1,6 @@
 import type { FileStore } from '../domain/platform';
+import { writeGeoPackage } from '../formats/gis/geoPackage';
+import type { Layer } from '../formats/gis/layers';
 
 export type Chunks =
   AsyncIterable<string | Uint8Array<ArrayBuffer>> | Iterable<string | Uint8Array<ArrayBuffer>>;
@@ -27,5 +29,28 @@ export async function writeFile(files: FileStore, path: string, chunks: Chunks):
     throw error;
   }
   await sink.close();
+  return sizeBytes;
+}
+
+/** Gives the size of the file. */
+export async function writeGeoPackageFile(
+  files: FileStore,
+  path: string,
+  layers: readonly Layer[],
+): Promise<number> {
+  // One may have been left half made, if the app was killed.
+  await files.remove(path);
+  const file = await files.openSql(path);
+  let sizeBytes = 0;
+  try {
+    await writeGeoPackage(file, layers);
+    const [row] = await file.query(
+      'select page_count * page_size from pragma_page_count, pragma_page_size',
+      [],
+    );
+    sizeBytes = Number(row?.[0]);
+  } finally {
+    await file.close({ save: sizeBytes > 0 });
+  }
   return sizeBytes;
 }

@@ -9,7 +9,7 @@ import { files } from '../../platform/files';
 import { countDrafts } from '../../store/drafts';
 import { loadExports, loadSurveysInScope } from '../../store/exports';
 import { drafts, exportRecords } from '../../store/schema';
-import { exportSurveys } from '../../transfer/exportSurveys';
+import { exportSurveys, type ExportFormat } from '../../transfer/exportSurveys';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipRow } from '../../ui/Chip';
@@ -24,8 +24,14 @@ import { ExportFiles } from './ExportFiles';
 import { ScopeChoice } from './ScopeChoice';
 import { useExport } from './useExport';
 
-const FORMATS = { CSV: ['csv'], KML: ['kml'], Both: ['csv', 'kml'] } as const;
-type Choice = keyof typeof FORMATS;
+const CHOICES = {
+  CSV: { formats: ['csv'], hint: 'Tables, for spreadsheets and statistics.' },
+  KML: { formats: ['kml'], hint: 'Points, flights and tracks, for Google Earth.' },
+  Both: { formats: ['csv', 'kml'], hint: 'CSV and KML.' },
+  GeoPackage: { formats: ['gpkg'], hint: 'Records, tracks and the site as layers, for QGIS and ArcGIS.' },
+  GeoJSON: { formats: ['geojson'], hint: 'Records, tracks and the site, for web maps and scripts.' },
+} satisfies Record<string, { formats: ExportFormat[]; hint: string }>;
+type Choice = keyof typeof CHOICES;
 
 export function ExportScreen({
   projectId,
@@ -51,6 +57,7 @@ export function ExportScreen({
     useStoreQuery(['exports', projectId], [exportRecords], (db) => loadExports(db, projectId)).data ?? [];
   if (!project) return <Missing what="project" loading={project === undefined} />;
 
+  const formats: ExportFormat[] = CHOICES[choice].formats;
   const fresh = past.filter(({ id }) => made?.some((record) => record.id === id));
   const earlier = past.filter((record) => !fresh.includes(record));
 
@@ -71,7 +78,7 @@ export function ExportScreen({
               label="Export"
               onPress={() =>
                 run((db, circumstances) =>
-                  exportSurveys(db, files, { ...circumstances, project, surveyId, formats: FORMATS[choice] }),
+                  exportSurveys(db, files, { ...circumstances, project, surveyId, formats }),
                 )
               }
             />
@@ -88,17 +95,20 @@ export function ExportScreen({
       <ScopeChoice surveys={surveys} surveyId={surveyId} onChange={setSurveyId} />
       <Card title="Format">
         <ChipRow label="Format">
-          {(Object.keys(FORMATS) as Choice[]).map((name) => (
+          {(Object.keys(CHOICES) as Choice[]).map((name) => (
             <Chip
               key={name}
               label={name}
               selected={name === choice}
               onPress={() => setChoice(name)}
-              style={layout.fill}
+              style={{ flexGrow: 1, minWidth: 84 }}
             />
           ))}
         </ChipRow>
-        {choice !== 'KML' && (
+        <Text variant="small" tone="muted">
+          {CHOICES[choice].hint}
+        </Text>
+        {formats.includes('csv') && (
           <View role="radiogroup" aria-label="Table style">
             <RadioRow
               label="Standard"
