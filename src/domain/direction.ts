@@ -1,7 +1,8 @@
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const STEP_DEG = 360 / COMPASS_POINTS.length;
 
-const nearestPoint = (deg: number): number => ((Math.round(deg / STEP_DEG) % 16) + 16) % 16;
+/** From 0 for north to 15. */
+export const nearestPoint = (deg: number): number => ((Math.round(deg / STEP_DEG) % 16) + 16) % 16;
 
 /** The nearest of the 16 compass points, in whole degrees; north is 0. `steps` moves it on clockwise. */
 export function snapDirection(deg: number, steps = 0): number {

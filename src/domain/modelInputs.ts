@@ -1,5 +1,5 @@
 import { countOf } from './numbers';
-import { speciesName, type SpeciesRef } from './species/ref';
+import { speciesId, speciesName, type SpeciesRef } from './species/ref';
 import { formatDay } from './time';
 
 /** A wind farm that might be built. It changes estimates, and never the field data. */
@@ -82,4 +82,20 @@ export function describeBird(bird: BirdInputs): string {
       `${Object.values(density.perKm2).join(' / ')} per km², ${Object.values(density.rotorPercent).join(' / ')}% at rotor height, ${density.source}`,
   ];
   return `${speciesName(bird.species)} (${given.filter(Boolean).join(' · ')})`;
+}
+
+const UNSAID = {
+  lengthM: null,
+  wingspanM: null,
+  speedMs: null,
+  sizeSource: '',
+  upwindPercent: 50,
+  conduct: null,
+  watchedSince: null,
+  density: null,
+};
+
+export function birdInputsOf(birds: readonly BirdInputs[], species: SpeciesRef): BirdInputs {
+  const id = speciesId(species);
+  return { ...(birds.find((bird) => speciesId(bird.species) === id) ?? UNSAID), species };
 }

@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
+import type { Ledger } from '../analysis/ledger';
+import type { Project } from '../domain/project';
+import {
+  flights,
+  layers,
+  observations,
+  surveys,
+  tallies,
+  turbines,
+  vantagePoints,
+  weather,
+} from '../store/schema';
+import { loadLedger } from '../transfer/evidence';
+import { useDatabase } from './DataProvider';
+import { dependsOn } from './useStoreQuery';
+
+const FIELD_DATA = dependsOn([
+  surveys,
+  observations,
+  flights,
+  tallies,
+  weather,
+  turbines,
+  layers,
+  vantagePoints,
+]);
+
+/** All of a project's field data. It is read only while a screen that shows it is in front. */
+export function useLedger(project: Project): { ledger: Ledger | undefined; percent: number | null } {
+  const db = useDatabase();
+  const [percent, setPercent] = useState(0);
+  const { data, isFetching } = useQuery({
+    queryKey: ['ledger', project.id, project.analysisArea],
+    queryFn: ({ signal }) =>
+      loadLedger(db, project, undefined, {
+        signal,
+        onProgress: (share) => setPercent(Math.floor(share * 100)),
+      }),
+    meta: FIELD_DATA,
+    subscribed: useIsFocused(),
+    structuralSharing: false,
+    gcTime: 60_000,
+  });
+  return { ledger: data, percent: isFetching ? percent : null };
+}

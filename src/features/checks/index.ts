@@ -1,0 +1,1 @@
+export { ChecksNotice } from './ChecksNotice';
