@@ -3,7 +3,7 @@ import { zoneOfFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, zoneOfRecord } from '../domain/observation';
 import { COLUMNS, degrees, plainNumber, POINT, POINT_CELLS, type PointRow } from './columns';
-import { cellReader, headingsOf, type Cell, type Heading } from './dataTable';
+import { cellReader, headingsOf, type Heading } from './dataTable';
 import { sharedCells, type FieldData } from './fieldData';
 import { rowWriter } from './rowWriter';
 import { flightLineColumns } from './watchTables';
