@@ -320,7 +320,13 @@ export const changes = sqliteTable(
   },
   (table) => [
     index('changes_by_record').on(table.recordId),
-    index('changes_by_project').on(table.projectId, table.backedUp),
+    index('changes_by_survey').on(table.surveyId),
+    index('changes_not_backed_up')
+      .on(table.projectId, table.tableName, table.recordId)
+      .where(sql`backed_up = 0`),
+    index('changes_that_delete')
+      .on(table.recordId)
+      .where(sql`kind = 'delete'`),
     check('change_kind', sql`kind = 'save' or (kind = 'delete' and record is null)`),
   ],
 );

@@ -34,7 +34,9 @@ CREATE TABLE `changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `changes_by_record` ON `changes` (`record_id`);--> statement-breakpoint
-CREATE INDEX `changes_by_project` ON `changes` (`project_id`,`backed_up`);--> statement-breakpoint
+CREATE INDEX `changes_by_survey` ON `changes` (`survey_id`);--> statement-breakpoint
+CREATE INDEX `changes_not_backed_up` ON `changes` (`project_id`,`table_name`,`record_id`) WHERE backed_up = 0;--> statement-breakpoint
+CREATE INDEX `changes_that_delete` ON `changes` (`record_id`) WHERE kind = 'delete';--> statement-breakpoint
 CREATE TABLE `disputes` (
 	`record_id` text PRIMARY KEY NOT NULL,
 	`project_id` text NOT NULL,
