@@ -11,19 +11,29 @@ import { readFixes } from '../store/tracks';
 import { loadFindings } from './findings';
 
 /** For a project, or one of its surveys. */
+export async function loadEvidence(
+  db: Database,
+  project: Project,
+  surveyId?: string,
+  progress: Progress = {},
+): Promise<Evidence> {
+  const { project: _settings, ...findings } = await loadFindings(db, project, surveyId);
+  await reach(progress, 0.5);
+  const points = await loadPoints(db, { projectId: project.id, surveyId }, partOf(progress, 0.5, 1));
+  const fixes: Evidence['fixes'] = new Map();
+  for (const { id, key } of findings.surveys.filter((survey) => survey.trackM && isInParts(survey)))
+    fixes.set(id, await db.read((q) => readFixes(q, key)));
+  return { ...findings, points, fixes };
+}
+
 export async function loadLedger(
   db: Database,
   project: Project,
   surveyId?: string,
   progress: Progress = {},
 ): Promise<Ledger> {
-  const { project: _settings, ...findings } = await loadFindings(db, project, surveyId);
-  await reach(progress, 0.4);
-  const points = await loadPoints(db, { projectId: project.id, surveyId }, partOf(progress, 0.4, 0.7));
-  const fixes: Evidence['fixes'] = new Map();
-  for (const { id, key } of findings.surveys.filter((survey) => survey.trackM && isInParts(survey)))
-    fixes.set(id, await db.read((q) => readFixes(q, key)));
-  return buildLedger({ ...findings, points, fixes }, project.analysisArea, partOf(progress, 0.7, 1));
+  const evidence = await loadEvidence(db, project, surveyId, partOf(progress, 0, 0.7));
+  return buildLedger(evidence, project.analysisArea, partOf(progress, 0.7, 1));
 }
 
 export async function loadResults(db: Database, project: Project, progress?: Progress): Promise<Results> {
