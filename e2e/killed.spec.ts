@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
 
-import { seeded } from '../src/testing/random';
+import { seeded } from '../src/domain/random';
 import { expect, START, surveyor, test } from './support/app';
 import { guard } from './support/fixtures';
 

@@ -1,10 +1,10 @@
 import { gzipSync } from 'node:zlib';
 
+import { seeded } from '../domain/random';
 import { readSiteLayer } from '../formats/siteLayer';
 import { readSpeciesList } from '../formats/speciesList';
 import { aDevice, everything, seedEverything } from '../testing/devices';
 import { aFile, scratchFolders } from '../testing/nodeFiles';
-import { seeded } from '../testing/random';
 import {
   anMbtiles,
   aPmtiles,

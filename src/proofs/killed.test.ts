@@ -3,9 +3,9 @@ import { execFileSync, spawn } from 'node:child_process';
 import { cpSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+import { seeded } from '../domain/random';
 import { T0 } from '../testing/fixtures';
 import { scratchFolders } from '../testing/nodeFiles';
-import { seeded } from '../testing/random';
 
 const newFolder = scratchFolders();
 const [DATABASES, KILLS_EACH] = [4, 50];

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 
+import { seeded } from '../domain/random';
 import { DAY_MS } from '../domain/time';
 import { loadDisputes, loadLog, settleDispute } from '../store/log/conflicts';
 import { undoDelete } from '../store/log/undo';
@@ -10,7 +11,6 @@ import { addFixes } from '../store/tracks';
 import { aDevice, seedEverything, sharedData } from '../testing/devices';
 import { anObservation, T0 } from '../testing/fixtures';
 import { scratchFolders } from '../testing/nodeFiles';
-import { seeded } from '../testing/random';
 import { aFix } from '../testing/tracks';
 
 const newFolder = scratchFolders();

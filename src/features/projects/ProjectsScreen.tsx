@@ -25,6 +25,7 @@ import { TaskNotice } from '../../ui/TaskNotice';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { describeCounts, OpenSheet, useBackup, useOpenFile } from '../backup';
+import { ExampleButton } from './ExampleButton';
 
 export function ProjectsScreen(): ReactElement {
   const summaries = useStoreQuery(['projects'], [projects, surveys], loadProjects).data;
@@ -73,7 +74,9 @@ export function ProjectsScreen(): ReactElement {
             <EmptyState
               title="No projects yet"
               message="Make one for each wind-farm site. Everything you record stays on this device, and needs no signal."
-            />
+            >
+              <ExampleButton />
+            </EmptyState>
           )
         }
       />

@@ -2,6 +2,8 @@ export interface Random {
   /** From 0 up to 1. */
   (): number;
   below(limit: number): number;
+  /** A whole number, both limits included. */
+  between(least: number, most: number): number;
   pick<Item>(items: readonly Item[]): Item;
 }
 
@@ -17,6 +19,7 @@ export function seeded(seed: number): Random {
   const below = (limit: number): number => Math.floor(next() * limit);
   return Object.assign(next, {
     below,
+    between: (least: number, most: number) => least + below(most - least + 1),
     pick: <Item>(items: readonly Item[]) => items[below(items.length)] as Item,
   });
 }
