@@ -45,27 +45,6 @@ export interface Activity extends Pick<Passage, 'records' | 'birds'> {
   rose: number[];
 }
 
-export interface Filter {
-  /** Dates, as the UTC milliseconds of their midnights. Both are included. */
-  from?: number | null;
-  to?: number | null;
-  /** A route's name, or a vantage point's id. */
-  place?: string | null;
-  surveyId?: string | null;
-}
-
-export const placeOf = ({ survey }: Stint): string => survey.vantagePointId ?? survey.route.toLowerCase();
-
-export function filterStints(stints: readonly Stint[], { from, to, place, surveyId }: Filter): Stint[] {
-  return stints.filter(
-    (stint) =>
-      stint.date >= (from ?? -Infinity) &&
-      stint.date <= (to ?? Infinity) &&
-      (place == null || placeOf(stint) === place) &&
-      (!surveyId || stint.survey.id === surveyId),
-  );
-}
-
 interface Sums extends Pick<Activity, 'flightHeights' | 'pointHeights' | 'rose'> {
   counts: Partial<Record<Method, Count>>;
 }

@@ -43,6 +43,8 @@ export function hoursByTimeOfDay(stints: readonly Stint[]): number[] {
   return hours;
 }
 
+export const nameOfRoute = (route: string): string => route || 'No route';
+
 export interface RouteMonth extends Pick<Survey, 'route' | 'travel'> {
   month: number;
   stints: Stint[];

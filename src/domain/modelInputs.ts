@@ -1,6 +1,6 @@
 import { countOf } from './numbers';
 import { speciesId, speciesName, type SpeciesRef } from './species/ref';
-import { formatDay } from './time';
+import { dateText } from './typedTime';
 
 /** A wind farm that might be built. It changes estimates, and never the field data. */
 export interface Scenario {
@@ -77,7 +77,7 @@ export function describeBird(bird: BirdInputs): string {
     `${bird.upwindPercent}% upwind`,
     conduct &&
       `avoidance ${conduct.avoidancePercent}%, night ${conduct.nightPercent}%, ${conduct.flightType}, ${conduct.source}`,
-    watchedSince && `watched for since ${formatDay({ at: watchedSince, offsetMin: 0 })}`,
+    watchedSince && `watched for since ${dateText(watchedSince)}`,
     density &&
       `${Object.values(density.perKm2).join(' / ')} per km², ${Object.values(density.rotorPercent).join(' / ')}% at rotor height, ${density.source}`,
   ];

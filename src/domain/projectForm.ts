@@ -7,9 +7,16 @@ import type { Project } from './project';
 
 const LIMIT = { min: 0, max: MAX_HEIGHT_M, message: 'Give a height from 0 to 2,000 m.' };
 
+export const HUB_RULE = { min: 1, max: 500, message: 'Hub height must be 1 to 500 m.' };
+export const ROTOR_RULE = { min: 1, max: 500, message: 'Rotor diameter must be 1 to 500 m.' };
+export const BLADES_REACH_GROUND = {
+  path: ['rotorDiameterM'],
+  message: 'The blades would reach the ground: the hub must be higher than half the diameter.',
+};
+
 const turbineFields = {
-  hubHeightM: optionalNumberField({ min: 1, max: 500, message: 'Hub height must be 1 to 500 m.' }),
-  rotorDiameterM: optionalNumberField({ min: 1, max: 500, message: 'Rotor diameter must be 1 to 500 m.' }),
+  hubHeightM: optionalNumberField(HUB_RULE),
+  rotorDiameterM: optionalNumberField(ROTOR_RULE),
 };
 
 export const clearsGround = ({ hubHeightM, rotorDiameterM }: Turbine): boolean =>
@@ -55,10 +62,7 @@ export const projectSchema = z
       .superRefine(checkBands)
       .transform((bands) => bands.sort((a, b) => a.minM - b.minM)),
   })
-  .refine(clearsGround, {
-    path: ['rotorDiameterM'],
-    message: 'The blades would reach the ground: the hub must be higher than half the diameter.',
-  });
+  .refine(clearsGround, BLADES_REACH_GROUND);
 
 export type ProjectValues = z.input<typeof projectSchema>;
 export type ProjectDetails = z.output<typeof projectSchema>;

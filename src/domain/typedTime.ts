@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { DAY_MS, MINUTE_MS, MONTHS, type Moment } from './time';
+import { DAY_MS, formatDay, MINUTE_MS, MONTHS, type Moment } from './time';
 
 /** `6:30`, `06.30`, `0630`, `6h30` or `06:30:15`, as milliseconds after midnight. */
 export const clockField = z.string().transform((text, context) => {
@@ -45,3 +45,12 @@ export function nextShowing(clockMs: number, earliest: Moment): Moment {
   const aheadMs = (((clockMs - wallMs) % DAY_MS) + DAY_MS) % DAY_MS;
   return { ...earliest, at: wallMs + aheadMs - earliest.offsetMin * MINUTE_MS };
 }
+
+export const optionalDateField = z
+  .string()
+  .transform((text) => text.trim() || null)
+  .pipe(dateField.nullable());
+
+/** What a date field shows for a stored date. */
+export const dateText = (date: number | null): string =>
+  date === null ? '' : formatDay({ at: date, offsetMin: 0 });

@@ -9,7 +9,7 @@ import { deleteFlight, keepFlightDraft, saveFlight, timeFlight } from '../store/
 import { deleteDisputed, settleDispute } from '../store/log/conflicts';
 import { undoDelete } from '../store/log/undo';
 import { addObservation, correctObservation, deleteObservation } from '../store/observations';
-import { changeProject, deleteProject, saveProject, setTargetSpecies } from '../store/projects';
+import { changeProject, deleteProject, listSpecies, saveProject } from '../store/projects';
 import { assignSpecies } from '../store/recordedSpecies';
 import { saveSettings } from '../store/settings';
 import { deleteLayer, deleteTurbine, importTurbines, saveVantagePoint } from '../store/site';
@@ -53,7 +53,8 @@ const KITE_DISPUTE = { recordId: 'kite', tableName: 'observations', conflict: {}
 const ACTIONS = {
   saveProject: ({ db }) => saveProject(db, 'project', aProject({ name: 'Renamed' }), T0),
   changeProject: ({ db }) => changeProject(db, 'project', { gridEpsg: 27700, updatedAt: T0 }),
-  setTargetSpecies: ({ db }) => setTargetSpecies(db, 'project', () => [KITE], T0),
+  listSpecies: ({ db }) =>
+    listSpecies(db, 'project', { list: 'targetSpecies', species: KITE, listed: true }, T0),
   deleteProject: ({ db }) => deleteProject(db, 'project'),
   saveSettings: ({ db }) => saveSettings(db, { keepAwake: true, buzzSeconds: 30 }),
   saveSpecies: ({ db }) => saveSpecies(db, LISTED, T0, 'old'),

@@ -6,7 +6,7 @@ import { testDatabase } from '../testing/nodeDatabase';
 import { aFix } from '../testing/tracks';
 import { loadFlights, saveFlight, timeFlight } from './flights';
 import { loadLooseEnds } from './looseEnds';
-import { loadProject, saveProject, setTargetSpecies } from './projects';
+import { listSpecies, loadProject, saveProject } from './projects';
 import { deleteVantagePoint } from './site';
 import { finishSurvey, loadSurvey, startWatch } from './surveys';
 import { correctTimes } from './surveyTimes';
@@ -40,9 +40,9 @@ const start = (db, changes) =>
 
 test('a watch records no track, and keeps the targets that were in force', async () => {
   const db = await withWatch();
-  await setTargetSpecies(db, 'project', () => [KITE], T0);
+  await listSpecies(db, 'project', { list: 'targetSpecies', species: KITE, listed: true }, T0);
   await start(db);
-  await setTargetSpecies(db, 'project', () => [], T0);
+  await listSpecies(db, 'project', { list: 'targetSpecies', species: KITE, listed: false }, T0);
   expect(await isRecording(db)).toBe(false);
   expect(await loadSurvey(db, 'new')).toMatchObject({
     name: 'VP1 watch',

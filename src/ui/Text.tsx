@@ -4,6 +4,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useTheme, type Theme } from './theme';
 
 const variants = StyleSheet.create({
+  headline: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 25, fontWeight: '700' },
   figure: { fontSize: 19, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums'] },
   heading: { fontSize: 16, lineHeight: 21, fontWeight: '700' },

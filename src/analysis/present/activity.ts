@@ -2,9 +2,9 @@ import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesId, speciesName } from '../../domain/species/ref';
 import { activityOf, METHODS, type Activity, type Heights, type Method, type Passage } from '../activity';
 import { nameOfMonth } from '../calendar';
-import { effortOf, routeMonths, watchesIn } from '../effort';
+import { effortOf, nameOfRoute, routeMonths, watchesIn } from '../effort';
 import type { Stint } from '../ledger';
-import { effortCells, nameOfRoute } from './effort';
+import { effortCells } from './effort';
 import { NONE, significant, type Table } from './table';
 
 const METHOD_NAMES: Record<Method, string> = {

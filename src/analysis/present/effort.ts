@@ -3,7 +3,7 @@ import { groupDigits } from '../../domain/numbers';
 import { formatExcluded, startOf, TRAVEL_MODES } from '../../domain/survey';
 import { formatDay } from '../../domain/time';
 import { nameOfMonth } from '../calendar';
-import { effortOf, routeMonths, transectsIn, watchesIn } from '../effort';
+import { effortOf, nameOfRoute, routeMonths, transectsIn, watchesIn } from '../effort';
 import type { Stint } from '../ledger';
 import type { Results, Summary } from '../results';
 import { formatHours, NONE, type Table } from './table';
@@ -57,8 +57,6 @@ export function watchHoursTable(results: Results): Table {
     note: 'A dash is a month not surveyed. Each season is shown against its target.',
   };
 }
-
-export const nameOfRoute = (route: string): string => route || 'No route';
 
 export function effortCells(stints: readonly Stint[]): string[] {
   const { hours, km } = effortOf(stints);

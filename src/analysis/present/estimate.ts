@@ -200,3 +200,17 @@ export function cautionsOf({ bird, exposure }: SpeciesEstimates, estimate: Estim
       `${countOf(exposure.offListCount, 'flight')} from before it was watched for left out.`,
   ].filter((caution): caution is string => !!caution);
 }
+
+/** One species under each scenario. */
+export function sideBySideTable(species: SpeciesEstimates): Table {
+  const estimates = species.estimates.filter((estimate) => typeof estimate !== 'string');
+  const rows = estimates.map((estimate) => avoidanceRow(species, estimate));
+  return {
+    title: 'Scenarios side by side',
+    columns: ['Avoidance', ...estimates.map(({ scenario }) => scenario.name)],
+    rows: (rows[0] ?? []).map(({ rate, own }, index) => ({
+      strong: own,
+      cells: [rate, ...rows.map((row) => row[index]?.figure ?? '')],
+    })),
+  };
+}

@@ -6,10 +6,11 @@ import { Button } from '../../ui/Button';
 import { Missing } from '../../ui/Missing';
 import type { ScreenProps } from '../../ui/Screen';
 import { Tabs } from '../../ui/Tabs';
+import { ResultsTab } from '../results';
 import { SiteTab } from '../site';
 import { SurveysTab } from './SurveysTab';
 
-const TABS = { Surveys: SurveysTab, Site: SiteTab };
+const TABS = { Surveys: SurveysTab, Site: SiteTab, Results: ResultsTab };
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
 export function ProjectScreen({ projectId, tab: asked }: { projectId: string; tab?: string }): ReactElement {

@@ -1,58 +1,35 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useProject } from '../../data/useProject';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
-import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
+import { speciesName, type SpeciesRef } from '../../domain/species/ref';
 import { now } from '../../platform/device';
-import { setTargetSpecies } from '../../store/projects';
 import { assignSpecies, loadFreeText, type FreeText } from '../../store/recordedSpecies';
 import { flights, observations, tallies } from '../../store/schema';
-import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { layout } from '../../ui/layout';
 import { Missing } from '../../ui/Missing';
 import { confirm } from '../../ui/overlays';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { ProjectList } from './ProjectList';
 import { SpeciesPicker } from './SpeciesPicker';
-
-const without = (targets: SpeciesRef[], species: SpeciesRef): SpeciesRef[] =>
-  targets.filter((target) => speciesId(target) !== speciesId(species));
 
 export function ProjectSpeciesScreen({ projectId }: { projectId: string }): ReactElement {
   const project = useProject(projectId);
-  const changeTargets = useAction((db, change: (targets: SpeciesRef[]) => SpeciesRef[]) =>
-    setTargetSpecies(db, projectId, change, now().at),
-  ).mutate;
   if (!project) return <Missing what="project" loading={project === undefined} />;
 
   return (
     <Screen title="Species" subtitle={project.name} back={`/project/${projectId}`}>
       <Card title="Target species">
         <Text variant="small" tone="muted">
-          They come first on the record form, in this order.
+          They come first on the record form, in this order. A new watch times these; with none listed it
+          times all.
         </Text>
-        <SpeciesPicker
-          onPick={(species) => changeTargets((targets) => [...without(targets, species), species])}
-        />
-        <View>
-          {project.targetSpecies.map((species) => (
-            <View key={speciesId(species)} style={layout.centredRow}>
-              <Text style={layout.fill}>{speciesName(species)}</Text>
-              <IconButton
-                icon="close"
-                tone="muted"
-                label={`Remove ${speciesName(species)}`}
-                onPress={() => changeTargets((targets) => without(targets, species))}
-              />
-            </View>
-          ))}
-        </View>
+        <ProjectList project={project} list="targetSpecies" />
       </Card>
       <TypedNames projectId={projectId} />
     </Screen>

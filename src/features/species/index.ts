@@ -1,3 +1,4 @@
+export { ProjectList } from './ProjectList';
 export { ProjectSpeciesScreen } from './ProjectSpeciesScreen';
 export { SpeciesScreen } from './SpeciesScreen';
 export { SpeciesPicker } from './SpeciesPicker';

@@ -1,0 +1,119 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
+import { monthlyChart } from '../../analysis/present/charts';
+import { cautionsOf, LACKS, periodTable, sideBySideTable } from '../../analysis/present/estimate';
+import { workingOf } from '../../analysis/present/working';
+import { speciesName } from '../../domain/species/ref';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Choices } from '../../ui/Choices';
+import { Columns } from '../../ui/Columns';
+import { layout } from '../../ui/layout';
+import { Missing } from '../../ui/Missing';
+import { Notice } from '../../ui/Notice';
+import { Screen } from '../../ui/Screen';
+import { Hint } from '../../ui/Text';
+import { EstimateSummary } from './EstimateSummary';
+import { FigureView } from './FigureView';
+import { inputFor, InputSheet, type Input } from './InputSheet';
+import { resultsScreen, type ResultsProps } from './resultsScreen';
+import { TableCard, TableView } from './TableView';
+import { WorkingCard } from './WorkingCard';
+
+function Outcome({ species, estimate }: { species: SpeciesEstimates; estimate: Estimate }): ReactElement {
+  const periods = periodTable(species, estimate);
+  const avoidancePercent = species.bird.conduct?.avoidancePercent ?? 0;
+  return (
+    <>
+      <Card>
+        <EstimateSummary withRates species={species} estimate={estimate} />
+        {cautionsOf(species, estimate).map((caution) => (
+          <Notice key={caution} message={caution} />
+        ))}
+      </Card>
+      {species.estimates.length > 1 && <TableCard table={sideBySideTable(species)} />}
+      <Card title={periods.title}>
+        {estimate.years.map((year) => (
+          <View key={year.name}>
+            <Hint>{year.name}</Hint>
+            <FigureView draw={(palette) => monthlyChart(estimate, year, avoidancePercent, palette)} />
+          </View>
+        ))}
+        <TableView table={periods} />
+      </Card>
+    </>
+  );
+}
+
+function Working({ results, frame, speciesId }: ResultsProps): ReactElement {
+  const { scenarios } = results.project;
+  const [chosenId, setChosenId] = useState<string>();
+  const [input, setInput] = useState<Input | null>(null);
+  const species = results.collisions.find(({ id }) => id === speciesId);
+  if (!species) return <Missing what="estimate" loading={false} />;
+
+  const index = Math.max(
+    0,
+    scenarios.findIndex(({ id }) => id === chosenId),
+  );
+  const estimate = species.estimates[index] ?? 'scenario';
+  const edit = (of: 'bird' | 'density') => () => setInput({ of, species: species.bird.species });
+  return (
+    <Screen
+      {...frame}
+      title={speciesName(species.bird.species)}
+      subtitle={`Collision estimate · ${results.project.name}`}
+      footer={
+        <>
+          <Button
+            large
+            kind="outline"
+            label={species.bird.density ? 'Edit density' : 'Type a density'}
+            onPress={edit('density')}
+            style={layout.fill}
+          />
+          <Button large label="Bird inputs" onPress={edit('bird')} style={layout.fill} />
+        </>
+      }
+    >
+      <Columns
+        above={
+          scenarios.length > 1 && (
+            <Choices
+              hideLabel
+              label="Scenario"
+              options={scenarios}
+              nameOf={({ name }) => name}
+              value={scenarios[index]}
+              onChange={({ id }) => setChosenId(id)}
+            />
+          )
+        }
+        first={
+          typeof estimate === 'string' ? (
+            <Notice
+              message={LACKS[estimate]}
+              action={{
+                label: 'Give it',
+                onPress: () => setInput(inputFor(species, estimate, scenarios[index])),
+              }}
+            />
+          ) : (
+            <Outcome species={species} estimate={estimate} />
+          )
+        }
+        second={
+          typeof estimate !== 'string' &&
+          workingOf(results, species, estimate).map((table) => (
+            <WorkingCard key={table.title} table={table} />
+          ))
+        }
+      />
+      <InputSheet input={input} results={results} onClose={() => setInput(null)} />
+    </Screen>
+  );
+}
+
+export const EstimateScreen = resultsScreen('Collision estimate', Working);

@@ -1,0 +1,54 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import type { Results } from '../../analysis/results';
+import { useProject } from '../../data/useProject';
+import type { Project } from '../../domain/project';
+import { EmptyState } from '../../ui/EmptyState';
+import { Missing } from '../../ui/Missing';
+import { Screen, type ScreenProps } from '../../ui/Screen';
+import { useResults } from './useResults';
+
+export interface ResultsProps {
+  results: Results;
+  frame: ScreenProps;
+  /** The id of the species asked for. */
+  speciesId?: string;
+}
+
+export function Adding({ percent }: { percent: number | null }): ReactElement {
+  return percent === null ? (
+    <EmptyState title="No results" message="The surveys could not be read. Go back and try again." />
+  ) : (
+    <EmptyState title="Adding up the surveys…" message={`${percent}%`} />
+  );
+}
+
+/** Makes a screen that is reached from the Results tab, and waits for the results. */
+export function resultsScreen(
+  title: string,
+  Body: ComponentType<ResultsProps>,
+): ComponentType<{ projectId: string; speciesId?: string }> {
+  function OfProject({ project, speciesId }: { project: Project; speciesId?: string }): ReactElement {
+    const { results, percent } = useResults(project);
+    const frame: ScreenProps = {
+      title,
+      subtitle: project.name,
+      back: `/project/${project.id}?tab=results`,
+      layout: 'fill',
+    };
+    if (results) return <Body results={results} frame={frame} speciesId={speciesId} />;
+    return (
+      <Screen {...frame}>
+        <Adding percent={percent} />
+      </Screen>
+    );
+  }
+  return function ResultsScreen({ projectId, speciesId }) {
+    const project = useProject(projectId);
+    return project ? (
+      <OfProject project={project} speciesId={speciesId} />
+    ) : (
+      <Missing what="project" loading={project === undefined} />
+    );
+  };
+}
