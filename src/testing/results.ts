@@ -1,0 +1,28 @@
+import type { Evidence } from '../analysis/evidence';
+import { buildLedger } from '../analysis/ledger';
+import { resultsOf, summarise, type Results } from '../analysis/results';
+import { watchedSinceOf } from '../analysis/targets';
+import type { Project } from '../domain/project';
+import type { Site } from '../domain/site';
+import type { Survey } from '../domain/survey';
+import { aProject, aVantagePoint } from './fixtures';
+
+type Given = Partial<Omit<Evidence, 'site' | 'surveys'> & Site> & { surveys?: Survey[] };
+
+/** The results of just these rows, with no store. */
+export async function resultsFor(given: Given, changes: Partial<Project> = {}): Promise<Results> {
+  const { turbines = [], layers = [], vantagePoints = [aVantagePoint()], surveys = [], ...records } = given;
+  const project = aProject(changes);
+  const evidence: Evidence = {
+    site: { turbines, layers, vantagePoints },
+    surveys: surveys.map((survey) => ({ pointCount: 0, flightCount: 0, trackM: null, ...survey })),
+    points: [],
+    flights: [],
+    tallies: [],
+    weather: [],
+    fixes: new Map(),
+    ...records,
+  };
+  const ledger = await buildLedger(evidence, project.analysisArea);
+  return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+}
