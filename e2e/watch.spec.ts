@@ -148,7 +148,8 @@ test('slips are undone, dead time is not counted unasked, and a half-filled form
   await page.goto('about:blank');
   await page.clock.setFixedTime(at('06:40:00'));
   await page.goto('/');
-  await app.press('Lost at 06:00:30', 'Flight 1: add species');
+  await expect(app.text('Flight 1 was interrupted')).toBeVisible();
+  await app.press('Close', 'Flight 1: interrupted', 'Lost at 06:00:30', 'Flight 1: add species');
   await expect(app.field('40–100 m (s)')).toHaveValue('30');
   await app.field('Species').fill('Hen Harrier');
   await app.press('Close');
@@ -156,6 +157,51 @@ test('slips are undone, dead time is not counted unasked, and a half-filled form
   await page.reload();
   await app.press('Flight 1: not saved');
   await expect(app.field('Species')).toHaveValue('Hen Harrier');
+});
+
+test('four flights stay in reach through a bouncing glove, a cancelled Finish and a clock set back', async ({
+  app,
+  page,
+}) => {
+  await startWatch(app, page);
+  await app.press('0 flights', 'Type in a flight');
+  await app.field('Species').fill('Red kite');
+  await app.field('0–20 m (s)').fill('5');
+  await app.field('Started at').fill('0550');
+  await app.press('Save');
+  await expect(app.text('That is outside the watch')).toBeVisible();
+  await page.clock.setFixedTime(at('06:30:00'));
+  await app.field('Started at').fill('0605');
+  await app.press('Save');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  const tabs = [2, 3, 4, 5].map((number) => app.radio(new RegExp(`^Flight ${number}`)));
+  for (const tab of tabs) {
+    await app.press('Start flight');
+    await expect(tab).toBeChecked();
+  }
+  for (const tab of tabs) await expect(tab).toBeInViewport({ ratio: 1 });
+  await expect(app.button('Start flight')).toBeDisabled();
+  for (const tab of [tabs[3], tabs[2]]) {
+    await app.press('Lost or landed');
+    await expect(tab).toBeHidden();
+  }
+  await app.press('Undo', 'Undo', 'Finish', 'Cancel');
+  await expect(tabs[3]).toBeChecked();
+  await app.radio('Red Kite').click();
+  for (const [time, band] of [
+    ['06:30:20', '0–20 m'],
+    ['06:20:20', '40–100 m'],
+  ]) {
+    await page.clock.setFixedTime(at(time));
+    await app.radio(band).click();
+    await expect(app.radio(band)).toBeChecked();
+  }
+  await page.clock.setFixedTime(at('06:20:50'));
+  await expect(app.radio('Red Kite · 0:50')).toBeVisible();
+  await app.finish('watch');
+  await expect(app.text('0–20 m: 20 s, 40–100 m: 30 s')).toBeVisible();
+  await expect(app.text('interrupted')).toBeHidden();
 });
 
 test('a watch from paper, with a line drawn by drag and by tap, reaches the KML', async ({ app, page }) => {
@@ -169,7 +215,7 @@ test('a watch from paper, with a line drawn by drag and by tap, reaches the KML'
   await app.field('To').fill('1200');
   await app.press('Save', 'Type in a flight');
   await app.field('Species').fill('Red kite');
-  await app.field('40–100 m (s)').fill('45');
+  await app.field('40–160 m (s)').fill('45');
   await app.field('Started at').fill('1300');
   await app.press('Save');
   await expect(app.text('That is outside the watch, or in a break.')).toBeVisible();
@@ -192,7 +238,7 @@ test('a watch from paper, with a line drawn by drag and by tap, reaches the KML'
 
   const [{ geometry, properties }] = readWithGdal(await app.exportAs('KML'));
   expect(properties).toMatchObject({
-    s_40_100: 45,
+    s_40_160: 45,
     direction_deg: 90,
     started_at: expect.stringMatching(/2027.05.10.10:15:00/),
   });

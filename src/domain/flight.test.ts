@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { aFlight, aProject, aWatch, T0 } from '../testing/fixtures';
 import { finerBands } from './bands';
-import { durationS, ended, gapsIn, newFlight, tapped, zoneOfFlight } from './flight';
+import { durationS, ended, gapsIn, newFlight, stillFollowed, tapped, zoneOfFlight } from './flight';
 import { flightSchema, flightValues, lostAtSchema } from './flightForm';
 import { bandChoices } from './recordForm';
 
@@ -46,6 +46,16 @@ test('band seconds always sum to the duration, even if the clock jumps back', ()
     ),
     { seed: 5, numRuns: 1000 },
   );
+});
+
+test('a clock set back by an hour in mid-flight takes no seconds away', () => {
+  const back = T0 - 3_600_000;
+  const before = stillFollowed(tapped(START, below, T0 + 2000), T0 + 30_000);
+  const after = tapped(stillFollowed(before, back + 30_000), rotor, back + 40_000);
+  expect(ended(after, back + 100_000)).toMatchObject({
+    startedAt: back,
+    bandTimes: [{ seconds: 40 }, { seconds: 60 }],
+  });
 });
 
 test('a flight ended with no height keeps its time, and says what it lacks', () => {

@@ -96,6 +96,23 @@ export function timeByBand(
   return times.sort((a, b) => a.band.minM - b.band.minM);
 }
 
+export function shifted(flight: Flight, byMs: number): Flight {
+  return {
+    ...flight,
+    startedAt: flight.startedAt + byMs,
+    endedAt: flight.endedAt === null ? null : flight.endedAt + byMs,
+    aliveAt: flight.aliveAt + byMs,
+    taps: flight.taps.map((tap) => ({ ...tap, at: tap.at + byMs })),
+  };
+}
+
+/** It is still being timed. If the clock has been set back its times go back too, so that its seconds stand. */
+export function stillFollowed(flight: Flight, nowMs: number): Flight {
+  return flight.endedAt === null
+    ? { ...shifted(flight, Math.min(0, nowMs - flight.aliveAt)), aliveAt: nowMs }
+    : flight;
+}
+
 export function tapped(flight: Flight, band: ChosenBand, at: number): Flight {
   const unchanged = flight.endedAt !== null || sameBand(band, flight.taps.at(-1)?.band ?? null);
   return unchanged ? flight : { ...flight, taps: [...flight.taps, { at, band }], aliveAt: at };
@@ -117,7 +134,9 @@ export function directionOf({ line }: Pick<Flight, 'line'>): number | null {
 }
 
 /** What it still needs. */
-export function gapsIn(flight: Flight): ('species' | 'height' | 'line')[] {
+export function gapsIn(
+  flight: Pick<Flight, 'speciesId' | 'bandTimes' | 'line'>,
+): ('species' | 'height' | 'line')[] {
   return [
     ...(flight.speciesId ? [] : ['species' as const]),
     ...(flight.bandTimes.some(({ band }) => !band) ? ['height' as const] : []),

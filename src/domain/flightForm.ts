@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { HeightBand } from './bands';
 import type { ChosenBand, RecordValues } from './draft';
-import { durationS, type Flight } from './flight';
+import { durationS, type BandTime, type Flight } from './flight';
 import type { Position } from './geo';
 import { optionalNumberField } from './numbers';
 import type { Behaviour } from './observation';
@@ -10,7 +10,7 @@ import { bandChoices, countField, NO_SPECIES, sameBand } from './recordForm';
 import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
 import { periodHolding, startOf, type Period } from './survey';
 import { formatClock } from './time';
-import { clockText, momentWithin, OUTSIDE_EFFORT } from './timesForm';
+import { clockText, momentWithin, outsideEffort } from './timesForm';
 import { clockField, nextShowing } from './typedTime';
 
 /** The flight form as the user left it. */
@@ -40,6 +40,11 @@ export function flightValues(flight: Flight, bands: readonly HeightBand[]): Flig
       seconds: String(bandTimes.find((time) => sameBand(band, time.band))?.seconds || ''),
     })),
   };
+}
+
+/** As far as they can be read while the user types. */
+export function typedBandTimes({ times }: FlightValues): BandTime[] {
+  return times.map(({ band, seconds }) => ({ band, seconds: Number(seconds) || 0 }));
 }
 
 const fields = z.object({
@@ -77,8 +82,8 @@ export function flightSchema(
     const sameStart = flight.endedAt !== null && start === clockField.parse(clockText(startOf(flight)));
     if (sameStart && seconds === durationS(flight)) return described;
 
-    const moment = sameStart ? startOf(flight) : momentWithin(periods, start);
-    if (!moment) return refuse('start', OUTSIDE_EFFORT);
+    const moment = sameStart ? startOf(flight) : momentWithin(periods, start, flight.startedAt);
+    if (!moment) return refuse('start', outsideEffort(periods));
     const endedAt = moment.at + seconds * 1000;
     if (!periodHolding(periods, moment.at, endedAt))
       return refuse('times', 'These seconds run past the end of the watch, or into a break.');

@@ -6,6 +6,8 @@ import { TRAVEL_MODES } from './survey';
 
 export const DEFAULT_WATCH_H = 3;
 
+export const watchName = (pointName = ''): string => `${pointName} watch`;
+
 const named = z.object({
   name: z.string().trim().min(1, 'Give the survey a name.'),
   observer: z.string().trim(),

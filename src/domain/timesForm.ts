@@ -18,7 +18,7 @@ export interface Stretch {
 /** The device's UTC offset when its clock showed this, given as if it were UTC. */
 export type OffsetAt = (wallMs: number) => number;
 
-const dayNumber = (moment: Moment): number => Math.floor(wallClock(moment).getTime() / DAY_MS);
+export const dayNumber = (moment: Moment): number => Math.floor(wallClock(moment).getTime() / DAY_MS);
 
 function endsOf({ startedAt, startOffsetMin, endedAt, endOffsetMin }: Period): [Moment, Moment] {
   return [
@@ -41,11 +41,18 @@ export function toStretch(stored: Period): Stretch {
   };
 }
 
+/** A blank one, on the day on which the last ends. */
+export function stretchAfter({ date, nights, stored }: Stretch): Stretch {
+  const midnight = dateField.safeParse(date).data;
+  const day = midnight === undefined ? date : formatDay({ at: midnight + nights * DAY_MS, offsetMin: 0 });
+  return { date: day, from: '', to: '', nights: 0, stored };
+}
+
 function momentOf(wallMs: number, before: Moment | undefined, offsetAt: OffsetAt): Moment {
   if (before && Math.floor(wallClock(before).getTime() / 1000) * 1000 === wallMs) return before;
-  // A report author may be in another time zone than the surveyor was.
-  const offsetMin =
-    before && dayNumber(before) === Math.floor(wallMs / DAY_MS) ? before.offsetMin : offsetAt(wallMs);
+  // A report author's device may be in another time zone than the surveyor was, and then has no say.
+  const elsewhere = before && offsetAt(wallClock(before).getTime()) !== before.offsetMin;
+  const offsetMin = elsewhere ? before.offsetMin : offsetAt(wallMs);
   return { at: wallMs - offsetMin * MINUTE_MS, offsetMin };
 }
 
@@ -93,11 +100,24 @@ export function stretchesSchema(nowMs: number, offsetAt: OffsetAt): z.ZodType<Pe
     });
 }
 
-/** The moment within a survey's effort at which the clock showed this time. */
-export function momentWithin(periods: readonly Period[], clockMs: number): Moment | undefined {
+/**
+ * The moment within a survey's effort at which the clock showed this time. Over two days, or as the clocks go back,
+ * there can be two: it is then the nearer to `nearMs`. Close an open period first, or tomorrow would be within it.
+ */
+export function momentWithin(
+  periods: readonly Period[],
+  clockMs: number,
+  nearMs: number,
+): Moment | undefined {
   return periods
-    .map((period) => nextShowing(clockMs, endsOf(period)[0]))
-    .find(({ at }) => periodHolding(periods, at));
+    .flatMap((period) =>
+      endsOf(period).map(({ offsetMin }) => nextShowing(clockMs, { at: period.startedAt, offsetMin })),
+    )
+    .filter(({ at }) => periodHolding(periods, at))
+    .sort((a, b) => Math.abs(a.at - nearMs) - Math.abs(b.at - nearMs))[0];
 }
 
-export const OUTSIDE_EFFORT = 'That is outside the watch, or in a break.';
+export function outsideEffort(periods: readonly Period[], kind = 'watch'): string {
+  const spans = periods.map((period) => endsOf(period).map(clockText).join('–'));
+  return `That is outside the ${kind}, or in a break. It ran ${spans.join(', ')}.`;
+}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { optionalNumberField } from './numbers';
 import type { Period } from './survey';
 import { HOUR_MS, type Moment } from './time';
-import { clockText, momentWithin, OUTSIDE_EFFORT } from './timesForm';
+import { clockText, momentWithin, outsideEffort } from './timesForm';
 import { clockField } from './typedTime';
 
 export const WINDS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW', 'variable'] as const;
@@ -45,6 +45,14 @@ export function isWeatherDue(last: Weather | undefined, nowMs: number): boolean 
   return !last || nowMs - last.at >= HOUR_MS;
 }
 
+/** When a note that is typed in afterwards was due: an hour after the last, or as near to that as there was effort. */
+export function whenWeatherWasDue(periods: readonly Period[], last: Weather | undefined): Moment {
+  const dueAt = last ? last.at + HOUR_MS : 0;
+  const period = periods.find(({ endedAt }) => dueAt <= (endedAt ?? Infinity)) ?? periods.at(-1);
+  const { startedAt = dueAt, endedAt = null, startOffsetMin = 0 } = period ?? {};
+  return { at: Math.min(Math.max(dueAt, startedAt), endedAt ?? Infinity), offsetMin: startOffsetMin };
+}
+
 export function describeWeather({
   windFrom,
   windBeaufort,
@@ -75,13 +83,24 @@ const fields = z.object({
   temperatureC: optionalNumberField({ min: -60, max: 60, message: 'Temperature must be −60 to 60 °C.' }),
 });
 
-export function weatherSchema(
-  note: Weather,
-  periods: readonly Period[],
-): z.ZodType<Weather, z.input<typeof fields>> {
+type WeatherValues = z.input<typeof fields>;
+
+/** For a form that is left in a hurry: whatever can be read from it. Null if that is nothing. */
+export function salvageWeather(note: Weather, values: WeatherValues): Weather | null {
+  const { time: _time, visibilityKm, temperatureC, ...chosen } = values;
+  const kept = {
+    ...note,
+    ...chosen,
+    visibilityKm: fields.shape.visibilityKm.catch(null).parse(visibilityKm),
+    temperatureC: fields.shape.temperatureC.catch(null).parse(temperatureC),
+  };
+  return describeWeather(kept) ? kept : null;
+}
+
+export function weatherSchema(note: Weather, periods: readonly Period[]): z.ZodType<Weather, WeatherValues> {
   return fields.transform(({ time, ...conditions }, context) => {
-    const moment = time === clockField.parse(clockText(note)) ? note : momentWithin(periods, time);
-    if (!moment) context.addIssue({ code: 'custom', path: ['time'], message: OUTSIDE_EFFORT });
+    const moment = time === clockField.parse(clockText(note)) ? note : momentWithin(periods, time, note.at);
+    if (!moment) context.addIssue({ code: 'custom', path: ['time'], message: outsideEffort(periods) });
     if (Object.values(conditions).every((value) => value === null))
       context.addIssue({ code: 'custom', message: 'Give at least one reading.' });
     return { ...note, ...moment, ...conditions };

@@ -1,21 +1,28 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
+import { shifted } from '../domain/flight';
 import { finishedTiming, periodHolding, startOf, type Period } from '../domain/survey';
 import { TALLY_MS } from '../domain/tally';
-import { DAY_MS, formatClock, MINUTE_MS, wallClock, type Moment } from '../domain/time';
+import { DAY_MS, formatClock, MINUTE_MS } from '../domain/time';
+import { dayNumber } from '../domain/timesForm';
 import type { Database, Queries } from './database';
+import { changeFlights } from './flights';
+import { flights } from './schema';
 import { changeSurvey, readSurvey } from './surveys';
 import { rebuildSummary } from './tracks';
 
 const TIME_COLUMNS = {
   observations: ['observed_at'],
   drafts: ['observed_at'],
-  flights: ['started_at', 'ended_at'],
   tallies: ['at'],
   weather: ['at'],
 };
 
 async function shiftContents(tx: Queries, id: string, byMs: number, offsetByMin: number): Promise<void> {
+  await changeFlights(tx, eq(flights.surveyId, id), (flight) => ({
+    ...shifted(flight, byMs),
+    offsetMin: flight.offsetMin + offsetByMin,
+  }));
   for (const [table, columns] of Object.entries(TIME_COLUMNS)) {
     const shifts = sql.join(
       columns.map((column) => sql`${sql.raw(column)} = ${sql.raw(column)} + ${byMs}`),
@@ -29,8 +36,6 @@ async function shiftContents(tx: Queries, id: string, byMs: number, offsetByMin:
 
 type Span = [what: string, fromMs: number, toMs: number, offsetMin: number, marginMs: number];
 
-const dayOf = (moment: Moment): number => Math.floor(wallClock(moment).getTime() / DAY_MS);
-
 /**
  * Refuses times that would leave out something recorded within the old ones. A watch that is given another date
  * takes its contents with it, since a date typed from paper is easily wrong; a transect's times are the GPS's.
@@ -40,7 +45,7 @@ export function correctTimes(db: Database, id: string, periods: Period[], update
     const survey = await readSurvey(tx, id);
     if (survey.status === 'active') throw new Error('Finish the survey before correcting its times.');
     const timing = finishedTiming(periods);
-    const days = survey.kind === 'watch' ? dayOf(startOf(timing)) - dayOf(startOf(survey)) : 0;
+    const days = survey.kind === 'watch' ? dayNumber(startOf(timing)) - dayNumber(startOf(survey)) : 0;
     const offsetByMin = days && timing.offsetMin - survey.offsetMin;
     const byMs = days * DAY_MS - offsetByMin * MINUTE_MS;
 

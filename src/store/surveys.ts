@@ -1,12 +1,14 @@
-import { and, desc, eq, max, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, ne, sql } from 'drizzle-orm';
 
 import { finerBands } from '../domain/bands';
+import { ended, stillFollowed } from '../domain/flight';
 import { closed, finishedTiming, opened, type Period, type Survey } from '../domain/survey';
-import type { SurveyDetails, WatchPlan } from '../domain/surveyForm';
+import { watchName, type SurveyDetails, type WatchPlan } from '../domain/surveyForm';
 import type { Moment } from '../domain/time';
 import type { Database, Queries } from './database';
+import { changeFlights } from './flights';
 import { readBandsInUse, readProject } from './projects';
-import { projects, surveys, vantagePoints } from './schema';
+import { flights, projects, surveys, vantagePoints } from './schema';
 import { readSettings, writeSettings } from './settings';
 import { trimTrack } from './tracks';
 
@@ -14,6 +16,8 @@ import { trimTrack } from './tracks';
 export interface Ending {
   id: string;
   end: Moment;
+  /** The flights that the user is following, which end with it. An interrupted one waits for the user's word. */
+  flightIds?: string[];
 }
 
 interface Start {
@@ -34,8 +38,11 @@ export async function changeSurvey(tx: Queries, id: string, changes: Partial<Sur
   await tx.update(surveys).set(changes).where(eq(surveys.id, id));
 }
 
-async function finish(tx: Queries, { id, end }: Ending): Promise<void> {
+async function finish(tx: Queries, { id, end, flightIds = [] }: Ending): Promise<void> {
   const { key, periods, updatedAt } = await readSurvey(tx, id);
+  await changeFlights(tx, inArray(flights.id, flightIds), (flight) =>
+    ended(stillFollowed(flight, end.at), end.at),
+  );
   await changeSurvey(tx, id, {
     ...finishedTiming(closed(periods, end)),
     status: 'finished',
@@ -113,7 +120,7 @@ export function startWatch(db: Database, start: WatchStart): Promise<void> {
     await insert(tx, start, {
       ...plan,
       kind: 'watch',
-      name: `${point?.name} watch`,
+      name: watchName(point?.name),
       targetSpecies: project.targetSpecies,
       ...(periods && { ...finishedTiming(periods), status: 'finished' }),
     });

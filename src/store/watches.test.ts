@@ -78,6 +78,18 @@ test('a fifth flight at once is refused', async () => {
   expect(await loadFlights(db, 'watch')).toHaveLength(5);
 });
 
+test('Finish ends the flights being followed, and leaves an interrupted one for the user’s word', async () => {
+  const db = await withWatch();
+  await start(db);
+  for (const [index, id] of ['interrupted', 'followed'].entries())
+    await timeFlight(db, newFlight(id, 'new', at(25 + index)), (same) => same);
+  await finishSurvey(db, { id: 'new', end: at(26.5), flightIds: ['followed'] });
+  expect(await loadFlights(db, 'new')).toMatchObject([
+    { endedAt: null, bandTimes: [] },
+    { endedAt: at(26.5).at, bandTimes: [{ seconds: 1800 }] },
+  ]);
+});
+
 test('taps on a tally add up within their five minutes', async () => {
   const db = await withWatch();
   const blocks = tallyBlocks([period(0, 0.2), period(1, 1.1)], 0);
@@ -113,6 +125,7 @@ test('corrected times may not strand a flight, but a new date takes it along', a
   expect((await loadFlights(db, 'watch'))[0]).toMatchObject({
     startedAt: aFlight().startedAt - 2 * DAY_MS,
     endedAt: aFlight().endedAt - 2 * DAY_MS,
+    aliveAt: aFlight().aliveAt - 2 * DAY_MS,
   });
 });
 

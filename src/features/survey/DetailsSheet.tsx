@@ -7,7 +7,12 @@ import { numberText, roundTo } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
 import { TRAVEL_MODES, type Survey } from '../../domain/survey';
-import { transectDetailsSchema, watchDetailsSchema, type SurveyDetails } from '../../domain/surveyForm';
+import {
+  transectDetailsSchema,
+  watchDetailsSchema,
+  watchName,
+  type SurveyDetails,
+} from '../../domain/surveyForm';
 import { now } from '../../platform/device';
 import { saveSurveyDetails } from '../../store/surveys';
 import { Button } from '../../ui/Button';
@@ -97,6 +102,8 @@ function WatchDetails({ survey, project, save, onClose }: Saving): ReactElement 
   const [timed, listed] = [form.values, project].map(
     (owner) => owner.targetSpecies.map(speciesName).join(', ') || 'all',
   );
+  const point = points.find(({ id }) => id === form.values.vantagePointId);
+  const namedAfterPoint = form.values.name === watchName(point?.name);
   return (
     <FormSheet title="Watch details" form={form} onClose={onClose}>
       <TextField label="Name" {...form.field('name')} />
@@ -104,9 +111,11 @@ function WatchDetails({ survey, project, save, onClose }: Saving): ReactElement 
       <Choices
         label="Vantage point"
         options={points}
-        nameOf={(point) => point.name}
-        value={points.find(({ id }) => id === form.values.vantagePointId)}
-        onChange={({ id }) => form.change({ vantagePointId: id })}
+        nameOf={(each) => each.name}
+        value={point}
+        onChange={(next) =>
+          form.change({ vantagePointId: next.id, ...(namedAfterPoint && { name: watchName(next.name) }) })
+        }
       />
       <NumberField label="Planned length (h)" containerStyle={null} {...form.field('plannedMin')} />
       <Hint>{`Species timed in this watch: ${timed}.`}</Hint>

@@ -1,9 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Stretch } from '../../domain/timesForm';
+import { effortMs } from '../../domain/survey';
+import { formatSixtieths, MINUTE_MS } from '../../domain/time';
+import { stretchAfter, stretchesSchema, type Stretch } from '../../domain/timesForm';
 import { clockField } from '../../domain/typedTime';
-import { Button } from '../../ui/Button';
+import { offsetAt } from '../../platform/device';
+import { Button, IconButton } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { SwitchRow } from '../../ui/Row';
 import { Hint } from '../../ui/Text';
@@ -26,7 +29,7 @@ export function StretchFields({
 }: {
   form: Form;
 }): ReactElement {
-  const last = stretches.at(-1);
+  const periods = stretchesSchema(Infinity, offsetAt).safeParse(stretches).data;
   return (
     <>
       {stretches.map((stretch, index) => {
@@ -34,7 +37,17 @@ export function StretchFields({
           change({ stretches: stretches.map((each) => (each === stretch ? { ...each, ...changes } : each)) });
         return (
           <Fragment key={index}>
-            {index > 0 && <Hint>After a break:</Hint>}
+            {index > 0 && (
+              <View style={layout.centredRow}>
+                <Hint style={layout.fill}>After a break:</Hint>
+                <IconButton
+                  icon="trash"
+                  tone="muted"
+                  label={`Remove the times after break ${index}`}
+                  onPress={() => change({ stretches: stretches.filter((each) => each !== stretch) })}
+                />
+              </View>
+            )}
             <View style={layout.row}>
               <TextField
                 label="Date"
@@ -68,27 +81,14 @@ export function StretchFields({
           </Fragment>
         );
       })}
-      <View style={layout.row}>
+      <View style={[layout.centredRow, { justifyContent: 'space-between' }]}>
         <Button
           kind="plain"
           icon="plus"
           label="Add a break"
-          onPress={() =>
-            change({
-              stretches: [
-                ...stretches,
-                { date: last?.date ?? '', from: '', to: '', nights: 0, stored: last?.stored ?? null },
-              ],
-            })
-          }
+          onPress={() => change({ stretches: [...stretches, ...stretches.slice(-1).map(stretchAfter)] })}
         />
-        {stretches.length > 1 && (
-          <Button
-            kind="plain"
-            label="Remove the last"
-            onPress={() => change({ stretches: stretches.slice(0, -1) })}
-          />
-        )}
+        {periods && <Hint>{`Effort ${formatSixtieths(effortMs(periods, 0) / MINUTE_MS)} h`}</Hint>}
       </View>
     </>
   );

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 
 import { useAction } from '../../data/useAction';
-import type { Survey } from '../../domain/survey';
+import { endOf, type Survey } from '../../domain/survey';
+import { formatClock, formatDay, HOUR_MS } from '../../domain/time';
 import { newId, now } from '../../platform/device';
 import type { Database } from '../../store/database';
 import { loadLooseEnds } from '../../store/looseEnds';
@@ -15,6 +16,7 @@ import {
   type Ending,
   type WatchStart,
 } from '../../store/surveys';
+import { confirm } from '../../ui/overlays';
 import { askToFinish } from './askToFinish';
 
 /** An action that ignores a second tap while the first is under way. */
@@ -64,18 +66,42 @@ export function useStartWatch(
   });
 }
 
-export function useLifecycle({ id, kind }: Survey): Record<'pause' | 'carryOn' | 'finish', () => void> {
+const LONGEST_BREAK_MS = 6 * HOUR_MS;
+
+/** A slip at the desk would add today's hours to a watch of last month. */
+async function meansToContinue(survey: Survey): Promise<boolean> {
+  const end = endOf(survey);
+  if (survey.kind !== 'watch' || !end || now().at - end.at < LONGEST_BREAK_MS) return true;
+  return confirm({
+    title: 'Continue this old watch?',
+    message: `Its end was ${formatDay(end, now())} ${formatClock(end)}. Time from now on would count as its effort. Its records can be added to and corrected without that.`,
+    label: 'Continue',
+  });
+}
+
+/** `following` are the flights in the air, which end with the watch and not before. */
+export function useLifecycle(
+  survey: Survey,
+  following: readonly { id: string; name: string }[] = [],
+): Record<'pause' | 'carryOn' | 'finish', () => void> {
+  const { id, kind } = survey;
+  const lead = [
+    kind === 'transect' && 'Tracking stops.',
+    following.length > 0 &&
+      `Still being timed, and ending with it: ${following.map(({ name }) => name).join(', ')}.`,
+    'You can continue it later.',
+  ];
   return {
     pause: useStep<void>((db) => pauseSurvey(db, { id, end: now() })),
     carryOn: useStep<void>(async (db) => {
-      const way = await makeWayFor(db, id);
+      const way = (await meansToContinue(survey)) && (await makeWayFor(db, id));
       if (way) await continueSurvey(db, { id, now: now(), ...way });
     }),
     finish: useStep<void>(async (db) => {
       const active = await loadLooseEnds(db, now());
-      const lead = `${kind === 'transect' ? 'Tracking stops. ' : ''}You can continue it later.`;
-      const ending = active?.survey.id === id && (await askToFinish(active, `End this ${kind}?`, lead));
-      if (ending) await finishSurvey(db, ending);
+      if (active?.survey.id !== id) return;
+      const ending = await askToFinish(active, `End this ${kind}?`, lead.filter(Boolean).join(' '));
+      if (ending) await finishSurvey(db, { ...ending, flightIds: following.map((flight) => flight.id) });
     }),
   };
 }

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Zone } from '../../domain/bands';
 import type { Position } from '../../domain/geo';
@@ -10,11 +10,12 @@ import { layout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { space } from '../../ui/theme';
+import { DoneFooter, type Interruptible } from './footers';
 import type { WatchMap } from './useWatchMap';
 
 const TOOLS = ['Draw', 'Move map'] as const;
 
-interface Props {
+interface Props extends Interruptible {
   map: WatchMap;
   line: Position[];
   zone: Zone | null;
@@ -22,7 +23,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function DrawSheet({ map, line: given, zone, onChange, onClose }: Props): ReactElement {
+export function DrawSheet({ map, line: given, zone, onChange, onStartFlight, onClose }: Props): ReactElement {
   const [tool, setTool] = useState<(typeof TOOLS)[number]>('Draw');
   /** The line after each stroke or redraw, for Undo to step back through. */
   const [versions, setVersions] = useState([given]);
@@ -39,30 +40,28 @@ export function DrawSheet({ map, line: given, zone, onChange, onClose }: Props):
       title="Flight line"
       scroll={false}
       onClose={onClose}
-      footer={
-        <>
+      footer={<DoneFooter onStartFlight={onStartFlight} onClose={onClose} />}
+    >
+      <View style={styles.tools}>
+        <Choices hideLabel label="What a finger does" options={TOOLS} value={tool} onChange={setTool} />
+        <View style={layout.row}>
           <Button
-            large
-            kind="outline"
+            kind="plain"
             label="Undo"
             disabled={versions.length < 2}
             onPress={() => keep(versions.slice(0, -1))}
           />
           <Button
-            large
-            kind="outline"
+            kind="plain"
             label="Redraw"
             disabled={line.length === 0}
             onPress={() => keep([...versions, []])}
           />
-          <Button large label="Done" onPress={onClose} style={layout.fill} />
-        </>
-      }
-    >
-      <View style={[layout.centredRow, { paddingHorizontal: space.md, paddingBottom: space.sm }]}>
-        <Choices hideLabel label="What a finger does" options={TOOLS} value={tool} onChange={setTool} />
-        <Hint style={layout.fill}>Drag or tap, from first seen to last.</Hint>
+        </View>
       </View>
+      <Hint style={styles.hint}>
+        {line.length === 1 ? 'A line needs a second point.' : 'Drag or tap, from first seen to last.'}
+      </Hint>
       <LineCanvas
         {...map}
         line={line}
@@ -73,3 +72,13 @@ export function DrawSheet({ map, line: given, zone, onChange, onClose }: Props):
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: space.md,
+  },
+  hint: { paddingHorizontal: space.md, paddingVertical: space.xs },
+});

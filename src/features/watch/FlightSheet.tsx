@@ -1,43 +1,40 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
-import { formatRange } from '../../domain/bands';
-import { formatDirection } from '../../domain/direction';
-import { directionOf, durationS, zoneOfFlight } from '../../domain/flight';
-import { flightSchema, flightValues, type FlightValues } from '../../domain/flightForm';
+import { compassPoint } from '../../domain/direction';
+import { directionOf, zoneOfFlight } from '../../domain/flight';
+import { flightSchema, flightValues, typedBandTimes, type FlightValues } from '../../domain/flightForm';
 import { BEHAVIOURS } from '../../domain/observation';
 import type { Project } from '../../domain/project';
-import type { Survey } from '../../domain/survey';
+import { closed, type Survey } from '../../domain/survey';
+import { now } from '../../platform/device';
 import { deleteFlight, keepFlightDraft, saveFlight, type DraftedFlight } from '../../store/flights';
 import { undoDelete } from '../../store/log/undo';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { layout } from '../../ui/layout';
 import { confirmDelete, confirmDiscard, showToast } from '../../ui/overlays';
-import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
-import { FieldError, NumberField } from '../../ui/TextField';
-import { space } from '../../ui/theme';
+import { FieldError } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { HistoryRow } from '../backup';
 import { RemarkFields, SpeciesFields } from '../record';
 import type { SurveySpecies } from '../species';
 import { DrawSheet } from './DrawSheet';
+import { StartFlightButton, type Interruptible } from './footers';
+import { TimingFields } from './TimingFields';
 import type { WatchMap } from './useWatchMap';
 
 const FLYING = BEHAVIOURS.filter((behaviour) => behaviour !== 'perched');
 
-interface Props {
+interface Props extends Interruptible {
   flight: DraftedFlight;
   title: string;
   survey: Survey;
   project: Project;
   species: SurveySpecies;
   map: WatchMap;
-  /** For the next bird, which will not wait for this form. */
-  onStartFlight: (() => void) | null;
   onClose: () => void;
 }
 
@@ -62,16 +59,24 @@ export function FlightSheet({
     showToast(`${title} deleted`, { label: 'Undo', onPress: () => restore(deleted) });
   }).mutate;
   const keep = useAction((db, values: FlightValues | null) => keepFlightDraft(db, flight.id, values)).mutate;
+  const schema = flightSchema(flight, closed(survey.periods, now()), species.finder.resolve);
   const form = useSchemaForm(
-    flightSchema(flight, survey.periods, species.finder.resolve),
+    schema,
     flight.draft ?? flightValues(flight, project.bands),
     (corrected) => save(corrected, { onSuccess: onClose }),
     isStored ? keep : undefined,
   );
   const { values, errors, change } = form;
   const directionDeg = directionOf(values);
-  const typedTimes = values.times.map(({ band, seconds }) => ({ band, seconds: Number(seconds) || 0 }));
-  const unplaced = flight.bandTimes.find(({ band }) => !band);
+  const timing = <TimingFields flight={flight} form={form} />;
+
+  /** What is complete is saved on the way. Anything else waits as a draft. */
+  function saveAndStart(): void {
+    onStartFlight?.();
+    const complete = form.changed && schema.safeParse(values).data;
+    if (complete) save(complete);
+  }
+  const startFlight = isStored ? onStartFlight && saveAndStart : null;
 
   async function leave(): Promise<void> {
     if (isStored || !form.changed || (await confirmDiscard())) onClose();
@@ -83,20 +88,24 @@ export function FlightSheet({
       onClose={leave}
       footer={
         <View style={[layout.fill, layout.stack]}>
-          <FieldError message={errors.start ?? errors.times} />
+          <FieldError
+            message={
+              errors.times ?? (Object.keys(errors).length > 0 ? 'Correct what is marked in red.' : undefined)
+            }
+          />
           <View style={layout.row}>
-            {onStartFlight && isStored && (
-              <Button large kind="outline" label="Start flight" onPress={onStartFlight} />
-            )}
+            <StartFlightButton onStartFlight={startFlight} />
             <Button large label="Save" onPress={form.submit} style={layout.fill} />
           </View>
         </View>
       }
     >
       <SpeciesFields values={values} errors={errors} change={change} {...species} />
-      <Row
-        label={directionDeg === null ? 'Draw the line' : 'Change the line'}
-        detail={directionDeg === null ? undefined : `Flying to ${formatDirection(directionDeg)}`}
+      {!isStored && timing}
+      <Button
+        kind="outline"
+        icon="edit"
+        label={directionDeg === null ? 'Draw the line' : `Change the line, to ${compassPoint(directionDeg)}`}
         onPress={() => setDrawing(true)}
       />
       <Choices
@@ -106,37 +115,7 @@ export function FlightSheet({
         value={values.behaviour}
         onChange={(behaviour) => change({ behaviour })}
       />
-      <Text variant="heading">{`Seconds by height: ${durationS({ bandTimes: typedTimes })} in all`}</Text>
-      {unplaced && (
-        <FieldError
-          message={`It flew for ${unplaced.seconds} s with no height given. Share those out below.`}
-        />
-      )}
-      <View style={styles.times}>
-        {values.times.map(({ band, seconds }, index) => (
-          <NumberField
-            key={index}
-            label={`${formatRange(band)} (s)`}
-            inputMode="numeric"
-            selectTextOnFocus
-            value={seconds}
-            onChangeText={(text) =>
-              change({
-                times: values.times.map((time, at) => (at === index ? { band, seconds: text } : time)),
-              })
-            }
-            error={errors[`times.${index}.seconds`]}
-            containerStyle={styles.time}
-          />
-        ))}
-      </View>
-      <NumberField
-        label="Started at"
-        placeholder="0742"
-        containerStyle={null}
-        {...form.field('start')}
-        error={undefined}
-      />
+      {isStored && timing}
       <RemarkFields values={values} change={change} />
       {isStored && (
         <View style={layout.row}>
@@ -157,7 +136,8 @@ export function FlightSheet({
         <DrawSheet
           map={map}
           line={values.line}
-          zone={zoneOfFlight({ bandTimes: typedTimes }, project)}
+          zone={zoneOfFlight({ bandTimes: typedBandTimes(values) }, project)}
+          onStartFlight={startFlight}
           onChange={(line) => change({ line })}
           onClose={() => setDrawing(false)}
         />
@@ -165,8 +145,3 @@ export function FlightSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  time: { width: '31%', flexGrow: 1 },
-});

@@ -4,19 +4,17 @@ import { View } from 'react-native';
 import { useNow } from '../../data/useNow';
 import { useSettings } from '../../data/useSettings';
 import { formatRange, ZONE_COLOURS, zoneOf } from '../../domain/bands';
-import { nameOfFlight, timeByBand, type Flight } from '../../domain/flight';
+import { timeByBand, type Flight } from '../../domain/flight';
 import type { Project } from '../../domain/project';
 import { bandChoices, sameBand } from '../../domain/recordForm';
-import { formatSixtieths } from '../../domain/time';
 import { buzz } from '../../platform/haptics';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import { RadioMark } from '../../ui/RadioRow';
 import { Text } from '../../ui/Text';
 import { radius, space, target, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { ChipStrip } from './ChipStrip';
+import { FlightTabs } from './FlightTabs';
 import type { FlightTimer } from './useFlightTimer';
 
 const CUE_MS = 2000;
@@ -46,16 +44,7 @@ export function LiveFlights({ timer, current, flights, project }: Props): ReactE
 
   return (
     <>
-      <ChipStrip label="Flights in the air" undo={timer.undo}>
-        {timer.live.map((flight) => (
-          <Chip
-            key={flight.id}
-            label={`${nameOfFlight(flight, flights)} · ${formatSixtieths((nowMs - flight.startedAt) / 1000)}`}
-            selected={flight.id === current.id}
-            onPress={() => timer.select(flight.id)}
-          />
-        ))}
-      </ChipStrip>
+      <FlightTabs timer={timer} flights={flights} nowMs={nowMs} />
       <View style={[layout.row, layout.shrink]}>
         <View
           role="radiogroup"
@@ -98,19 +87,21 @@ export function LiveFlights({ timer, current, flights, project }: Props): ReactE
           })}
         </View>
         <View style={styles.side}>
+          {/* Not in a toast, which would cover a height button. */}
+          <Button kind="plain" label="Undo" disabled={!timer.undo} onPress={timer.undo} />
           <Button
             kind="outline"
             label="Lost or landed"
             onPress={() => timer.end(current)}
             style={layout.fill}
           />
-          {cued && (
-            <Text variant="label" role="status" style={styles.cue}>
-              Check height
-            </Text>
-          )}
         </View>
       </View>
+      {cued && (
+        <Text variant="label" tone="onToast" role="status" style={styles.cue}>
+          Check height
+        </Text>
+      )}
     </>
   );
 }
@@ -131,15 +122,15 @@ const useStyles = themedStyles((theme) => ({
   },
   half: { width: '49%' },
   cued: { boxShadow: `inset 0 0 0 2px ${theme.ink}` },
-  side: { width: 92 },
+  side: { width: 92, gap: space.xs },
   cue: {
     position: 'absolute',
-    top: 6,
-    left: 6,
-    right: 6,
-    borderRadius: radius.control,
-    textAlign: 'center',
-    backgroundColor: theme.warningGround,
+    top: -28,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: 3,
+    borderRadius: radius.card,
+    backgroundColor: theme.toast,
     pointerEvents: 'none',
   },
 }));

@@ -5,6 +5,7 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import { finerBands } from '../../domain/bands';
 import type { Project } from '../../domain/project';
 import { followsRotor, projectValues } from '../../domain/projectForm';
+import { speciesName } from '../../domain/species/ref';
 import { DEFAULT_WATCH_H, watchPlanSchema } from '../../domain/surveyForm';
 import { formatDay } from '../../domain/time';
 import { stretchesSchema, type Stretch } from '../../domain/timesForm';
@@ -15,6 +16,7 @@ import { hasWatches } from '../../store/surveys';
 import { Choices } from '../../ui/Choices';
 import { FormSheet } from '../../ui/FormSheet';
 import { SwitchRow } from '../../ui/Row';
+import { Hint } from '../../ui/Text';
 import { FieldError, NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { RecentValues, StretchFields, useStartWatch } from '../survey';
@@ -48,7 +50,9 @@ function StartWatchForm({
 }: Props & { isFirst: boolean; observer: string }): ReactElement {
   const start = useStartWatch(project.id, onClose);
   const [fromPaper, setFromPaper] = useState(false);
-  const [refineBands, setRefineBands] = useState(true);
+  const [chosenRefining, setRefineBands] = useState<boolean>();
+  // Seconds on paper were written against the bands as they are, and cannot be split afterwards.
+  const refineBands = chosenRefining ?? !fromPaper;
   const proposesBands = isFirst && followsRotor(projectValues(project, String));
   const form = useSchemaForm(
     watchPlanSchema.extend({
@@ -83,9 +87,19 @@ function StartWatchForm({
       />
       <FieldError message={form.errors.vantagePointId} />
       <RecentValues name="observer" projectId={project.id} {...form.field('observer')} />
+      <SwitchRow
+        label="From paper"
+        detail="Type in a watch that is over"
+        value={fromPaper}
+        onChange={setFromPaper}
+      />
+      {fromPaper && <StretchFields form={form} />}
       {(!fromPaper || form.errors.plannedMin) && (
         <NumberField label="Planned length (h)" containerStyle={null} {...form.field('plannedMin')} />
       )}
+      <Hint
+        numberOfLines={3}
+      >{`Species to time: ${project.targetSpecies.map(speciesName).join(', ') || 'all'}.`}</Hint>
       {proposesBands && (
         <SwitchRow
           label="Use finer height bands"
@@ -96,13 +110,6 @@ function StartWatchForm({
           onChange={setRefineBands}
         />
       )}
-      <SwitchRow
-        label="From paper"
-        detail="Type in a watch that is over"
-        value={fromPaper}
-        onChange={setFromPaper}
-      />
-      {fromPaper && <StretchFields form={form} />}
     </FormSheet>
   );
 }

@@ -3,33 +3,37 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useNow } from '../../data/useNow';
+import { sumOf } from '../../domain/numbers';
 import { fromColumns, speciesId, speciesName, toColumns, type SpeciesRef } from '../../domain/species/ref';
 import type { Survey } from '../../domain/survey';
 import { blockOf, TALLY_MS, tallyBlocks, type Tally } from '../../domain/tally';
 import { formatClock } from '../../domain/time';
 import { newId, now } from '../../platform/device';
 import { addToTally } from '../../store/watchNotes';
-import { Button, IconButton } from '../../ui/Button';
+import { IconButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
+import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Hint, Text } from '../../ui/Text';
+import { radius, space, themedStyles } from '../../ui/theme';
 import { SpeciesPicker } from '../species';
+import { DoneFooter, type Interruptible } from './footers';
 
 const STEPS = [1, 5, 10, 50, 100];
 
-interface Props {
+interface Props extends Interruptible {
   survey: Survey;
   tallies: readonly Tally[];
   /** Those seen here before. */
   offered: readonly SpeciesRef[];
-  onStartFlight: (() => void) | null;
   onClose: () => void;
 }
 
 /** Counts of the species that are not timed. During a watch it moves on to each new five minutes by itself. */
 export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }: Props): ReactElement {
+  const styles = useStyles();
   const blocks = tallyBlocks(survey.periods, useNow());
   const [chosen, setChosen] = useState(survey.status === 'finished' ? 0 : null);
   const [step, setStep] = useState(1);
@@ -41,12 +45,13 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
   const species = [...new Map(listed.map((ref) => [speciesId(ref), ref]))].filter(
     ([id]) => !targets.includes(id) || tallies.some((tally) => tally.speciesId === id),
   );
-  const tallyOf = (id: string): Tally | undefined =>
-    tallies.find((tally) => tally.speciesId === id && blockOf(tally, blocks) === index);
+  // Corrected times, or a colleague's file, can bring two into the same five minutes.
+  const inBlock = tallies.filter((tally) => blockOf(tally, blocks) === index);
+  const talliesOf = (id: string): Tally[] => inBlock.filter((tally) => tally.speciesId === id);
   const move = (by: number): void => setChosen(index + by === blocks.length - 1 ? null : index + by);
 
   function add(ref: SpeciesRef, count: number): void {
-    const { at, offsetMin } = tallyOf(speciesId(ref)) ?? block;
+    const { at, offsetMin } = talliesOf(speciesId(ref))[0] ?? block;
     mutate({ id: newId(), surveyId: survey.id, at, offsetMin, ...toColumns(ref), count });
   }
 
@@ -54,9 +59,7 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
     <Sheet
       title="Tally"
       onClose={onClose}
-      footer={
-        onStartFlight && <Button large label="Start flight" onPress={onStartFlight} style={layout.fill} />
-      }
+      footer={<DoneFooter onStartFlight={onStartFlight} onClose={onClose} />}
     >
       <View style={layout.centredRow}>
         <IconButton icon="back" label="Earlier" disabled={index === 0} onPress={() => move(-1)} />
@@ -74,24 +77,27 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
       {species.length === 0 && (
         <Hint>Tallies are for species that are not timed. Find one below; after that it takes one tap.</Hint>
       )}
-      <View>
-        {species.map(([id, ref]) => (
-          <View key={id} style={layout.centredRow}>
-            <Row
-              label={speciesName(ref)}
-              trailing={<Text variant="figure">{tallyOf(id)?.count ?? 0}</Text>}
-              onPress={() => add(ref, step)}
-              style={layout.fill}
-            />
-            <IconButton
-              icon="minus"
-              label={`Fewer ${speciesName(ref)}`}
-              disabled={!tallyOf(id)}
-              onPress={() => add(ref, -step)}
-            />
-          </View>
-        ))}
-      </View>
+      {species.map(([id, ref]) => (
+        <View key={id} style={layout.centredRow}>
+          <IconButton
+            icon="minus"
+            label={`Fewer ${speciesName(ref)}`}
+            disabled={talliesOf(id).length === 0}
+            onPress={() => add(ref, -step)}
+          />
+          <Row
+            label={speciesName(ref)}
+            trailing={
+              <>
+                <Text variant="figure">{sumOf(talliesOf(id), ({ count }) => count)}</Text>
+                <Icon name="plus" tone="action" />
+              </>
+            }
+            onPress={() => add(ref, step)}
+            style={styles.counter}
+          />
+        </View>
+      ))}
       <Choices label="Birds for each tap" options={STEPS} value={step} onChange={setStep} />
       <SpeciesPicker
         onPick={(ref) => {
@@ -102,3 +108,13 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
     </Sheet>
   );
 }
+
+const useStyles = themedStyles((theme) => ({
+  counter: {
+    flex: 1,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: theme.outline,
+  },
+}));

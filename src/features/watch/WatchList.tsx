@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { groupBy } from '../../domain/findings';
-import { formatBandTimes, gapsIn, nameOfFlight } from '../../domain/flight';
+import { formatBandTimes, nameOfFlight, type Flight } from '../../domain/flight';
 import { sumOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
@@ -15,7 +15,7 @@ import { layout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
 import { Hint, Text } from '../../ui/Text';
 import { PointRow } from '../survey';
-import type { WatchLog } from './useWatchLog';
+import { needOf, type WatchLog } from './useWatchLog';
 
 function Heading({
   title,
@@ -39,10 +39,13 @@ function Heading({
 /** `onOpen` takes a record's id, or the name of a sheet. */
 export function WatchList({
   log,
+  live,
   project,
   onOpen,
 }: {
   log: WatchLog;
+  /** These are in the panel, and join the list when they end. */
+  live: readonly Flight[];
   project: Project;
   onOpen: (what: string) => void;
 }): ReactElement {
@@ -54,21 +57,24 @@ export function WatchList({
     <ScrollView contentContainerStyle={[layout.list, { gap: 0, paddingTop: 0 }]}>
       <Heading title="Flights" action="Type in a flight" onPress={() => onOpen('paper')} />
       {flights.length === 0 && <Hint>None. A watch with no birds is a result too.</Hint>}
-      {flights.map(
-        (flight) =>
-          flight.endedAt !== null && (
+      {flights
+        .filter((flight) => !live.includes(flight))
+        .map((flight) => {
+          const need = needOf(flight);
+          return (
             <Row
               key={flight.id}
               label={nameOfFlight(flight, flights)}
-              detail={`${formatClock(startOf(flight))} · ${formatBandTimes(flight.bandTimes)}`}
-              trailing={gapsIn(flight).length > 0 ? <Badge label={`no ${gapsIn(flight)[0]}`} /> : undefined}
+              detail={`${formatClock(startOf(flight))} · ${formatBandTimes(flight.bandTimes) || 'no end yet'}`}
+              trailing={need && <Badge label={need} />}
               onPress={() => onOpen(flight.id)}
             />
-          ),
-      )}
+          );
+        })}
       <Heading title="Tallies" action="Add to tallies" onPress={() => onOpen('tally')} />
       <Hint>{totals.join(' · ') || 'None.'}</Hint>
       <Heading title="Weather" action="Add weather" onPress={() => onOpen('weather')} />
+      {weather.length === 0 && <Hint>None.</Hint>}
       {weather.map((note) => (
         <Row
           key={note.id}

@@ -3,22 +3,19 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { gapsIn, nameOfFlight } from '../../domain/flight';
 import type { Project } from '../../domain/project';
 import { stateOf, type Survey } from '../../domain/survey';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { BackupNotice } from '../backup';
 import type { Recorder } from '../record';
-import { ParkedChips } from '../survey';
-import { ChipStrip } from './ChipStrip';
 import { LiveFlights } from './LiveFlights';
+import { Reminders } from './Reminders';
+import { UnfinishedStrip } from './UnfinishedStrip';
 import type { FlightTimer } from './useFlightTimer';
 import type { WatchLog } from './useWatchLog';
-import { WeatherPrompt } from './WeatherPrompt';
 
 interface Props {
   survey: Survey;
@@ -44,29 +41,21 @@ export function WatchPanel({
   const bottom = useSafeAreaInsets().bottom + space.md;
   const state = stateOf(survey);
   const { current, start } = timer;
-  const undo = state === 'active' ? timer.undo : null;
-  const unfinished = flights
-    .filter((flight) => flight.endedAt !== null && (flight.draft || gapsIn(flight).length > 0))
-    .reverse();
 
   return (
     <View style={[styles.panel, { paddingBottom: bottom }]}>
       {current && <LiveFlights timer={timer} current={current} flights={flights} project={project} />}
       {!current && state === 'active' && (
-        <WeatherPrompt last={weather.at(-1)} onRecord={() => onOpen('weather')} />
+        <Reminders survey={survey} last={weather.at(-1)} onRecord={() => onOpen('weather')} />
       )}
-      {!current && (unfinished.length + recorder.parked.length > 0 || undo) && (
-        <ChipStrip undo={undo}>
-          {unfinished.map((flight) => (
-            <Chip
-              key={flight.id}
-              label={`${nameOfFlight(flight, flights)}: ${flight.draft ? 'not saved' : `add ${gapsIn(flight)[0]}`}`}
-              onPress={() => onOpen(flight.id)}
-              style={styles.unfinished}
-            />
-          ))}
-          <ParkedChips recorder={recorder} />
-        </ChipStrip>
+      {!current && (
+        <UnfinishedStrip
+          // Once it is finished, the list is in sight.
+          flights={state === 'finished' ? [] : flights}
+          recorder={recorder}
+          undo={state === 'active' ? timer.undo : null}
+          onOpen={onOpen}
+        />
       )}
       {state === 'finished' && <BackupNotice project={project} />}
       {state === 'paused' && <Hint>On a break: this time is not effort.</Hint>}
@@ -111,5 +100,4 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.line,
     backgroundColor: theme.surface,
   },
-  unfinished: { backgroundColor: theme.warningGround },
 }));

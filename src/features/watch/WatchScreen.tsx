@@ -4,20 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { nameOfFlight, toMapFlight } from '../../domain/flight';
 import { zoneOfRecord } from '../../domain/observation';
 import type { Project } from '../../domain/project';
-import { formatSpan, stateOf, type Survey } from '../../domain/survey';
+import { formatSpan, startOf, stateOf, type Survey } from '../../domain/survey';
+import { formatClock } from '../../domain/time';
 import { flightFeatures, pointFeatures } from '../../map/features';
 import { FittedMap } from '../../map/FittedMap';
 import { now } from '../../platform/device';
 import { Button, IconButton } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { Missing } from '../../ui/Missing';
-import { confirm } from '../../ui/overlays';
-import { goBack, Screen } from '../../ui/Screen';
+import { Screen } from '../../ui/Screen';
 import { space, useWide } from '../../ui/theme';
 import { RecordSheets, useRecorder } from '../record';
 import { useSurveySpecies } from '../species';
 import { KeepAwake, surveyScreen, useLifecycle } from '../survey';
 import { InterruptedSheet } from './InterruptedSheet';
+import { NameStrip } from './NameStrip';
 import { useFlightTimer } from './useFlightTimer';
 import { useWatchLog, type WatchLog } from './useWatchLog';
 import { useWatchMap } from './useWatchMap';
@@ -43,11 +44,21 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
   const species = useSurveySpecies(project, survey.id);
   const recorder = useRecorder(survey.id, point);
   const timer = useFlightTimer(survey.id, log.flights);
-  const { pause, carryOn, finish } = useLifecycle(survey);
+  const { pause, carryOn, finish } = useLifecycle(
+    survey,
+    timer.live.map((flight) => ({
+      id: flight.id,
+      name: `${nameOfFlight(flight, log.flights)} since ${formatClock(startOf(flight))}`,
+    })),
+  );
   const [open, setOpen] = useState(asked);
+  const [putOff, setPutOff] = useState<string[]>([]);
+  // The question waits for any open form, which it would otherwise throw away.
+  const inDoubt = timer.interrupted.find(({ id }) =>
+    open ? id === open : !recorder.open && !putOff.includes(id),
+  );
   const state = stateOf(survey);
   const finished = state === 'finished';
-  const parent = `/project/${project.id}` as const;
 
   const birds = {
     flights: useMemo(
@@ -60,23 +71,29 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
     ),
   };
 
-  /** No flight runs on past the effort that it belongs to. */
-  async function afterFlights(then: () => void): Promise<void> {
-    if (
-      timer.live.length > 0 &&
-      !(await confirm({ title: 'A flight is still being timed', label: 'End it now' }))
-    )
-      return;
-    for (const flight of timer.live) timer.end(flight);
-    then();
+  function show(what: string): void {
+    timer.settle();
+    setOpen(what);
+  }
+
+  /** An interrupted flight that is put off stays in sight, among the unfinished. */
+  function closeSheet(): void {
+    if (inDoubt) setPutOff(timer.interrupted.map(({ id }) => id));
+    setOpen(undefined);
   }
 
   function startFromSheet(): void {
     timer.start?.();
+    setPutOff(timer.interrupted.map(({ id }) => id));
     setOpen(undefined);
   }
+  const sheet = {
+    survey,
+    onClose: closeSheet,
+    onStartFlight: state === 'active' ? timer.start && startFromSheet : null,
+  };
 
-  const list = <WatchList log={log} project={project} onOpen={setOpen} />;
+  const list = <WatchList log={log} live={timer.live} project={project} onOpen={show} />;
   const panel = (
     <WatchPanel
       survey={survey}
@@ -84,15 +101,19 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
       log={log}
       timer={timer}
       recorder={recorder}
-      onOpen={setOpen}
-      onCarryOn={carryOn}
+      onOpen={show}
+      onCarryOn={() => {
+        // Undo must not set a flight running across the break.
+        timer.settle();
+        carryOn();
+      }}
     />
   );
 
   return (
     <Screen
       layout="fill"
-      back={parent}
+      back={`/project/${project.id}`}
       title={survey.name}
       subtitle={formatSpan(survey, now())}
       header={
@@ -109,7 +130,7 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
         finished ? (
           <Button kind="plain" label="Details" onPress={() => setOpen('details')} />
         ) : (
-          <Button kind="outline" label="Finish" onPress={() => afterFlights(finish)} />
+          <Button kind="outline" label="Finish" onPress={finish} />
         )
       }
     >
@@ -117,18 +138,21 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
         <View style={[layout.fill, styles.map]}>
           {map && (
             <FittedMap
+              // It is fitted again to the smaller room beside the list.
+              key={String(finished && !wide)}
               {...map}
               data={{ ...map.data, ...birds }}
-              onPressFeature={setOpen}
+              onPressFeature={show}
               onLongPress={state === 'active' ? recorder.addPointAt : undefined}
             />
+          )}
+          {timer.current && species && (
+            <NameStrip flight={timer.current} offered={species.chips} onName={timer.name} />
           )}
           {!finished && !timer.current && (
             <View style={styles.tools}>
               <IconButton raised icon="edit" label="Details" onPress={() => setOpen('details')} />
-              {state === 'active' && (
-                <IconButton raised icon="pause" label="Take a break" onPress={() => afterFlights(pause)} />
-              )}
+              {state === 'active' && <IconButton raised icon="pause" label="Take a break" onPress={pause} />}
             </View>
           )}
         </View>
@@ -137,26 +161,21 @@ function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog })
           {panel}
         </View>
       </View>
-      {timer.interrupted ? (
+      {inDoubt && (
         <InterruptedSheet
-          key={timer.interrupted.id}
-          flight={timer.interrupted}
-          name={nameOfFlight(timer.interrupted, log.flights)}
-          survey={survey}
+          key={inDoubt.id}
+          {...sheet}
+          flight={inDoubt}
+          name={nameOfFlight(inDoubt, log.flights)}
           timer={timer}
-          onLeave={() => goBack(parent)}
+          onAnswer={() => {
+            setPutOff(putOff.filter((id) => id !== inDoubt.id));
+            setOpen(undefined);
+          }}
         />
-      ) : (
-        open &&
-        species &&
-        map && (
-          <WatchSheets
-            key={open}
-            {...{ open, survey, project, log, list, species, map, recorder }}
-            onStartFlight={state === 'active' ? timer.start && startFromSheet : null}
-            onClose={() => setOpen(undefined)}
-          />
-        )
+      )}
+      {!inDoubt && open && species && map && (
+        <WatchSheets key={open} {...sheet} {...{ open, project, log, list, species, map, recorder }} />
       )}
       <RecordSheets recorder={recorder} project={project} />
       {state === 'active' && <KeepAwake />}

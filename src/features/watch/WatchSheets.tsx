@@ -3,19 +3,20 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { nameOfFlight, newFlight } from '../../domain/flight';
 import type { Project } from '../../domain/project';
 import { startOf, stateOf, type Survey } from '../../domain/survey';
-import { nextWeather } from '../../domain/weather';
+import { nextWeather, whenWeatherWasDue } from '../../domain/weather';
 import { newId, now } from '../../platform/device';
 import { Sheet } from '../../ui/Sheet';
 import { PointSheet, type Recorder } from '../record';
 import type { SurveySpecies } from '../species';
 import { DetailsSheet } from '../survey';
 import { FlightSheet } from './FlightSheet';
+import { DoneFooter, type Interruptible } from './footers';
 import { TallySheet } from './TallySheet';
 import type { WatchLog } from './useWatchLog';
 import type { WatchMap } from './useWatchMap';
 import { WeatherSheet } from './WeatherSheet';
 
-interface Props {
+interface Props extends Interruptible {
   /** A record's id, or the name of a sheet. */
   open: string;
   survey: Survey;
@@ -25,7 +26,6 @@ interface Props {
   species: SurveySpecies;
   map: WatchMap;
   recorder: Recorder;
-  onStartFlight: (() => void) | null;
   onClose: () => void;
 }
 
@@ -34,7 +34,7 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
   const { survey, project, species, onClose } = shared;
   const [fresh] = useState(() => ({
     id: newId(),
-    moment: stateOf(survey) === 'active' ? now() : startOf(survey),
+    moment: stateOf(survey) === 'active' ? now() : whenWeatherWasDue(survey.periods, log.weather.at(-1)),
   }));
   const flight = log.flights.find(({ id, endedAt }) => id === open && endedAt !== null);
   const note = log.weather.find(({ id }) => id === open);
@@ -44,7 +44,7 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
   switch (open) {
     case 'list':
       return (
-        <Sheet title="This watch" scroll={false} onClose={onClose}>
+        <Sheet title="This watch" scroll={false} onClose={onClose} footer={<DoneFooter {...shared} />}>
           {list}
         </Sheet>
       );
@@ -54,7 +54,7 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
       return (
         <FlightSheet
           {...shared}
-          flight={{ ...newFlight(fresh.id, survey.id, fresh.moment), draft: null }}
+          flight={{ ...newFlight(fresh.id, survey.id, startOf(log.flights.at(-1) ?? survey)), draft: null }}
           title="New flight"
         />
       );

@@ -3,27 +3,26 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { numberText } from '../../domain/numbers';
-import type { Survey } from '../../domain/survey';
+import { closed, type Survey } from '../../domain/survey';
 import { clockText } from '../../domain/timesForm';
-import { RAINS, weatherSchema, WINDS, type Weather } from '../../domain/weather';
+import { RAINS, salvageWeather, weatherSchema, WINDS, type Weather } from '../../domain/weather';
+import { now } from '../../platform/device';
 import { deleteWeather, saveWeather } from '../../store/watchNotes';
-import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { FormSheet } from '../../ui/FormSheet';
 import { layout } from '../../ui/layout';
 import { confirmDelete } from '../../ui/overlays';
-import { NumberField } from '../../ui/TextField';
+import { FieldError, NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
-
 import { HistoryRow } from '../backup';
+import { StartFlightButton, type Interruptible } from './footers';
 
 const upTo = (top: number): number[] => Array.from({ length: top + 1 }, (_, index) => index);
 
-interface Props {
+interface Props extends Interruptible {
   note: Weather;
   isStored: boolean;
   survey: Survey;
-  onStartFlight: (() => void) | null;
   onClose: () => void;
 }
 
@@ -31,7 +30,7 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
   const save = useAction(saveWeather).mutate;
   const remove = useAction(deleteWeather).mutate;
   const { windFrom, windBeaufort, cloudOktas, rain } = note;
-  const schema = weatherSchema(note, survey.periods);
+  const schema = weatherSchema(note, closed(survey.periods, now()));
   const form = useSchemaForm(
     schema,
     {
@@ -50,7 +49,7 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
   /** The bird comes first. What has been entered so far is kept. */
   function startFlight(): void {
     onStartFlight?.();
-    const entered = form.changed && schema.safeParse(values).data;
+    const entered = form.changed && (schema.safeParse(values).data ?? salvageWeather(note, values));
     if (entered) save(entered);
   }
 
@@ -58,10 +57,7 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
     <FormSheet
       title="Weather"
       form={form}
-      beside={
-        onStartFlight &&
-        !isStored && <Button large kind="outline" label="Start flight" onPress={startFlight} />
-      }
+      beside={<StartFlightButton onStartFlight={onStartFlight && startFlight} />}
       onDelete={
         isStored
           ? async () => (await confirmDelete('this weather note')) && remove(note.id, { onSuccess: onClose })
@@ -69,6 +65,21 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
       }
       onClose={onClose}
     >
+      <View style={layout.row}>
+        <NumberField label="Time" {...form.field('time')} error={undefined} />
+        <NumberField label="Visibility (km)" {...form.field('visibilityKm')} error={undefined} />
+        {/* The decimal pads have no minus sign. */}
+        <NumberField
+          label="Temp. (°C)"
+          inputMode={undefined}
+          keyboardType="numbers-and-punctuation"
+          {...form.field('temperatureC')}
+          error={undefined}
+        />
+      </View>
+      {['time', 'visibilityKm', 'temperatureC'].map((name) => (
+        <FieldError key={name} message={form.errors[name]} />
+      ))}
       <Choices
         label="Wind from"
         options={WINDS}
@@ -94,17 +105,6 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
         value={values.rain}
         onChange={(value) => change({ rain: value })}
       />
-      <View style={layout.row}>
-        <NumberField label="Visibility (km)" {...form.field('visibilityKm')} />
-        {/* The decimal pads have no minus sign. */}
-        <NumberField
-          label="Temp. (°C)"
-          inputMode={undefined}
-          keyboardType="numbers-and-punctuation"
-          {...form.field('temperatureC')}
-        />
-        <NumberField label="Time" {...form.field('time')} />
-      </View>
       <HistoryRow recordId={note.id} />
     </FormSheet>
   );

@@ -1,4 +1,5 @@
 import { useStoreQuery } from '../../data/useStoreQuery';
+import { gapsIn } from '../../domain/flight';
 import type { Observation } from '../../domain/observation';
 import type { Tally } from '../../domain/tally';
 import type { Weather } from '../../domain/weather';
@@ -12,6 +13,13 @@ export interface WatchLog {
   tallies: Tally[];
   weather: Weather[];
   points: Observation[];
+}
+
+/** The next thing to do for an unfinished flight. */
+export function needOf(flight: DraftedFlight): string | undefined {
+  if (flight.endedAt === null) return 'interrupted';
+  const [gap] = gapsIn(flight);
+  return flight.draft ? 'not saved' : gap && `add ${gap}`;
 }
 
 /** All that a watch has recorded, once it has been read. */

@@ -1,27 +1,53 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useNow } from '../../data/useNow';
+import { effortMs, type Survey } from '../../domain/survey';
+import { MINUTE_MS } from '../../domain/time';
 import { isWeatherDue, nextWeather, type Weather } from '../../domain/weather';
 import { newId, now } from '../../platform/device';
+import { buzz } from '../../platform/haptics';
 import { saveWeather } from '../../store/watchNotes';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
 
-/** Shown only between flights, and never as a dialog. */
-export function WeatherPrompt({
-  last,
-  onRecord,
-}: {
+interface Props {
+  survey: Survey;
   last: Weather | undefined;
   onRecord: () => void;
-}): ReactElement | null {
+}
+
+/** Buzzes as something falls due, since the user is looking at the sky. */
+function useBuzzOnDue(due: boolean): void {
+  const wasDue = useRef(due);
+  useEffect(() => {
+    if (due && !wasDue.current) buzz();
+    wasDue.current = due;
+  }, [due]);
+}
+
+/** Weather and the planned end. Shown only between flights, and never as a dialog. */
+export function Reminders({ survey: { periods, plannedMin }, last, onRecord }: Props): ReactElement {
+  const nowMs = useNow();
+  const weatherDue = isWeatherDue(last, nowMs);
+  const timeIsUp = plannedMin !== null && effortMs(periods, nowMs) >= plannedMin * MINUTE_MS;
+  useBuzzOnDue(weatherDue);
+  useBuzzOnDue(timeIsUp);
+  return (
+    <>
+      {timeIsUp && <Notice kind="info" message="The planned time is up. Effort counts until you finish." />}
+      {weatherDue && <WeatherPrompt last={last} onRecord={onRecord} />}
+    </>
+  );
+}
+
+function WeatherPrompt({ last, onRecord }: Omit<Props, 'survey'>): ReactElement {
   const styles = useStyles();
   const { mutate, isPending } = useAction(saveWeather);
-  if (!isWeatherDue(last, useNow())) return null;
   return (
     <View role="status" style={[layout.centredRow, styles.prompt]}>
       <Text variant="small" style={layout.fill}>
