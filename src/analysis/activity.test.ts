@@ -40,11 +40,14 @@ test('counts empty surveys as effort, never pools walked with driven, and rates 
     driven: { records: 1, birds: 8, perHour: 8, perKm: 0.2 },
   });
   expect(cellsOf(routeTable(results.activity[0], results.stints))).toEqual([
-    'North, driven|May 2027|1|40.0|8|8.0|0.20',
-    'North, walked|May 2027|2|2.0|15|7.5|5.0',
-    'South, walked|May 2027|1|3.0|0|0|0',
+    'North, driven|1|40.0|8|8.0|0.20',
+    'May 2027|1|40.0|8|8.0|0.20',
+    'North, walked|2|2.0|15|7.5|5.0',
+    'May 2027|2|2.0|15|7.5|5.0',
+    'South, walked|1|3.0|0|0|0',
+    'May 2027|1|3.0|0|0|0',
   ]);
-  expect(cellsOf(transectEffortTable(results))).toContain('All walked||3|3|5.0');
+  expect(cellsOf(transectEffortTable(results))).toContain('All walked|3|3|5.0');
 });
 
 test('takes the time, the birds and the track of an excluded stretch out together', async () => {

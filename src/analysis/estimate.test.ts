@@ -2,25 +2,12 @@ import { positionAt } from '../domain/geo';
 import { birdInputsOf } from '../domain/modelInputs';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { aFlight, aVantagePoint, aWatch } from '../testing/fixtures';
-import { resultsFor } from '../testing/results';
+import { aScenario, resultsFor } from '../testing/results';
 import { collisionsOf } from './estimate';
 import { avoidanceRow, cautionsOf, headlineOf, periodTable } from './present/estimate';
 
 const KITE = { key: null, scientificName: 'Milvus milvus', commonName: 'Red Kite' };
 const RAVEN = { key: null, scientificName: 'Corvus corax', commonName: 'Raven' };
-const SCENARIO = {
-  id: 's',
-  name: 'Nine',
-  turbineCount: 9,
-  hubHeightM: 100,
-  rotorDiameterM: 136,
-  rotorRpm: 10,
-  maxChordM: 4.1,
-  pitchDeg: 15,
-  bladeCount: 3,
-  operatingPercent: 85,
-  latitudeDeg: null,
-};
 const CONDUCT = { avoidancePercent: 99, nightPercent: 0, flightType: 'flapping', source: 'Invented' };
 const BIRD = { ...birdInputsOf([], KITE), lengthM: 0.48, wingspanM: 1.1, speedMs: 9.1, conduct: CONDUCT };
 const HERE = { lat: 57.5, lon: -4 };
@@ -55,7 +42,7 @@ const inRotor = (survey, seconds, changes) => flight(survey, [[32, 168, seconds]
 async function estimateFor(given, { bird, ...project } = {}) {
   const results = await resultsFor(
     { vantagePoints: [point('vp', 1)], ...given },
-    { scenarios: [SCENARIO], birds: [{ ...BIRD, ...bird }], ...project },
+    { scenarios: [aScenario()], birds: [{ ...BIRD, ...bird }], ...project },
   );
   const [species] = results.collisions;
   const [estimate] = species.estimates;
@@ -252,7 +239,7 @@ test('gives no density to a species that was only tallied', async () => {
   const tallies = [{ ...inRotor(may, 1), at: may.startedAt }];
   const { collisions, activity } = await resultsFor(
     { surveys: [may], tallies },
-    { scenarios: [SCENARIO], birds: [BIRD] },
+    { scenarios: [aScenario()], birds: [BIRD] },
   );
   expect([collisions.length, activity[0].passages.tallied.birds]).toEqual([0, 1]);
 });

@@ -5,13 +5,15 @@ import { dateText, optionalDateField } from '../domain/typedTime';
 import { nameOfRoute } from './effort';
 import type { Stint } from './ledger';
 
-/** Both dates are included. A place is a vantage point's id, or a route's name in lower case. */
+const chosen = z.string().transform((text) => text || null);
+
+/** Both dates are included. Whatever is blank or left out sets no limit. */
 export const filterSchema = z
   .object({
-    from: optionalDateField,
-    to: optionalDateField,
-    place: z.string().nullable(),
-    surveyId: z.string().nullable(),
+    from: optionalDateField.prefault(''),
+    to: optionalDateField.prefault(''),
+    place: chosen.prefault(''),
+    surveyId: chosen.prefault(''),
   })
   .refine(({ from, to }) => (from ?? -Infinity) <= (to ?? Infinity), {
     path: ['to'],
@@ -22,7 +24,11 @@ export type Filter = z.output<typeof filterSchema>;
 
 export const NO_FILTER: Filter = { from: null, to: null, place: null, surveyId: null };
 
-const placeOf = ({ survey }: Stint): string => survey.vantagePointId ?? survey.route.toLowerCase();
+export function filterValues({ from, to, place, surveyId }: Filter): Record<keyof Filter, string> {
+  return { from: dateText(from), to: dateText(to), place: place ?? '', surveyId: surveyId ?? '' };
+}
+
+const placeOf = ({ survey }: Stint): string => survey.vantagePointId ?? `route:${survey.route.toLowerCase()}`;
 
 /** Each place, with its name. */
 export function placesOf(stints: readonly Stint[]): Map<string, string> {

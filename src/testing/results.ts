@@ -2,6 +2,7 @@ import type { Evidence } from '../analysis/evidence';
 import { buildLedger } from '../analysis/ledger';
 import { resultsOf, summarise, type Results } from '../analysis/results';
 import { watchedSinceOf } from '../analysis/targets';
+import type { Scenario } from '../domain/modelInputs';
 import type { Project } from '../domain/project';
 import type { Site } from '../domain/site';
 import type { Survey } from '../domain/survey';
@@ -25,4 +26,20 @@ export async function resultsFor(given: Given, changes: Partial<Project> = {}): 
   };
   const ledger = await buildLedger(evidence, project.analysisArea);
   return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+}
+
+/** That of the worked example in the manual. */
+export function aScenario(changes: Partial<Scenario> = {}): Scenario {
+  const blades = { rotorRpm: 10, maxChordM: 4.1, pitchDeg: 15, bladeCount: 3 };
+  return {
+    id: 's',
+    name: 'Nine',
+    turbineCount: 9,
+    hubHeightM: 100,
+    rotorDiameterM: 136,
+    ...blades,
+    operatingPercent: 85,
+    latitudeDeg: null,
+    ...changes,
+  };
 }

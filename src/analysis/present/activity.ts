@@ -1,10 +1,9 @@
 import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesId, speciesName } from '../../domain/species/ref';
 import { activityOf, METHODS, type Activity, type Heights, type Method, type Passage } from '../activity';
-import { nameOfMonth } from '../calendar';
-import { effortOf, nameOfRoute, routeMonths, watchesIn } from '../effort';
+import { effortOf, transectsIn, watchesIn } from '../effort';
 import type { Stint } from '../ledger';
-import { effortCells } from './effort';
+import { effortCells, routeRows } from './effort';
 import { NONE, significant, type Table } from './table';
 
 const METHOD_NAMES: Record<Method, string> = {
@@ -82,30 +81,20 @@ export function passageTable({ passages }: Activity): Table {
 /** A route and month that was surveyed without finding the species is a true zero. */
 export function routeTable({ id, species }: Activity, stints: readonly Stint[]): Table {
   const names = new Map([[id, species]]);
+  const own = transectsIn(stints).map((stint) => ({
+    ...stint,
+    points: stint.points.filter((point) => point.speciesId === id),
+  }));
+  function cellsOf(some: Stint[]): string[] {
+    const [passage = { records: 0, birds: 0, perHour: 0, perKm: effortOf(some).km && 0 }] = Object.values(
+      activityOf(some, names, {})[0]?.passages ?? {},
+    );
+    return [...effortCells(some), ...passageCells(passage).slice(1)];
+  }
   return {
     title: 'By route and month',
-    columns: ['Route', 'Month', 'Hours', 'km', ...PASSAGE_COLUMNS.slice(1)],
-    wordColumns: 2,
-    rows: routeMonths(stints).map(({ route, travel, month, stints: some }) => {
-      const own = some.map((stint) => ({
-        ...stint,
-        points: stint.points.filter((point) => point.speciesId === id),
-      }));
-      const passage = activityOf(own, names, {})[0]?.passages[travel] ?? {
-        records: 0,
-        birds: 0,
-        perHour: 0,
-        perKm: effortOf(some).km && 0,
-      };
-      return {
-        cells: [
-          `${nameOfRoute(route)}, ${travel}`,
-          nameOfMonth(month),
-          ...effortCells(some),
-          ...passageCells(passage).slice(1),
-        ],
-      };
-    }),
+    columns: ['Route and month', 'Hours', 'km', ...PASSAGE_COLUMNS.slice(1)],
+    rows: routeRows(own, cellsOf),
   };
 }
 

@@ -63,22 +63,31 @@ export function effortCells(stints: readonly Stint[]): string[] {
   return [formatHours(hours), km === null ? NONE : groupDigits(km.toFixed(1))];
 }
 
+/** A strong row for each route, over a row for each of its months. */
+export function routeRows(stints: readonly Stint[], cellsOf: (some: Stint[]) => string[]): Table['rows'] {
+  const routes = groupBy(routeMonths(stints), ({ route, travel }) => `${route.toLowerCase()}\n${travel}`);
+  return [...routes.values()].flatMap((months) => [
+    ...months.slice(0, 1).map(({ route, travel }) => ({
+      strong: true,
+      cells: [`${nameOfRoute(route)}, ${travel}`, ...cellsOf(months.flatMap((each) => each.stints))],
+    })),
+    ...months.map((each) => ({ cells: [nameOfMonth(each.month), ...cellsOf(each.stints)] })),
+  ]);
+}
+
 export function transectEffortTable({ stints }: Summary): Table {
   const cellsOf = (some: Stint[]): string[] => [
     groupDigits(effortOf(some).surveyCount),
     ...effortCells(some),
   ];
+  const totals = TRAVEL_MODES.flatMap((travel) => {
+    const all = transectsIn(stints, travel);
+    return all.length > 0 ? { strong: true, cells: [`All ${travel}`, ...cellsOf(all)] } : [];
+  });
   return {
     title: 'Transect effort',
-    columns: ['Route', 'Month', 'Visits', 'Hours', 'km'],
-    wordColumns: 2,
-    rows: TRAVEL_MODES.flatMap((travel) => {
-      const all = transectsIn(stints, travel);
-      const rows = routeMonths(all).map((each) => ({
-        cells: [nameOfRoute(each.route), nameOfMonth(each.month), ...cellsOf(each.stints)],
-      }));
-      return all.length > 0 ? [...rows, { strong: true, cells: [`All ${travel}`, '', ...cellsOf(all)] }] : [];
-    }),
+    columns: ['Route and month', 'Visits', 'Hours', 'km'],
+    rows: [...routeRows(stints, cellsOf), ...totals],
   };
 }
 

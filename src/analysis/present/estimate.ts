@@ -190,6 +190,8 @@ export function cautionsOf({ bird, exposure }: SpeciesEstimates, estimate: Estim
         `${name}: ${formatMonths(missed)} not surveyed, and given the density of the season’s other months.`
       );
     }),
+    estimate.mean.transits?.hitCount === 0 &&
+      'None was seen at rotor height. That gives zero, but does not show that there is no risk.',
     open &&
       `The rotor reaches into the open-ended band ${open}, so the figure runs from none to all of that band.`,
     cut && `The rotor cuts ${cut}. Birds are taken to be spread evenly within a band, which they seldom are.`,

@@ -3,7 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
 import { activityOf } from '../../analysis/activity';
-import { describeFilter, filterStints, NO_FILTER, type Filter } from '../../analysis/filter';
+import {
+  describeFilter,
+  filterSchema,
+  filterStints,
+  filterValues,
+  NO_FILTER,
+  type Filter,
+} from '../../analysis/filter';
 import { neverSeen } from '../../analysis/present/activity';
 import { watchedSinceOf } from '../../analysis/targets';
 import { speciesName } from '../../domain/species/ref';
@@ -14,32 +21,35 @@ import { Screen } from '../../ui/Screen';
 import { Hint } from '../../ui/Text';
 import { radius, space, themedStyles, useWide } from '../../ui/theme';
 import { ActivityMap } from './ActivityMap';
-import { CardLink } from './CardLink';
 import { FilterSheet } from './FilterSheet';
 import { resultsScreen, type ResultsProps } from './resultsScreen';
 import { SpeciesActivity } from './SpeciesActivity';
 import { SpeciesRow } from './SpeciesRow';
 
-function Activity({ results, frame, speciesId }: ResultsProps): ReactElement {
+function Activity({ results, frame, asked }: ResultsProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const { project } = results;
-  const [filter, setFilter] = useState(NO_FILTER);
+  const { species: speciesId, from, to, place, surveyId } = asked;
+  const filter = useMemo(
+    () => filterSchema.safeParse({ from, to, place, surveyId }).data ?? NO_FILTER,
+    [from, to, place, surveyId],
+  );
   const [filtering, setFiltering] = useState(false);
   const stints = useMemo(() => filterStints(results.stints, filter), [results.stints, filter]);
   const activities = useMemo(
     () =>
-      filter === NO_FILTER
+      stints.length === results.stints.length
         ? results.activity
         : activityOf(stints, results.species, watchedSinceOf(results.project.birds)),
-    [results, stints, filter],
+    [results, stints],
   );
   const species = results.species.get(speciesId ?? '');
   const chosen = activities.find(({ id }) => id === speciesId);
   const missed = neverSeen(stints, activities);
 
   function apply(given: Filter): void {
-    setFilter(given);
+    router.setParams(filterValues(given));
     setFiltering(false);
   }
   const map = <ActivityMap project={project} stints={stints} speciesId={species && speciesId} />;
@@ -62,11 +72,6 @@ function Activity({ results, frame, speciesId }: ResultsProps): ReactElement {
         <View style={wide ? styles.side : layout.fill}>
           {species ? (
             <ScrollView contentContainerStyle={layout.list}>
-              <CardLink
-                icon="list"
-                label="All species"
-                onPress={() => router.setParams({ species: undefined })}
-              />
               {inset}
               {chosen ? <SpeciesActivity project={project} activity={chosen} stints={stints} /> : empty}
             </ScrollView>
@@ -78,7 +83,12 @@ function Activity({ results, frame, speciesId }: ResultsProps): ReactElement {
                 <SpeciesRow
                   activity={item}
                   style={styles.row}
-                  onPress={() => router.setParams({ species: item.id })}
+                  onPress={() =>
+                    router.push({
+                      pathname: '/project/[id]/activity',
+                      params: { id: project.id, species: item.id, ...filterValues(filter) },
+                    })
+                  }
                 />
               )}
               ListHeaderComponent={inset}

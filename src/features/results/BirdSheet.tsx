@@ -51,7 +51,7 @@ export function BirdSheet(props: BirdProps): ReactElement {
           </Hint>
         </>
       )}
-      <Text variant="heading">Conduct</Text>
+      <Text variant="heading">Avoidance and habits</Text>
       <Hint>
         These can move the result tenfold, so the app has no defaults. Take them from the guidance that
         applies to the site.

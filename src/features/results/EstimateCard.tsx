@@ -37,14 +37,16 @@ export function EstimateCard({
     estimates: [estimate = 'scenario'],
   } = species;
   const name = speciesName(bird.species);
+  const basis = bird.density ? 'typed density' : countOf(exposure?.flightCount ?? 0, 'flight');
+  const scenario = project.scenarios.length > 1 ? [project.scenarios[0]?.name] : [];
   const edit = (): void => onEdit(inputFor(species, estimate, project.scenarios[0]));
   return (
     <Card>
-      <View style={layout.centredRow}>
+      <View style={styles.title}>
         <Text variant="heading" role="heading" aria-level={2} style={layout.shrink}>
           {name}
         </Text>
-        <Hint>{bird.density ? 'typed density' : countOf(exposure?.flightCount ?? 0, 'flight')}</Hint>
+        <Hint>{[basis, ...scenario].join(' · ')}</Hint>
         {typeof estimate !== 'string' && assumedViews(estimate).length > 0 && <Badge label="provisional" />}
       </View>
       {typeof estimate === 'string' ? (
@@ -70,5 +72,6 @@ export function EstimateCard({
 }
 
 const styles = StyleSheet.create({
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.lg },
 });

@@ -5,6 +5,7 @@ import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
 import { monthlyChart } from '../../analysis/present/charts';
 import { cautionsOf, LACKS, periodTable, sideBySideTable } from '../../analysis/present/estimate';
 import { workingOf } from '../../analysis/present/working';
+import type { Results } from '../../analysis/results';
 import { speciesName } from '../../domain/species/ref';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -14,7 +15,9 @@ import { layout } from '../../ui/layout';
 import { Missing } from '../../ui/Missing';
 import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
+import { Tabs } from '../../ui/Tabs';
 import { Hint } from '../../ui/Text';
+import { useWide } from '../../ui/theme';
 import { EstimateSummary } from './EstimateSummary';
 import { FigureView } from './FigureView';
 import { inputFor, InputSheet, type Input } from './InputSheet';
@@ -22,9 +25,11 @@ import { resultsScreen, type ResultsProps } from './resultsScreen';
 import { TableCard, TableView } from './TableView';
 import { WorkingCard } from './WorkingCard';
 
-function Outcome({ species, estimate }: { species: SpeciesEstimates; estimate: Estimate }): ReactElement {
-  const periods = periodTable(species, estimate);
-  const avoidancePercent = species.bird.conduct?.avoidancePercent ?? 0;
+type Subject = { species: SpeciesEstimates; estimate: Estimate };
+
+const TABS = ['Working', 'By period'] as const;
+
+function Steps({ results, species, estimate }: Subject & { results: Results }): ReactElement {
   return (
     <>
       <Card>
@@ -33,7 +38,18 @@ function Outcome({ species, estimate }: { species: SpeciesEstimates; estimate: E
           <Notice key={caution} message={caution} />
         ))}
       </Card>
-      {species.estimates.length > 1 && <TableCard table={sideBySideTable(species)} />}
+      {workingOf(results, species, estimate).map((table) => (
+        <WorkingCard key={table.title} table={table} />
+      ))}
+    </>
+  );
+}
+
+function Periods({ species, estimate }: Subject): ReactElement {
+  const periods = periodTable(species, estimate);
+  const avoidancePercent = species.bird.conduct?.avoidancePercent ?? 0;
+  return (
+    <>
       <Card title={periods.title}>
         {estimate.years.map((year) => (
           <View key={year.name}>
@@ -43,15 +59,18 @@ function Outcome({ species, estimate }: { species: SpeciesEstimates; estimate: E
         ))}
         <TableView table={periods} />
       </Card>
+      {species.estimates.length > 1 && <TableCard table={sideBySideTable(species)} />}
     </>
   );
 }
 
-function Working({ results, frame, speciesId }: ResultsProps): ReactElement {
+function Working({ results, frame, asked }: ResultsProps): ReactElement {
   const { scenarios } = results.project;
+  const wide = useWide();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Working');
   const [chosenId, setChosenId] = useState<string>();
   const [input, setInput] = useState<Input | null>(null);
-  const species = results.collisions.find(({ id }) => id === speciesId);
+  const species = results.collisions.find(({ id }) => id === asked.species);
   if (!species) return <Missing what="estimate" loading={false} />;
 
   const index = Math.max(
@@ -65,6 +84,7 @@ function Working({ results, frame, speciesId }: ResultsProps): ReactElement {
       {...frame}
       title={speciesName(species.bird.species)}
       subtitle={`Collision estimate · ${results.project.name}`}
+      tabs={!wide && <Tabs tabs={TABS} value={tab} onChange={setTab} />}
       footer={
         <>
           <Button
@@ -79,6 +99,7 @@ function Working({ results, frame, speciesId }: ResultsProps): ReactElement {
       }
     >
       <Columns
+        key={tab}
         above={
           scenarios.length > 1 && (
             <Choices
@@ -101,14 +122,12 @@ function Working({ results, frame, speciesId }: ResultsProps): ReactElement {
               }}
             />
           ) : (
-            <Outcome species={species} estimate={estimate} />
+            (wide || tab === 'Working') && <Steps results={results} species={species} estimate={estimate} />
           )
         }
         second={
           typeof estimate !== 'string' &&
-          workingOf(results, species, estimate).map((table) => (
-            <WorkingCard key={table.title} table={table} />
-          ))
+          (wide || tab === 'By period') && <Periods species={species} estimate={estimate} />
         }
       />
       <InputSheet input={input} results={results} onClose={() => setInput(null)} />

@@ -7,7 +7,9 @@ import { useTheme } from '../../ui/theme';
 
 const ELEMENTS: Record<Mark['tag'], ElementType> = { rect: Rect, path: Path, circle: Circle, text: Text };
 /** A browser's default for SVG has serifs. */
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({
+  web: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif',
+});
 
 export function FigureView({ draw }: { draw: (palette: Palette) => Figure }): ReactElement {
   const { title, description, width, height, marks } = draw(useTheme());

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { filterSchema, filterStints, NO_FILTER, placesOf, type Filter } from '../../analysis/filter';
+import {
+  filterSchema,
+  filterStints,
+  filterValues,
+  NO_FILTER,
+  placesOf,
+  type Filter,
+} from '../../analysis/filter';
 import type { Stint } from '../../analysis/ledger';
 import { countOf } from '../../domain/numbers';
 import { formatSpan } from '../../domain/survey';
@@ -25,16 +32,11 @@ interface Props {
 const LISTED_SURVEYS = 20;
 
 export function FilterSheet({ stints, filter, onChange, onClose }: Props): ReactElement {
-  const form = useSchemaForm(
-    filterSchema,
-    { ...filter, from: dateText(filter.from), to: dateText(filter.to) },
-    onChange,
-  );
+  const form = useSchemaForm(filterSchema, filterValues(filter), onChange);
   const places = placesOf(stints);
   const { place, surveyId } = form.values;
   const narrowed = filterStints(stints, {
     ...(filterSchema.safeParse(form.values).data ?? NO_FILTER),
-    place,
     surveyId: null,
   });
   const surveys = [...new Set(narrowed.map(({ survey }) => survey))].reverse();
@@ -64,16 +66,16 @@ export function FilterSheet({ stints, filter, onChange, onClose }: Props): React
       </View>
       <Choices
         label={stints.some(({ view }) => view) ? 'Route or vantage point' : 'Route'}
-        options={[null, ...places.keys()]}
-        nameOf={(option) => (option === null ? 'All' : (places.get(option) ?? ''))}
+        options={['', ...places.keys()]}
+        nameOf={(option) => places.get(option) ?? 'All'}
         value={place}
-        onChange={(chosen) => form.change({ place: chosen, surveyId: null })}
+        onChange={(chosen) => form.change({ place: chosen, surveyId: '' })}
       />
       <Text variant="label" tone="muted" aria-hidden>
         Survey
       </Text>
       <View role="radiogroup" aria-label="Survey">
-        <RadioRow label="All surveys" selected={!surveyId} onPress={() => form.change({ surveyId: null })} />
+        <RadioRow label="All surveys" selected={!surveyId} onPress={() => form.change({ surveyId: '' })} />
         {surveys.slice(0, LISTED_SURVEYS).map((survey) => (
           <RadioRow
             key={survey.id}

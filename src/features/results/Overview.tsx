@@ -11,6 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
+import { useWide } from '../../ui/theme';
 import { ChecksNotice } from '../checks';
 import { ProjectList } from '../species';
 import { CardLink } from './CardLink';
@@ -107,13 +108,14 @@ function MoreCard({ results }: { results: Results }): ReactElement {
 
 export function Overview({ results }: { results: Results }): ReactElement {
   const { project, evidence } = results;
+  const wide = useWide();
   const running = evidence.surveys.find(({ status }) => status === 'active');
   return (
     <Columns
       above={
         <>
           {project.exampleSeed !== null && (
-            <Notice kind="info" message="Synthetic example: every record and input is invented." />
+            <Notice kind="info" message="Synthetic example: all of it is invented." />
           )}
           {running && <Notice kind="info" message={`${running.name} counts once it is finished.`} />}
           <ChecksNotice ledger={results} project={project} />
@@ -122,13 +124,14 @@ export function Overview({ results }: { results: Results }): ReactElement {
       first={
         <>
           <HoursCard results={results} />
-          <Estimates results={results} />
+          {wide && <ActivityCard results={results} />}
         </>
       }
       second={
         <>
+          <Estimates results={results} />
+          {!wide && <ActivityCard results={results} />}
           <MoreCard results={results} />
-          <ActivityCard results={results} />
         </>
       }
     />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import type { Table } from '../../analysis/present/table';
@@ -6,27 +6,41 @@ import { sumOf } from '../../domain/numbers';
 import { Card } from '../../ui/Card';
 import { Hint, Text } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
+import { CardLink } from './CardLink';
 
-const DIGIT_PX = 8.4;
-/** Longer words wrap. */
-const WORD_CHARACTERS = 11;
+const CELL_PX = 7.8;
+const HEADING_PX = 6.6;
+/** Longer words wrap, as does a figure that has spaces. */
+const WORD_CHARACTERS = 9;
+const FIRST_ROWS = 40;
+
+const longestWord = (texts: string[]): number =>
+  texts.flatMap((text) => text.split(' ')).reduce((most, { length }) => Math.max(most, length), 0);
 
 /** It fills the width, and scrolls sideways when its columns need more. */
-export function TableView({
-  table: { title, columns, wordColumns = 1, rows, note },
-}: {
-  table: Table;
-}): ReactElement {
+export function TableView({ table }: { table: Table }): ReactElement {
+  const { title, columns, wordColumns = 1, note } = table;
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const [whole, setWhole] = useState(false);
+  const rows = whole ? table.rows : table.rows.slice(0, FIRST_ROWS);
   const shapes = columns.map((heading, index) => {
     const isWords = index < wordColumns;
-    const pieces = [heading, ...rows.map(({ cells }) => cells[index] ?? '')].flatMap((text) =>
-      isWords || /\d – \d/.test(text) ? text : text.split(' '),
+    const texts = rows.map(({ cells }) => cells[index] ?? '');
+    const leastPx = Math.max(
+      longestWord([heading]) * HEADING_PX,
+      (isWords ? WORD_CHARACTERS : longestWord(texts)) * CELL_PX,
     );
-    const longest = pieces.reduce((most, { length }) => Math.max(most, length), 0);
-    const width = (isWords ? Math.min(longest, WORD_CHARACTERS) : longest) * DIGIT_PX * fontScale + space.sm;
-    return { width, flexGrow: isWords ? 3 : 1, textAlign: isWords ? 'left' : 'right' } as const;
+    // Spare room goes to the columns that would otherwise wrap.
+    const wantedPx = texts.reduce(
+      (most, { length }) => Math.max(most, length * CELL_PX),
+      heading.length * HEADING_PX,
+    );
+    return {
+      width: leastPx * fontScale + space.sm,
+      flexGrow: Math.max(0, wantedPx - leastPx) + 10,
+      textAlign: isWords ? 'left' : 'right',
+    } as const;
   });
 
   const line = ({ cells, strong }: Table['rows'][number], key: number): ReactElement => (
@@ -56,6 +70,9 @@ export function TableView({
           {rows.map(line)}
         </View>
       </ScrollView>
+      {rows.length < table.rows.length && (
+        <CardLink label={`Show all ${table.rows.length} rows`} onPress={() => setWhole(true)} />
+      )}
       {note ? <Hint>{note}</Hint> : null}
     </>
   );

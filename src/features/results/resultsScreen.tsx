@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import type { Filter } from '../../analysis/filter';
 import type { Results } from '../../analysis/results';
 import { useProject } from '../../data/useProject';
 import type { Project } from '../../domain/project';
@@ -8,11 +9,13 @@ import { Missing } from '../../ui/Missing';
 import { Screen, type ScreenProps } from '../../ui/Screen';
 import { useResults } from './useResults';
 
+/** A species' id and a filter, as the address gives them. */
+type Asked = Partial<Record<'species' | keyof Filter, string>>;
+
 export interface ResultsProps {
   results: Results;
   frame: ScreenProps;
-  /** The id of the species asked for. */
-  speciesId?: string;
+  asked: Asked;
 }
 
 export function Adding({ percent }: { percent: number | null }): ReactElement {
@@ -27,8 +30,8 @@ export function Adding({ percent }: { percent: number | null }): ReactElement {
 export function resultsScreen(
   title: string,
   Body: ComponentType<ResultsProps>,
-): ComponentType<{ projectId: string; speciesId?: string }> {
-  function OfProject({ project, speciesId }: { project: Project; speciesId?: string }): ReactElement {
+): ComponentType<{ projectId: string; asked?: Asked }> {
+  function OfProject({ project, asked = {} }: { project: Project; asked?: Asked }): ReactElement {
     const { results, percent } = useResults(project);
     const frame: ScreenProps = {
       title,
@@ -36,17 +39,17 @@ export function resultsScreen(
       back: `/project/${project.id}?tab=results`,
       layout: 'fill',
     };
-    if (results) return <Body results={results} frame={frame} speciesId={speciesId} />;
+    if (results) return <Body results={results} frame={frame} asked={asked} />;
     return (
       <Screen {...frame}>
         <Adding percent={percent} />
       </Screen>
     );
   }
-  return function ResultsScreen({ projectId, speciesId }) {
+  return function ResultsScreen({ projectId, asked }) {
     const project = useProject(projectId);
     return project ? (
-      <OfProject project={project} speciesId={speciesId} />
+      <OfProject project={project} asked={asked} />
     ) : (
       <Missing what="project" loading={project === undefined} />
     );

@@ -6,6 +6,6 @@ import { ActivityScreen } from '../../../features/results';
 export { CrashScreen as ErrorBoundary } from '../../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id, species } = useLocalSearchParams<{ id: string; species?: string }>();
-  return <ActivityScreen projectId={id} speciesId={species} />;
+  const { id, ...asked } = useLocalSearchParams<{ id: string }>();
+  return <ActivityScreen projectId={id} asked={asked} />;
 }

@@ -6,6 +6,6 @@ import { EstimateScreen } from '../../../features/results';
 export { CrashScreen as ErrorBoundary } from '../../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id, species } = useLocalSearchParams<{ id: string; species?: string }>();
-  return <EstimateScreen projectId={id} speciesId={species} />;
+  const { id, ...asked } = useLocalSearchParams<{ id: string }>();
+  return <EstimateScreen projectId={id} asked={asked} />;
 }
