@@ -67,9 +67,10 @@ export const POINT = {
 
 export const POINT_CELLS = 15;
 
-/** Never in exponent form, which a spreadsheet or GIS may misread; seven decimals of a degree are a centimetre. */
+/** Never in exponent form, which a spreadsheet or GIS may misread. */
 export function plainNumber(value: number): string {
-  return value < 1e-6 && value > -1e-6 && value !== 0 ? value.toFixed(7) : `${value}`;
+  return value < 1e-6 && value > -1e-6 && value !== 0 ? value.toFixed(15).replace(/\.?0+$/, '') : `${value}`;
 }
 
+/** Seven decimals of a degree are a centimetre. */
 export const degrees = (value: number): string => plainNumber(Math.round(value * 1e7) / 1e7);

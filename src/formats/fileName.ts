@@ -2,7 +2,18 @@ import { formatIso, type Moment } from '../domain/time';
 
 const MAX_STEM = 50;
 
-/** Valid on Windows and in an address, and different from every name that is taken. */
+/** Users' text as part of a file name: valid on Windows and in an address, and never a path. */
+export function slugOf(title: string): string {
+  const words = title.replace(/[\x00-\x20<>:"/\\|?*.#%^`{}[\]]+/g, '-');
+  return (
+    [...words]
+      .slice(0, MAX_STEM)
+      .join('')
+      .replace(/^-+|-+$/g, '') || 'survey'
+  );
+}
+
+/** Different from every name that is taken. */
 export function fileName(
   title: string,
   moment: Moment,
@@ -10,12 +21,7 @@ export function fileName(
   taken: readonly string[],
   part?: string,
 ): string {
-  const words = title.replace(/[\x00-\x20<>:"/\\|?*.#%^`{}[\]]+/g, '-');
-  const stem =
-    [...words]
-      .slice(0, MAX_STEM)
-      .join('')
-      .replace(/^-+|-+$/g, '') || 'survey';
+  const stem = slugOf(title);
   const stamp = formatIso(moment).slice(0, 19).replace('T', '_').replaceAll(':', '');
   for (let copy = 1; ; copy++) {
     const name = `${stem}_${stamp}${part ? `_${part}` : ''}${copy > 1 ? `_${copy}` : ''}.${extension}`;

@@ -3,13 +3,13 @@ import { byId, type CountedSurvey } from '../domain/findings';
 import { directionOf, durationS, type BandTime, type Flight } from '../domain/flight';
 import { roundTo, sumOf } from '../domain/numbers';
 import { speciesName, type SpeciesColumns } from '../domain/species/ref';
-import { effortMs, endOf, startOf } from '../domain/survey';
+import { effortMs, endOf, formatExcluded, startOf } from '../domain/survey';
 import type { Tally } from '../domain/tally';
 import { formatIso } from '../domain/time';
 import { visibleKm2 } from '../domain/vantagePoint';
 import type { Weather } from '../domain/weather';
 import { TIME } from './columns';
-import { dataTable, mapBatches, type Column, type DataTable } from './dataTable';
+import { dataTable, mapBatches, type Column, type DataTable, type Heading } from './dataTable';
 import type { FieldData } from './fieldData';
 
 export function surveyColumns<Row extends { surveyId: string }>({
@@ -37,6 +37,27 @@ const BIRD_COLUMNS: Column<SpeciesColumns & { count: number }>[] = [
   ['species_common', 'string', 'As recorded', (row) => row.commonName],
   ['count', 'int', 'Birds', (row) => row.count],
 ];
+
+export const COUNTED: Heading = [
+  'counted',
+  'int',
+  '1 if it is in the results. 0 if it was excluded or incomplete, or its survey is not finished',
+];
+
+function flightVerdicts({ counted }: FieldData): Column<Flight>[] {
+  if (!counted) return [];
+  const share =
+    (part: 'timeShare' | 'areaShare') =>
+    ({ id }: Flight) => {
+      const value = counted.flights.get(id)?.[part];
+      return value && roundTo(value, 8);
+    };
+  return [
+    [...COUNTED, ({ id }) => Number(counted.flights.has(id))],
+    ['time_share', 'double', 'Of its time, within the watch and not excluded', share('timeShare')],
+    ['area_share', 'double', 'Of its line, within the viewshed and the analysis area', share('areaShare')],
+  ];
+}
 
 const flightColumns = (data: FieldData): Column<Flight>[] => [
   ...surveyColumns(data),
@@ -70,6 +91,7 @@ export function flightBandTable(data: FieldData): DataTable {
     ['band_min_m', 'double', 'The band’s bottom, when it was chosen', ({ band }) => band?.minM],
     ['band_max_m', 'double', 'The band’s top. Blank if it had none', ({ band }) => band?.maxM],
     ['seconds', 'int', 'In this band. Multiply by count for bird-seconds', ({ seconds }) => seconds],
+    ...flightVerdicts(data),
   ]);
 }
 
@@ -84,10 +106,13 @@ export function flightLineColumns(data: FieldData): Column<Flight>[] {
       ({ bandTimes }) =>
         sumOf(bandTimes, ({ band, seconds }) => (band?.minM === minM && band.maxM === maxM ? seconds : 0)),
     ]),
+    ...flightVerdicts(data),
   ];
 }
 
 export function tallyTable(data: FieldData): DataTable {
+  const { counted } = data;
+  const verdicts: Column<Tally>[] = counted ? [[...COUNTED, ({ id }) => Number(counted.ids.has(id))]] : [];
   return dataTable<Tally>(
     'tallies',
     'The untimed birds of one species in five minutes of a watch',
@@ -96,6 +121,8 @@ export function tallyTable(data: FieldData): DataTable {
       ...surveyColumns(data),
       ['started_at', 'string', `The start of the five minutes. ${TIME}`, formatIso],
       ...BIRD_COLUMNS,
+      ['tally_id', 'string', 'Its id', ({ id }) => id],
+      ...verdicts,
     ],
   );
 }
@@ -110,7 +137,26 @@ export function weatherTable(data: FieldData): DataTable {
     ['rain', 'string', 'Or snow', (note) => note.rain],
     ['visibility_km', 'double', 'Kilometres', (note) => note.visibilityKm],
     ['temperature_c', 'double', 'Degrees Celsius', (note) => note.temperatureC],
+    ['weather_id', 'string', 'Its id', ({ id }) => id],
   ]);
+}
+
+function effortVerdicts({ counted }: FieldData): Column<CountedSurvey>[] {
+  if (!counted) return [];
+  return [
+    [
+      'counted_hours',
+      'double',
+      'The effort that is in the results',
+      ({ id }) => roundTo(counted.effort.get(id)?.hours ?? 0, 8),
+    ],
+    [
+      'counted_km',
+      'double',
+      'The length that is in the results',
+      ({ id }) => roundTo(counted.effort.get(id)?.km ?? 0, 6) || null,
+    ],
+  ];
 }
 
 /** A survey that is still running counts up to `nowMs`. */
@@ -145,7 +191,12 @@ export function effortTable(data: FieldData, nowMs: number): DataTable {
     ],
     ['route', 'string', 'Of a transect', (row) => row.route],
     ['travel', 'string', 'Of a transect: walked or driven', (row) => (row.point ? null : row.travel)],
-    ['length_m', 'int', 'Of a transect', (row) => row.trackM && Math.round(row.trackM)],
+    [
+      'length_m',
+      'int',
+      'Of a transect: as typed, or else of its track',
+      (row) => Math.round(row.typedLengthM ?? row.trackM ?? 0) || null,
+    ],
     [
       'viewshed_km2',
       'double',
@@ -160,5 +211,15 @@ export function effortTable(data: FieldData, nowMs: number): DataTable {
     ],
     ['points', 'int', 'Point records', (row) => row.pointCount],
     ['flights', 'int', 'Timed flights', (row) => row.flightCount],
+    ['weather', 'string', 'Of a transect, as noted', (row) => row.weather],
+    ['wind_from_deg', 'int', 'Of a transect', (row) => row.windDirDeg],
+    ['wind_ms', 'double', 'Of a transect, in metres a second', (row) => row.windSpeedMs],
+    [
+      'excluded',
+      'string',
+      'Each part that is left out of the analysis, and why',
+      (row) => row.exclusions.map((each) => `${formatExcluded(each, row)}: ${each.reason}`).join('; '),
+    ],
+    ...effortVerdicts(data),
   ]);
 }

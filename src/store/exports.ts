@@ -1,6 +1,7 @@
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { CountedSurvey } from '../domain/findings';
+import type { Position } from '../domain/geo';
 import { periodHolding, type Survey } from '../domain/survey';
 import { formatOffset } from '../domain/time';
 import { FRESH_MS, type TrackFix } from '../domain/track';
@@ -93,6 +94,14 @@ export async function* streamFixes(db: Database, { key, periods }: Survey): Asyn
     if (!last) return;
     afterMs = last[0];
   }
+}
+
+/** The outlines of the tracks, by survey key. */
+export async function loadSketches(db: Database, projectId: string): Promise<Map<number, Position[][]>> {
+  const select = sql`select key, summary from tracks join surveys on key = survey_key where project_id = ${projectId}`;
+  return new Map(
+    await db.read((q) => jsonRows<[number, Position[][]]>(q, sql`key, summary -> 'sketch'`, select)),
+  );
 }
 
 export function loadExports(db: Database, projectId: string): Promise<ExportRecord[]> {

@@ -7,7 +7,7 @@ import { deleteProject } from '../store/projects';
 import { basemapFolder } from './basemaps';
 import { INCOMING, OUTGOING } from './projectFiles';
 
-const exportFolder = (projectId: string): string => `exports/${projectId}`;
+export const exportFolder = (projectId: string): string => `exports/${projectId}`;
 
 export const nameOf = ({ filePath }: ExportRecord): string => filePath.slice(filePath.lastIndexOf('/') + 1);
 

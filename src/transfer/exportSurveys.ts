@@ -3,6 +3,7 @@ import type { FileStore } from '../domain/platform';
 import type { Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
 import type { Moment } from '../domain/time';
+import type { Chunks } from '../formats/chunks';
 import { writeCsv, writeCsvTable, type CsvDialect } from '../formats/csv';
 import { writeGeoJson } from '../formats/gis/geoJson';
 import { layersOf } from '../formats/gis/layers';
@@ -13,7 +14,7 @@ import type { ExportRecord } from '../store/exports';
 import { keepExports, type Output } from './exportFiles';
 import { openFieldData, recordsIn, weightOf } from './fieldData';
 import { pacerOf } from './pacer';
-import { writeFile, writeGeoPackageFile, type Chunks } from './writeFile';
+import { writeFile, writeGeoPackageFile } from './writeFile';
 
 export type ExportFormat = Exclude<ExportRecord['format'], 'zip'>;
 

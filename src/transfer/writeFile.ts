@@ -1,13 +1,7 @@
 import type { FileStore } from '../domain/platform';
 import { writeGeoPackage } from '../formats/gis/geoPackage';
 import type { Layer } from '../formats/gis/layers';
-
-export type Chunks =
-  AsyncIterable<string | Uint8Array<ArrayBuffer>> | Iterable<string | Uint8Array<ArrayBuffer>>;
-
-const encoder = new TextEncoder();
-export const toBytes = (chunk: string | Uint8Array<ArrayBuffer>): Uint8Array<ArrayBuffer> =>
-  typeof chunk === 'string' ? encoder.encode(chunk) : chunk;
+import { toBytes, type Chunks } from '../formats/chunks';
 
 /** Gives the size of the file. */
 export async function writeFile(files: FileStore, path: string, chunks: Chunks): Promise<number> {

@@ -7,8 +7,8 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
 import { files } from '../../platform/files';
 import { countDrafts } from '../../store/drafts';
-import { loadExports, loadSurveysInScope } from '../../store/exports';
-import { drafts, exportRecords } from '../../store/schema';
+import { loadSurveysInScope } from '../../store/exports';
+import { drafts } from '../../store/schema';
 import { exportSurveys, type ExportFormat } from '../../transfer/exportSurveys';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -22,6 +22,7 @@ import { TaskNotice } from '../../ui/TaskNotice';
 import { Text } from '../../ui/Text';
 import { ExportFiles } from './ExportFiles';
 import { ScopeChoice } from './ScopeChoice';
+import { SensitiveNotice } from './SensitiveNotice';
 import { useExport } from './useExport';
 
 const CHOICES = {
@@ -45,7 +46,7 @@ export function ExportScreen({
   const saveSettings = useSaveSettings();
   const [surveyId, setSurveyId] = useState(given);
   const [choice, setChoice] = useState<Choice>('CSV');
-  const { run, task, made } = useExport();
+  const { run, task, nothingMade, fresh, earlier } = useExport(projectId);
   const surveys =
     useStoreQuery(['export-scope', projectId], [], (db) => loadSurveysInScope(db, { projectId }), {
       gcTime: 0,
@@ -53,24 +54,20 @@ export function ExportScreen({
   const draftCount = useStoreQuery(['draft-count', projectId, surveyId], [drafts], (db) =>
     countDrafts(db, { projectId, surveyId }),
   ).data;
-  const past =
-    useStoreQuery(['exports', projectId], [exportRecords], (db) => loadExports(db, projectId)).data ?? [];
   if (!project) return <Missing what="project" loading={project === undefined} />;
 
   const formats: ExportFormat[] = CHOICES[choice].formats;
-  const fresh = past.filter(({ id }) => made?.some((record) => record.id === id));
-  const earlier = past.filter((record) => !fresh.includes(record));
 
   return (
     <Screen
       // Back to the top, where the new files are.
-      key={made?.[0]?.id}
+      key={fresh[0]?.createdAt}
       title="Export"
       subtitle={project.name}
       back={`/project/${projectId}`}
       footer={
         <View style={[layout.fill, layout.stack]}>
-          {made?.length === 0 && <Notice message="Nothing to export: there are no points here yet." />}
+          {nothingMade && <Notice message="Nothing to export: there are no points here yet." />}
           <TaskNotice doing="Writing" task={task} />
           {task.percent === null && (
             <Button
@@ -92,6 +89,7 @@ export function ExportScreen({
           message={`${countOf(draftCount, 'parked sighting')} will be left out. Open the survey to complete ${draftCount === 1 ? 'it' : 'them'}.`}
         />
       )}
+      <SensitiveNotice project={project} surveyId={surveyId} />
       <ScopeChoice surveys={surveys} surveyId={surveyId} onChange={setSurveyId} />
       <Card title="Format">
         <ChipRow label="Format">

@@ -15,7 +15,7 @@ import {
   type DataTable,
 } from '../dataTable';
 import { sharedCells, type FieldData } from '../fieldData';
-import { flightLineColumns, surveyColumns } from '../watchTables';
+import { COUNTED, flightLineColumns, surveyColumns } from '../watchTables';
 
 export type GeometryType = 'Point' | 'LineString' | 'MultiLineString' | 'MultiPolygon';
 
@@ -49,7 +49,8 @@ function layer<Row>(
   };
 }
 
-function pointLayer(data: FieldData): Layer {
+export function pointLayer(data: FieldData): Layer {
+  const { counted } = data;
   return {
     name: 'points',
     type: 'Point',
@@ -60,13 +61,18 @@ function pointLayer(data: FieldData): Layer {
       ['band_max_m', 'double', 'The band’s top. Blank if it had none'],
       ['point_id', 'string', 'Joins the tables and map layers'],
       ['survey_id', 'string', 'Joins the tables'],
+      ...(counted ? [COUNTED] : []),
     ],
     async *features() {
       for (const survey of data.surveys) {
         const shared: Cell[] = sharedCells(data, survey);
         for await (const rows of data.points(survey))
           yield rows.map((row) => ({
-            cells: shared.concat(row.slice(0, POINT.id + 1), survey.id),
+            cells: shared.concat(
+              row.slice(0, POINT.id + 1),
+              survey.id,
+              counted ? Number(counted.ids.has(row[POINT.id])) : null,
+            ),
             coordinates: { lat: row[POINT.lat], lon: row[POINT.lon] },
           }));
       }

@@ -1,0 +1,8 @@
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+/** What a writer yields. */
+export type Chunks = AsyncIterable<string | Bytes> | Iterable<string | Bytes>;
+
+const encoder = new TextEncoder();
+export const toBytes = (chunk: string | Bytes): Bytes =>
+  typeof chunk === 'string' ? encoder.encode(chunk) : chunk;

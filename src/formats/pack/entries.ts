@@ -1,0 +1,82 @@
+import type { Figure } from '../../analysis/present/figure';
+import { formatDay } from '../../domain/time';
+import type { Chunks } from '../chunks';
+import { writeCsvTable, type CsvDialect } from '../csv';
+import { dataTable, type DataTable } from '../dataTable';
+import { slugOf } from '../fileName';
+import { layersOf, type Layer } from '../gis/layers';
+import { writeKml } from '../kml';
+import { writeReport } from '../report';
+import { noticesOf } from '../report/notices';
+import { svgFile } from '../report/svg';
+import type { ZipEntry } from '../zip';
+import { stampsOf, type Edition } from './edition';
+import { fieldTables } from './fieldTables';
+import { resultTables } from './resultTables';
+
+function dictionary(tables: (Omit<DataTable, 'rows'> & { path: string })[]): DataTable {
+  const rows = tables.flatMap((table) => table.columns.map((column) => ({ table, column })));
+  return dataTable('data_dictionary', 'One column of one table or layer', () => [rows], [
+    ['file', 'string', 'Its path in the pack', ({ table }) => table.path],
+    ['table', 'string', 'Or layer', ({ table }) => table.name],
+    ['each_row_is', 'string', 'Of that table', ({ table }) => table.about],
+    ['column', 'string', 'Its name', ({ column }) => column[0]],
+    ['type', 'string', 'string, int or double', ({ column }) => column[1]],
+    ['meaning', 'string', 'With its unit', ({ column }) => column[2]],
+  ]);
+}
+
+function readMe(edition: Edition, prefix: string): string {
+  return [
+    `${edition.results.project.name}: report pack, ${formatDay(edition.made)}`,
+    ...noticesOf(edition).map(({ title, text }) => `${title.toUpperCase()}. ${text}`),
+    [
+      `${prefix}report.html: the report. Open it in a browser, and print it from there.`,
+      'figures: its maps and charts, as SVG.',
+      'data: what was recorded, as CSV. The column "counted" says what is in the results.',
+      'results: the figures of the report, as CSV.',
+      'gis: the records and tracks as KML, and with the site as a GeoPackage, in WGS84.',
+      `${prefix}data_dictionary.csv: the meaning of every column.\r\n`,
+    ].join('\r\n'),
+  ].join('\r\n\r\n');
+}
+
+interface Options {
+  dialect: CsvDialect;
+  /** Whether the GIS files, which are most of the pack, go in uncompressed. */
+  storeGis: boolean;
+  geoPackage: (layers: Layer[]) => Chunks;
+}
+
+/** Each entry must be read before the next is asked for: the figures are found as the report is written. */
+export async function* packEntries(
+  edition: Edition,
+  { dialect, storeGis, geoPackage }: Options,
+): AsyncGenerator<ZipEntry> {
+  // A file keeps its warning when it is taken out of the pack.
+  const stamps = stampsOf(edition);
+  const prefix = stamps.map((stamp) => `${stamp}_`).join('');
+  const gisPath = `gis/${prefix}${slugOf(edition.results.project.name)}`;
+  const layers = layersOf(edition.data).map((layer) => ({ ...layer, path: `${gisPath}.gpkg` }));
+  const tables = Object.entries({ data: fieldTables(edition), results: resultTables(edition) }).flatMap(
+    ([folder, some]) => some.map((table) => ({ ...table, path: `${folder}/${prefix}${table.name}.csv` })),
+  );
+
+  yield { path: `${prefix}README.txt`, chunks: [readMe(edition, prefix)] };
+  const figures: Figure[] = [];
+  yield { path: `${prefix}report.html`, chunks: writeReport(edition, figures) };
+  for (const [index, figure] of figures.entries()) {
+    const number = String(index + 1).padStart(String(figures.length).length, '0');
+    yield {
+      path: `figures/${prefix}${number}_${slugOf(figure.title)}.svg`,
+      chunks: [svgFile(figure, stamps)],
+    };
+  }
+  for (const table of tables) yield { path: table.path, chunks: writeCsvTable(table, dialect) };
+  yield {
+    path: `${prefix}data_dictionary.csv`,
+    chunks: writeCsvTable(dictionary([...tables, ...layers]), dialect),
+  };
+  yield { path: `${gisPath}.kml`, chunks: writeKml(edition.data), stored: storeGis };
+  yield { path: `${gisPath}.gpkg`, chunks: geoPackage(layers), stored: storeGis };
+}

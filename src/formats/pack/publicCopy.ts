@@ -1,0 +1,226 @@
+import type { SpeciesEstimates } from '../../analysis/estimate';
+import type { Evidence } from '../../analysis/evidence';
+import type { Results } from '../../analysis/results';
+import { groupBy } from '../../domain/findings';
+import { durationS } from '../../domain/flight';
+import { roundTo } from '../../domain/numbers';
+import { nextName, type Site } from '../../domain/site';
+import { fromColumns, type SpeciesColumns } from '../../domain/species/ref';
+import { namesAPlace, type Sensitivity } from '../../domain/species/sensitive';
+import { POINT, type PointRow } from '../columns';
+import { mapBatches } from '../dataTable';
+import type { Counted } from '../fieldData';
+import type { BareRecord, Edition } from './edition';
+
+/** Gives each name that hints at a sensitive species a plain one, the same each time. */
+function renamer(prefix: string, names: string[], { isHintedBy }: Sensitivity): (name: string) => string {
+  const taken = [...new Set(names)].map((name) => ({ name }));
+  const given = new Map<string, string>();
+  for (const name of new Set(taken.map((each) => each.name.toLowerCase()).filter(isHintedBy))) {
+    const plain = nextName(prefix, taken);
+    given.set(name, plain);
+    taken.push({ name: plain });
+  }
+  return (name) => given.get(name.toLowerCase()) ?? name;
+}
+
+/** Done before the analysis, so that no table or caption can bring a name back. It changes no figure. */
+export function withPlainNames(evidence: Evidence, sensitivity: Sensitivity): Evidence {
+  const { site, surveys } = evidence;
+  const plain = (text: string, instead: string): string => (sensitivity.isHintedBy(text) ? instead : text);
+  const route = renamer(
+    'Route ',
+    surveys.map((survey) => survey.route),
+    sensitivity,
+  );
+  const place = renamer(
+    'VP',
+    site.vantagePoints.map(({ name }) => name),
+    sensitivity,
+  );
+  const bird = <Bird extends SpeciesColumns>(record: Bird): Bird =>
+    record.speciesKey === null && namesAPlace(record.commonName)
+      ? { ...record, commonName: 'Name withheld' }
+      : record;
+  return {
+    ...evidence,
+    site: {
+      ...site,
+      vantagePoints: site.vantagePoints.map((point) => ({ ...point, name: place(point.name) })),
+    },
+    surveys: surveys.map((survey) => ({
+      ...survey,
+      name: plain(survey.name, survey.kind === 'watch' ? 'Watch' : 'Transect'),
+      route: route(survey.route),
+      weather: plain(survey.weather, ''),
+      exclusions: survey.exclusions.map(({ span, reason }) => ({
+        span,
+        reason: plain(reason, 'Given in the confidential copy'),
+      })),
+    })),
+    points: evidence.points.map(bird),
+    flights: evidence.flights.map(bird),
+    tallies: evidence.tallies.map(bird),
+  };
+}
+
+/** Only what is listed here is published, in an order that tells nothing. */
+function bareRecords(
+  { points, flights, tallies }: Evidence,
+  counted: Counted,
+  isWithheld: (record: SpeciesColumns) => boolean,
+): Edition['withheld'] {
+  const bird = (record: SpeciesColumns & { id: string; count: number }): BareRecord => ({
+    species_scientific: record.scientificName,
+    species_common: record.commonName,
+    count: record.count,
+    counted: Number(counted.ids.has(record.id) || counted.flights.has(record.id)),
+  });
+  const sorted = <Item>(items: Item[]): Item[] =>
+    items
+      .map((item) => JSON.stringify(item))
+      .sort()
+      .map((text) => JSON.parse(text) as Item);
+  const byFlight = flights.filter(isWithheld).map((flight) => {
+    const timeShare = counted.flights.get(flight.id)?.timeShare;
+    const whole = {
+      ...bird(flight),
+      duration_s: durationS(flight),
+      time_share: timeShare && roundTo(timeShare, 8),
+    };
+    const bands = flight.bandTimes.map(({ band, seconds }) => ({
+      ...whole,
+      band_min_m: band?.minM,
+      band_max_m: band?.maxM,
+      seconds,
+    }));
+    return bands.length > 0 ? bands : [whole];
+  });
+  return {
+    points: sorted(
+      points
+        .filter(isWithheld)
+        .map((point) => ({ ...bird(point), band_min_m: point.bandMinM, band_max_m: point.bandMaxM })),
+    ),
+    flights: sorted(byFlight).flatMap((rows, index) =>
+      rows.map((row) => ({ ...row, flight_id: `withheld-${index + 1}` })),
+    ),
+    tallies: sorted(tallies.filter(isWithheld).map(bird)),
+  };
+}
+
+/** A layer of no stated kind may well be one of nests, and so may the centre of a buffer. */
+function publicGround(
+  { area, project, evidence: { site } }: Results,
+  { isHintedBy }: Sensitivity,
+): { site: Site; area: Results['area'] } {
+  const hidden = site.layers.filter(
+    ({ kind, name, features }) =>
+      kind === 'other' || isHintedBy(name) || features.some((each) => isHintedBy(each.name)),
+  );
+  const { analysisArea } = project;
+  const areaIsHidden =
+    analysisArea && 'layerId' in analysisArea && hidden.some(({ id }) => id === analysisArea.layerId);
+  return {
+    site: {
+      ...site,
+      layers: site.layers.map((layer) =>
+        hidden.includes(layer) ? { ...layer, name: 'the chosen area', features: [] } : layer,
+      ),
+    },
+    area: area && areaIsHidden ? { ...area, coordinates: [] } : area,
+  };
+}
+
+/** With no turbine or vantage point, the site's latitude is the mean of its records'. */
+const withRoughLatitude = (species: SpeciesEstimates): SpeciesEstimates => ({
+  ...species,
+  estimates: species.estimates.map((estimate) =>
+    typeof estimate === 'string' || estimate.scenario.latitudeDeg !== null
+      ? estimate
+      : { ...estimate, latitudeDeg: roundTo(estimate.latitudeDeg, 1) },
+  ),
+});
+
+/**
+ * Keeps every figure, and takes the sensitive records out of all that a writer can reach. Notes go too, whatever
+ * their species: "mobbed by the male" beside a buzzard's position gives a nest away.
+ */
+export function publicCopyOf(edition: Edition, sensitivity: Sensitivity): Edition {
+  const { results, data } = edition;
+  const { covers, isHintedBy } = sensitivity;
+  const isWithheld = (record: SpeciesColumns): boolean => covers(fromColumns(record));
+  const shown = <Bird extends SpeciesColumns>(records: readonly Bird[]): Bird[] =>
+    records.filter((record) => !isWithheld(record));
+  const plain = (text: string): string => (isHintedBy(text) ? '' : text);
+
+  const [points, flights] = [shown(results.evidence.points), shown(results.evidence.flights)];
+  const [pointsOf, flightsOf] = [
+    groupBy(points, ({ surveyId }) => surveyId),
+    groupBy(flights, ({ surveyId }) => surveyId),
+  ];
+  // A survey's true count, less its rows, would show which surveys found the species.
+  const surveys = results.evidence.surveys.map((survey) => ({
+    ...survey,
+    pointCount: pointsOf.get(survey.id)?.length ?? 0,
+    flightCount: flightsOf.get(survey.id)?.length ?? 0,
+  }));
+  const { site, area } = publicGround(results, sensitivity);
+
+  const shownRows = (rows: readonly PointRow[]): PointRow[] =>
+    rows
+      .filter(
+        (row) =>
+          !covers({
+            key: row[POINT.speciesKey],
+            scientificName: row[POINT.scientificName],
+            commonName: row[POINT.commonName],
+          }),
+      )
+      .map((row) => {
+        const copy = row.slice() as PointRow;
+        copy[POINT.notes] = '';
+        copy[POINT.ageSex] = plain(row[POINT.ageSex]);
+        return copy;
+      });
+
+  return {
+    ...edition,
+    copy: 'public',
+    results: {
+      ...results,
+      area,
+      evidence: {
+        ...results.evidence,
+        site,
+        surveys,
+        points,
+        flights,
+        tallies: shown(results.evidence.tallies),
+      },
+      stints: results.stints.map((stint) => ({
+        ...stint,
+        points: shown(stint.points),
+        flights: stint.flights.filter(({ flight }) => !isWithheld(flight)),
+        tallies: shown(stint.tallies),
+      })),
+      collisions:
+        site.turbines.length + site.vantagePoints.length > 0
+          ? results.collisions
+          : results.collisions.map(withRoughLatitude),
+    },
+    checks: edition.checks.map(({ title }) => ({ title, message: '' })),
+    data: {
+      ...data,
+      site,
+      surveys,
+      points: (survey) => mapBatches(() => data.points(survey), shownRows)(),
+      flights: mapBatches(data.flights, (batch) =>
+        shown(batch).map((flight) => ({ ...flight, notes: '', ageSex: plain(flight.ageSex) })),
+      ),
+      tallies: mapBatches(data.tallies, shown),
+    },
+    withholds: covers,
+    withheld: bareRecords(results.evidence, data.counted, isWithheld),
+  };
+}

@@ -1,0 +1,91 @@
+import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
+import { monthlyChart } from '../../analysis/present/charts';
+import {
+  avoidanceTable,
+  cautionsOf,
+  headlineOf,
+  LACKS,
+  periodTable,
+  UNCONFIRMED,
+} from '../../analysis/present/estimate';
+import { workingOf } from '../../analysis/present/working';
+import { groupBy } from '../../domain/findings';
+import { describeScenario } from '../../domain/modelInputs';
+import { speciesName } from '../../domain/species/ref';
+import { estimatesIn } from '../pack/resultTables';
+import { about, listed, type Context } from './context';
+import { markup, paragraphs, tableMarkup, type Markup } from './markup';
+import { speciesHeading } from './species';
+import { PRINT } from './svg';
+
+function estimateMarkup({ table, figure }: Context, found: SpeciesEstimates, estimate: Estimate): Markup {
+  const { species, conduct } = found.bird;
+  const name = `${speciesName(species)}, ${estimate.scenario.name}`;
+  const headline = headlineOf(found, estimate);
+  const cautions = [...(conduct ? [] : [UNCONFIRMED]), ...cautionsOf(found, estimate)];
+
+  const rates = table(about(name, avoidanceTable(found, estimate)));
+  const charts = estimate.years.map(
+    (year) =>
+      conduct &&
+      year.transits &&
+      figure(
+        about(name, monthlyChart(estimate, year, conduct.avoidancePercent, PRINT)),
+        'A dash is not surveyed; a range is drawn at its upper end',
+      ),
+  );
+  return markup`<article><div class="whole">${speciesHeading(species, estimate.scenario.name)}
+${headline && markup`<p class="headline"><strong>${headline.figure}</strong> <span>${headline.meaning}<small>${headline.detail}</small></span></p>`}
+${cautions.length > 0 && markup`<ul class="cautions">${cautions.map((caution) => markup`<li>${caution}</li>`)}</ul>`}
+${rates}</div><div class="pair">${charts}</div>${table(about(name, periodTable(found, estimate)))}</article>`;
+}
+
+export function* estimates(context: Context): Generator<Markup> {
+  const { results, table } = context;
+  const { scenarios } = results.project;
+  yield table({
+    title: 'Turbine scenarios',
+    columns: ['Scenario', 'Wind farm'],
+    wordColumns: 2,
+    rows: scenarios.map((scenario) => ({ cells: [scenario.name, describeScenario(scenario)] })),
+  });
+
+  const lacking = results.collisions.flatMap(({ bird, estimates: own }) =>
+    [...new Set(own.filter((each) => typeof each === 'string'))].map((lack) => ({
+      lack,
+      name: speciesName(bird.species),
+    })),
+  );
+  yield table({
+    title: 'Estimates that could not be made',
+    columns: ['Species', 'Why'],
+    wordColumns: 2,
+    rows: [...groupBy(lacking, ({ lack }) => lack)].map(([lack, some]) => ({
+      cells: [listed(some.map(({ name }) => name)), LACKS[lack]],
+    })),
+    note: 'No estimate does not mean no risk.',
+  });
+  for (const { found, estimate } of estimatesIn(results)) yield estimateMarkup(context, found, estimate);
+}
+
+/** The bird-seconds at each vantage point would show in whose view the species lives. */
+function withoutViews(estimate: Estimate): Estimate {
+  const years = estimate.years.map((year) => ({
+    ...year,
+    seasons: year.seasons.map(({ step, ...season }) => ({
+      ...season,
+      step: step && { ...step, sample: step.sample && { ...step.sample, views: [] } },
+    })),
+  }));
+  return { ...estimate, years };
+}
+
+export function* working({ results, withholds }: Context): Generator<Markup> {
+  yield paragraphs('Every input with its source, and each step, with enough digits to work it again.');
+  for (const { found, species, estimate } of estimatesIn(results)) {
+    const hidden = withholds(species) && !found.bird.density;
+    const tables = workingOf(results, found, hidden ? withoutViews(estimate) : estimate);
+    yield markup`<article class="working">${speciesHeading(species, estimate.scenario.name)}${tables.map((table) => tableMarkup(table))}
+${hidden && markup`<p class="withheld">The bird-seconds at each vantage point are withheld from this copy.</p>`}</article>`;
+  }
+}

@@ -1,0 +1,93 @@
+import { transectsIn, watchesIn } from '../../analysis/effort';
+import type { Figure } from '../../analysis/present/figure';
+import { formatDay } from '../../domain/time';
+import { stampsOf, type Edition } from '../pack/edition';
+import { openChecks } from './checks';
+import { listed, type Context, type Section } from './context';
+import { effort, surveyLog } from './effort';
+import { estimates, working } from './estimates';
+import { atlasOf, MAP_SIZES } from './maps';
+import { markup, tableMarkup, type Markup } from './markup';
+import { methods } from './methods';
+import { noticesOf } from './notices';
+import { hasAccount, speciesAccounts, speciesRecorded } from './species';
+import { styleSheet } from './style';
+import { datesOf, keyFigures, summary } from './summary';
+import { svgOf } from './svg';
+import { weather } from './weather';
+import { estimatesIn } from '../pack/resultTables';
+
+function contextOf(edition: Edition, figures: Figure[]): Context {
+  let tableCount = 0;
+  return {
+    ...edition,
+    watches: watchesIn(edition.results.stints),
+    transects: transectsIn(edition.results.stints),
+    maps: { large: atlasOf(edition, MAP_SIZES.large), small: atlasOf(edition, MAP_SIZES.small) },
+    table: (table) => (table.rows.length > 0 ? tableMarkup(table, `Table ${++tableCount}`) : markup``),
+    figure: (figure, note) =>
+      markup`<figure>${svgOf(figure)}<figcaption><b>Figure ${figures.push(figure)}</b> ${figure.title}${note && markup`<span>${note}</span>`}</figcaption></figure>\n`,
+  };
+}
+
+/** Those that apply to the project: chapters by number, and appendices by letter. */
+function sectionsOf({ results }: Context): (Section & { label: string })[] {
+  const chapters = [
+    { title: 'Summary', write: summary },
+    { title: 'Methods', write: methods },
+    { title: 'Survey effort', write: effort },
+    { title: 'Weather', write: weather },
+    { title: 'Species recorded', write: speciesRecorded },
+    results.activity.some(hasAccount) && { title: 'Species accounts', write: speciesAccounts, newPage: true },
+    results.collisions.length > 0 && { title: 'Collision estimates', write: estimates, newPage: true },
+    { title: 'Open checks', write: openChecks },
+  ].filter((section) => !!section);
+  const appendices = [
+    estimatesIn(results).length > 0 && {
+      title: 'The working of each estimate',
+      write: working,
+      newPage: true,
+    },
+    results.evidence.surveys.length > 0 && { title: 'Survey log', write: surveyLog },
+  ].filter((section) => !!section);
+  return [
+    ...chapters.map((section, index) => ({ ...section, label: String(index + 1) })),
+    ...appendices.map((section, index) => ({ ...section, label: 'AB'.charAt(index) })),
+  ];
+}
+
+function cover(context: Context, sections: ReturnType<typeof sectionsOf>): Markup {
+  const { project, stints } = context.results;
+  const observers = [...new Set(stints.map(({ survey }) => survey.observer))].filter(Boolean).sort();
+  const facts = [
+    ['Surveyed', datesOf(context)],
+    ['Observers', listed(observers)],
+    ['Report made', formatDay(context.made)],
+  ];
+  return markup`<header><p class="kind">Bird survey report</p><h1>${project.name}</h1>
+${project.site && markup`<p class="site">${project.site}</p>`}
+<dl class="facts">${facts.map(([name, value]) => value && markup`<dt>${name}</dt><dd>${value}</dd>`)}</dl>
+${keyFigures(context)}
+${noticesOf(context).map(({ title, text, urgent }) => markup`<p class="notice${urgent && ' urgent'}"><b>${title}.</b> ${text}</p>`)}
+<nav aria-label="Contents">${sections.map(({ label, title }) => markup`<a href="#section-${label}"><span>${label}</span> ${title}</a>`)}</nav></header>`;
+}
+
+/** One page that needs nothing else, and prints on A4. Each figure is added to `figures` as it is numbered. */
+export function* writeReport(edition: Edition, figures: Figure[]): Generator<string> {
+  const context = contextOf(edition, figures);
+  const [sections, stamps] = [sectionsOf(context), stampsOf(edition)];
+  yield markup`<!doctype html>
+<html lang="en"><head><meta charset="utf-8">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${[...stamps, edition.results.project.name].join(' · ')}: bird survey report</title>
+<style>${styleSheet(stamps)}</style></head>
+<body>${cover(context, sections)}<main>\n`.markup;
+  for (const { label, title, newPage, write } of sections) {
+    yield markup`<section id="section-${label}"${newPage && markup` class="page"`}><h2><span>${label}</span> ${title}</h2>\n`
+      .markup;
+    for (const piece of write(context)) yield piece.markup;
+    yield '</section>\n';
+  }
+  yield '</main></body></html>\n';
+}

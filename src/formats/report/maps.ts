@@ -1,0 +1,146 @@
+import type { Point } from '../../analysis/evidence';
+import { box, type Figure, type Mark } from '../../analysis/present/figure';
+import { markedRotor } from '../../analysis/results';
+import { groupBy } from '../../domain/findings';
+import { zoneOfFlight, type Flight } from '../../domain/flight';
+import { fromLonLat, type Position } from '../../domain/geo';
+import { zoneOfRecord } from '../../domain/observation';
+import { positionsOf, type Shape } from '../../domain/shapes';
+import { extentOf, type SiteLayer } from '../../domain/site';
+import { viewshedOf } from '../../domain/vantagePoint';
+import type { Edition } from '../pack/edition';
+import { frameAround, graticule, northArrow, scaleBar, smallWords, type Frame } from './mapFrame';
+import { drawLines, drawPlaces, legend, SITE_SYMBOLS, ZONE_SYMBOLS, type Drawn } from './mapSymbols';
+import { PRINT } from './svg';
+
+export interface Records {
+  points: Point[];
+  flights: Flight[];
+}
+
+export const MAP_SIZES = { large: [660, 470], small: [324, 280] } as const;
+
+/** Turbines beyond this many are drawn without their names. */
+const NAMED_TURBINES = 40;
+
+function linesOf(shape: Shape): Position[][] {
+  if (shape.type === 'Point' || shape.type === 'MultiPoint') return [];
+  const lines =
+    shape.type === 'LineString'
+      ? [shape.coordinates]
+      : shape.type === 'MultiPolygon'
+        ? shape.coordinates.flat()
+        : shape.coordinates;
+  return lines.map((line) => line.map(fromLonLat));
+}
+
+/** Each on a white edge, so that it reads over the lines. */
+function labels({ pixelOf, width }: Frame, places: readonly (Position & { name: string })[]): Mark[] {
+  return places.flatMap((place) => {
+    const [x, y] = pixelOf(place);
+    const toLeft = x > width / 2 && x + 10 + 6 * place.name.length > width;
+    const label = smallWords(place.name, x + (toLeft ? -8 : 8), y + 3.5, PRINT.ink, toLeft ? 'end' : 'start');
+    const edge = { stroke: '#fff', strokeWidth: 2.5, strokeLinejoin: 'round', ariaHidden: 'true' };
+    return [{ ...label, attributes: { ...label.attributes, ...edge } }, label];
+  });
+}
+
+function figureOf(title: string, frame: Frame, layers: Drawn[], names: Mark[]): Figure {
+  const { width, height } = frame;
+  const symbols = [
+    ...new Set(layers.flatMap(({ symbol, marks }) => (marks.length > 0 ? symbol : []))),
+  ].reverse();
+  const key = legend(frame, symbols);
+  return {
+    title,
+    description: `A map, north up, showing: ${symbols.map(({ label }) => label.toLowerCase()).join(', ')}.`,
+    width,
+    height: key.bottom,
+    marks: [
+      box(0, 0, width, height, '#f8f9f5'),
+      ...graticule(frame),
+      ...layers.flatMap(({ marks }) => marks),
+      ...names,
+      ...scaleBar(frame),
+      ...northArrow(frame),
+      // Hides whatever runs off the foot of the map.
+      box(0, height, width, key.bottom - height, '#fff'),
+      box(0.5, 0.5, width - 1, height - 1, 'none', { stroke: PRINT.muted, strokeWidth: 0.8 }),
+      ...key.marks,
+    ],
+  };
+}
+
+export interface Atlas {
+  site: () => Figure;
+  records: (title: string, records: Records) => Figure;
+}
+
+/** Maps that share one frame, so that they can be compared. Null if nothing has a place. */
+export function atlasOf(
+  { results, sketches }: Edition,
+  [width, height]: readonly [number, number],
+): Atlas | null {
+  const {
+    evidence: { site },
+    stints,
+    area,
+    project,
+  } = results;
+  const viewsheds = site.vantagePoints.map(viewshedOf);
+  const everywhere = [
+    extentOf(site),
+    ...viewsheds.map(positionsOf),
+    ...(area ? [positionsOf(area)] : []),
+    ...sketches,
+    ...stints.flatMap(({ points, flights }) => [points, ...flights.map(({ flight }) => flight.line)]),
+  ];
+  const frame = frameAround(everywhere, width, height);
+  if (!frame) return null;
+
+  const shapesOf = (...kinds: SiteLayer['kind'][]): Shape[] =>
+    site.layers.flatMap(({ kind, features }) =>
+      kinds.includes(kind) ? features.map(({ shape }) => shape) : [],
+    );
+  const layer = (kind: SiteLayer['kind']): Drawn =>
+    drawLines(frame, SITE_SYMBOLS[kind], shapesOf(kind).flatMap(linesOf));
+  const views = viewsheds.map((viewshed) => drawLines(frame, SITE_SYMBOLS.viewshed, linesOf(viewshed)));
+  const limits = [drawLines(frame, SITE_SYMBOLS.area, area ? linesOf(area) : []), layer('boundary')];
+  const turbines = drawPlaces(frame, SITE_SYMBOLS.turbine, site.turbines);
+  const vantagePoints = drawPlaces(frame, SITE_SYMBOLS.vantagePoint, site.vantagePoints);
+  const { minM, maxM } = markedRotor(project);
+  const rotor = { hubHeightM: (minM + maxM) / 2, rotorDiameterM: maxM - minM };
+
+  return {
+    site() {
+      const places = shapesOf('other', 'route', 'boundary').filter(({ type }) => type.endsWith('Point'));
+      const ground = [layer('other'), drawPlaces(frame, SITE_SYMBOLS.place, places.flatMap(positionsOf))];
+      const walks = [layer('route'), drawLines(frame, SITE_SYMBOLS.track, sketches)];
+      const named = [...(site.turbines.length <= NAMED_TURBINES ? site.turbines : []), ...site.vantagePoints];
+      return figureOf(
+        'The site and its surveys',
+        frame,
+        [...ground, ...views, ...walks, ...limits, turbines, vantagePoints],
+        labels(frame, named),
+      );
+    },
+    records(title, { points, flights }) {
+      const pointsIn = groupBy(points, (point) => zoneOfRecord(point, rotor));
+      const flightsIn = groupBy(flights, (flight) => zoneOfFlight(flight, rotor));
+      const birds = [
+        ...ZONE_SYMBOLS.map(({ zone, flight }) =>
+          drawLines(frame, flight, flightsIn.get(zone)?.map(({ line }) => line) ?? [], { arrows: true }),
+        ),
+        ...ZONE_SYMBOLS.map(({ zone, point }) => drawPlaces(frame, point, pointsIn.get(zone) ?? [])),
+      ];
+      return flights.length > 0
+        ? figureOf(
+            title,
+            frame,
+            [...views, ...limits, ...birds, turbines, vantagePoints],
+            labels(frame, site.vantagePoints),
+          )
+        : figureOf(title, frame, [...limits, turbines, ...birds], []);
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { effortOf, transectsIn } from '../../analysis/effort';
+import { effortCells, leftOutTable } from '../../analysis/present/effort';
+import { assumedViews, scenarioTable } from '../../analysis/present/estimate';
+import { formatHours, NONE } from '../../analysis/present/table';
+import { countOf, groupDigits, sumOf } from '../../domain/numbers';
+import { speciesName } from '../../domain/species/ref';
+import { TRAVEL_MODES } from '../../domain/survey';
+import { formatDay } from '../../domain/time';
+import { estimatesIn } from '../pack/resultTables';
+import { listed, type Context } from './context';
+import { markup, paragraphs, type Markup } from './markup';
+
+const MOST_RECORDED = 3;
+
+/** `3 Apr 2027 to 28 Mar 2028`. Empty if no survey counts. */
+export function datesOf({ results: { stints } }: Context): string {
+  const ends = [...stints.slice(0, 1), ...stints.slice(-1)];
+  return [...new Set(ends.map(({ date }) => formatDay({ at: date, offsetMin: 0 })))].join(' to ');
+}
+
+/** The figures on the cover. */
+export function keyFigures({ results: { stints, activity }, watches, transects }: Context): Markup {
+  const [transectHours, km] = effortCells(transects);
+  const figures = [
+    ['Surveys', groupDigits(effortOf(stints).surveyCount)],
+    watches.length > 0 && ['Hours watched', formatHours(effortOf(watches).hours)],
+    transects.length > 0 && (km === NONE ? ['Hours of transect', transectHours] : ['km of transect', km]),
+    ['Species', groupDigits(activity.length)],
+    ['Records', groupDigits(sumOf(activity, ({ records }) => records))],
+  ];
+  return markup`<dl class="key">${figures.map((figure) => figure && markup`<div><dt>${figure[0]}</dt><dd>${figure[1]}</dd></div>`)}</dl>`;
+}
+
+function effortSentence(context: Context): string {
+  const { watches, transects } = context;
+  const watched = effortOf(watches);
+  const parts = TRAVEL_MODES.flatMap((travel) => {
+    const some = transectsIn(transects, travel);
+    const [hours, km] = effortCells(some);
+    return some.length > 0
+      ? `${countOf(effortOf(some).surveyCount, `${travel} transect`)} (${hours} h${km === NONE ? '' : `, ${km} km`})`
+      : [];
+  });
+  if (watches.length > 0) {
+    const points = countOf(new Set(watches.map(({ view }) => view)).size, 'vantage point');
+    parts.unshift(
+      `${countOf(watched.surveyCount, 'watch', 'watches')} from ${points} (${formatHours(watched.hours)} h)`,
+    );
+  }
+  return parts.length > 0
+    ? `This report covers the surveys of ${datesOf(context)}: ${listed(parts)}.`
+    : 'No survey counts towards the results: one counts once it is finished, unless it is excluded.';
+}
+
+export function* summary(context: Context): Generator<Markup> {
+  const { results, checks, table } = context;
+  const { activity, stints } = results;
+  const most = activity
+    .slice(0, MOST_RECORDED)
+    .map(({ species, records }) => `${speciesName(species)} (${groupDigits(records)})`);
+  const records = countOf(
+    sumOf(activity, (each) => each.records),
+    'record',
+  );
+  const found =
+    activity.length > 0
+      ? `They gave ${records} of ${countOf(activity.length, 'species', 'species')}${activity.length > MOST_RECORDED ? ', most often' : ':'} ${listed(most)}.`
+      : 'No birds were recorded.';
+  yield paragraphs([effortSentence(context), stints.length > 0 && ` ${found}`]);
+
+  const provisional = estimatesIn(results).some(({ estimate }) => assumedViews(estimate).length > 0);
+  yield table({
+    ...scenarioTable(results),
+    note: `These are a model’s estimates, and depend heavily on the avoidance rate. Read them with the intervals and cautions under “Collision estimates”.${provisional ? ' They are provisional, because the ground hidden from a vantage point has not been measured.' : ''}`,
+  });
+
+  const leftOut = leftOutTable(results).rows.length;
+  yield paragraphs([
+    leftOut > 0 &&
+      `The analysis leaves out ${countOf(leftOut, 'survey or part of one', 'surveys or parts of surveys')}, as listed under “Survey effort”. `,
+    checks.length > 0
+      ? `${countOf(checks.length, 'check of the data is', 'checks of the data are')} still open.`
+      : 'No check of the data is open.',
+  ]);
+}

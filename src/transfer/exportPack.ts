@@ -1,0 +1,120 @@
+import { findChecks } from '../analysis/checks';
+import { effortOf } from '../analysis/effort';
+import { buildLedger, type Stint } from '../analysis/ledger';
+import { resultsOf, summarise } from '../analysis/results';
+import { watchedSinceOf } from '../analysis/targets';
+import { groupBy } from '../domain/findings';
+import type { FileStore } from '../domain/platform';
+import { partOf } from '../domain/progress';
+import { sensitivityOf } from '../domain/species/sensitive';
+import type { Bytes } from '../formats/chunks';
+import type { Counted } from '../formats/fieldData';
+import type { Layer } from '../formats/gis/layers';
+import { stampsOf, type Edition } from '../formats/pack/edition';
+import { packEntries } from '../formats/pack/entries';
+import { publicCopyOf, withPlainNames } from '../formats/pack/publicCopy';
+import { writeZip } from '../formats/zip';
+import type { Database } from '../store/database';
+import { loadSketches, type ExportRecord } from '../store/exports';
+import { loadEvidence } from './evidence';
+import { exportFolder, keepExports } from './exportFiles';
+import type { ExportRequest } from './exportSurveys';
+import { openFieldData, weightOf } from './fieldData';
+import { pacerOf } from './pacer';
+import { writeFile, writeGeoPackageFile } from './writeFile';
+
+export interface PackRequest extends Omit<ExportRequest, 'surveyId' | 'formats'> {
+  /** With the positions, lines and notes of sensitive species. */
+  confidential?: boolean;
+  /** True on a phone, whose engine deflates at about 3 MB a second. */
+  slowEngine: boolean;
+}
+
+/** The weight of records and tracks that such an engine deflates, as GIS files, in about three seconds. */
+const SLOW_DEFLATE_WEIGHT = 5000;
+const READ_BYTES = 1 << 20;
+/** The share of the progress that reading and analysing takes. */
+const ANALYSED = 0.15;
+
+function countedIn(stints: readonly Stint[]): Counted {
+  const bySurvey = [...groupBy(stints, ({ survey }) => survey.id)];
+  return {
+    ids: new Set(stints.flatMap(({ points, tallies }) => [...points, ...tallies].map(({ id }) => id))),
+    flights: new Map(stints.flatMap(({ flights }) => flights.map((each) => [each.flight.id, each] as const))),
+    effort: new Map(bySurvey.map(([id, own]) => [id, effortOf(own)])),
+  };
+}
+
+async function loadEdition(
+  db: Database,
+  request: PackRequest,
+  step: (weight: number) => Promise<void>,
+): Promise<Edition> {
+  const { project, confidential, now } = request;
+  const marked = project.sensitiveSpecies.length > 0;
+  const sensitivity = marked && !confidential ? sensitivityOf(project.sensitiveSpecies) : null;
+
+  const recorded = await loadEvidence(db, project, undefined, partOf(request, 0, ANALYSED / 2));
+  const evidence = sensitivity ? withPlainNames(recorded, sensitivity) : recorded;
+  const ledger = await buildLedger(evidence, project.analysisArea, partOf(request, ANALYSED / 2, ANALYSED));
+  const results = resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+  await step(0);
+  const checks = findChecks(ledger, project);
+  await step(0);
+  const sketches = await loadSketches(db, project.id);
+  const edition: Edition = {
+    copy: marked ? 'confidential' : 'open',
+    made: now,
+    results,
+    checks,
+    data: {
+      ...(await openFieldData(db, project, undefined, step)),
+      site: evidence.site,
+      surveys: evidence.surveys,
+      counted: countedIn(ledger.stints),
+    },
+    sketches: [...new Set(ledger.stints.map(({ survey }) => survey.key))].flatMap(
+      (key) => sketches.get(key) ?? [],
+    ),
+    withholds: () => false,
+    withheld: { points: [], flights: [], tallies: [] },
+  };
+  await step(0);
+  return sensitivity ? publicCopyOf(edition, sensitivity) : edition;
+}
+
+/** One zip, listed with the other exports. A project with no surveys and no typed density makes none. */
+export async function exportPack(
+  db: Database,
+  files: FileStore,
+  request: PackRequest,
+): Promise<ExportRecord[]> {
+  const { project, dialect, slowEngine } = request;
+  const pacer = pacerOf(partOf(request, ANALYSED, 1));
+  const edition = await loadEdition(db, request, pacer.step);
+  const { surveys } = edition.data;
+  if (surveys.length === 0 && edition.results.collisions.length === 0) return [];
+  // The records are read for the tables, the KML and the GeoPackage.
+  pacer.total = 3 * weightOf(surveys);
+
+  async function* geoPackage(layers: Layer[]): AsyncGenerator<Bytes> {
+    const path = `${exportFolder(project.id)}/unfinished.gpkg`;
+    try {
+      const sizeBytes = await writeGeoPackageFile(files, path, layers);
+      for (let offset = 0; offset < sizeBytes; offset += READ_BYTES)
+        yield await files.read(path, offset, READ_BYTES);
+    } finally {
+      await files.remove(path);
+    }
+  }
+
+  const storeGis = slowEngine && weightOf(surveys) > SLOW_DEFLATE_WEIGHT;
+  const zip = writeZip(packEntries(edition, { dialect, storeGis, geoPackage }), () => pacer.step(0));
+  return keepExports(db, files, { ...request, title: project.name }, [
+    {
+      format: 'zip',
+      part: [...stampsOf(edition), 'report-pack'].join('_'),
+      write: (path) => writeFile(files, path, zip),
+    },
+  ]);
+}
