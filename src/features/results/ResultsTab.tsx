@@ -9,6 +9,7 @@ import type { Project } from '../../domain/project';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, type ScreenProps } from '../../ui/Screen';
+import { ReportPackButton } from '../export';
 import { Overview } from './Overview';
 import { Adding } from './resultsScreen';
 import { useResults } from './useResults';
@@ -47,6 +48,7 @@ export function ResultsTab({ project, frame }: { project: Project; frame: Screen
     <Screen
       {...frame}
       subtitle={percent === null ? (scopeOf(results) ?? frame.subtitle) : `Updating… ${percent}%`}
+      footer={<ReportPackButton project={project} />}
     >
       <Overview results={results} />
     </Screen>
