@@ -7,6 +7,8 @@ interface Edge {
   endY: number;
   dx: number;
   dy: number;
+  west: number;
+  east: number;
 }
 
 /**
@@ -17,12 +19,12 @@ export function clipperFor({ coordinates }: Area): (line: readonly Position[]) =
   const edges = coordinates.flat().flatMap((ring) =>
     ring.slice(1).map(([endX = 0, endY = 0], index): Edge => {
       const [x = 0, y = 0] = ring[index] ?? [];
-      return { x, y, endY, dx: endX - x, dy: endY - y };
+      return { x, y, endY, dx: endX - x, dy: endY - y, west: Math.min(x, endX), east: Math.max(x, endX) };
     }),
   );
   const south = edges.reduce((least, { y }) => Math.min(least, y), 90);
   const north = edges.reduce((most, { y }) => Math.max(most, y), -90);
-  const strips = Array.from({ length: Math.min(1024, edges.length + 1) }, (): Edge[] => []);
+  const strips = Array.from({ length: 2 + Math.floor(Math.sqrt(edges.length) * 2) }, (): Edge[] => []);
   const perDegree = (strips.length - 1) / (north - south || 1);
   const stripOf = (lat: number): number =>
     (((lat < south ? south : lat > north ? north : lat) - south) * perDegree) | 0;
@@ -43,14 +45,19 @@ export function clipperFor({ coordinates }: Area): (line: readonly Position[]) =
   /** How far along a step it meets the outline. An edge in several strips repeats, which adds no length. */
   function crossings({ lon, lat }: Position, dx: number, dy: number): number[] {
     const found = [];
+    const west = dx > 0 ? lon : lon + dx;
+    const east = dx > 0 ? lon + dx : lon;
     const last = stripOf(dy > 0 ? lat + dy : lat);
     for (let strip = stripOf(dy > 0 ? lat : lat + dy); strip <= last; strip++) {
-      for (const edge of strips[strip] ?? []) {
+      const near = strips[strip] ?? [];
+      // By index, which is faster than an iterator without a JIT.
+      for (let index = 0, edge; (edge = near[index]); index++) {
+        if (edge.east < west || edge.west > east) continue;
         const cross = dx * edge.dy - dy * edge.dx;
         const alongEdge = ((edge.x - lon) * dy - (edge.y - lat) * dx) / cross;
         if (!(alongEdge >= -1e-9 && alongEdge <= 1 + 1e-9)) continue;
         const along = ((edge.x - lon) * edge.dy - (edge.y - lat) * edge.dx) / cross;
-        if (along > 0 && along < 1) found.push(along);
+        if (along >= -1e-9 && along <= 1 + 1e-9) found.push(Math.max(0, Math.min(1, along)));
       }
     }
     return found.length > 1 ? found.sort((a, b) => a - b) : found;
@@ -62,18 +69,23 @@ export function clipperFor({ coordinates }: Area): (line: readonly Position[]) =
     const eastScale = Math.cos((from.lat * Math.PI) / 180);
     let length = 0;
     let inside = 0;
+    /** Known while the line keeps clear of the outline. */
+    let within: boolean | undefined;
     for (const to of line) {
       const dx = to.lon - from.lon;
       const dy = to.lat - from.lat;
-      const step = Math.sqrt((dx * eastScale) ** 2 + dy * dy);
+      const step = Math.sqrt(dx * dx * eastScale * eastScale + dy * dy);
       if (step === 0) continue;
       const ends = crossings(from, dx, dy);
-      ends.push(1);
-      let start = 0;
-      for (const end of ends) {
-        const middle = (start + end) / 2;
-        if (holds(from.lon + middle * dx, from.lat + middle * dy)) inside += step * (end - start);
-        start = end;
+      within = ends.length > 0 ? undefined : (within ?? holds(to.lon, to.lat));
+      if (within) inside += step;
+      else if (within === undefined) {
+        let start = 0;
+        for (const end of [...ends, 1]) {
+          const middle = (start + end) / 2;
+          if (holds(from.lon + middle * dx, from.lat + middle * dy)) inside += step * (end - start);
+          start = end;
+        }
       }
       length += step;
       from = to;

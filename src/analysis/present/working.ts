@@ -14,7 +14,7 @@ type Line = [what: string, value: string, how: string];
 
 /** Enough digits for a reader to redo each step. */
 const exact = (value: number): string =>
-  significant(value, 6)
+  significant(value, 7)
     .replace(/(\.\d*?)0+$/, '$1')
     .replace(/\.$/, '');
 const exactEnds = (range: Range): string => formatEnds(range, exact);

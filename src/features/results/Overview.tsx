@@ -45,7 +45,8 @@ function Estimates({ results }: { results: Results }): ReactElement {
   );
 }
 
-function ActivityCard({ results: { project, activity } }: { results: Results }): ReactElement {
+function ActivityCard({ results: { project, activity, stints } }: { results: Results }): ReactElement | null {
+  if (stints.length === 0) return null;
   const open = (species?: string): void =>
     router.push({ pathname: '/project/[id]/activity', params: { id: project.id, species } });
   return (
@@ -117,13 +118,19 @@ export function Overview({ results }: { results: Results }): ReactElement {
           {project.exampleSeed !== null && (
             <Notice kind="info" message="Synthetic example: all of it is invented." />
           )}
-          {running && <Notice kind="info" message={`${running.name} counts once it is finished.`} />}
+          {running && (
+            <Notice
+              kind="info"
+              message={`${running.name} counts once it is finished.`}
+              action={{ label: 'Open', onPress: () => router.push(`/${running.kind}/${running.id}`) }}
+            />
+          )}
           <ChecksNotice ledger={results} project={project} />
         </>
       }
       first={
         <>
-          <HoursCard results={results} />
+          {results.stints.length > 0 && <HoursCard results={results} />}
           {wide && <ActivityCard results={results} />}
         </>
       }
