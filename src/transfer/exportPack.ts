@@ -78,6 +78,7 @@ async function loadEdition(
     ),
     withholds: () => false,
     withheld: { points: [], flights: [], tallies: [] },
+    tracksWithheld: false,
   };
   await step(0);
   return sensitivity ? publicCopyOf(edition, sensitivity) : edition;

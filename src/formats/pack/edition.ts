@@ -1,5 +1,5 @@
 import type { Check } from '../../analysis/checks';
-import type { Evidence } from '../../analysis/evidence';
+import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
 import type { Results } from '../../analysis/results';
 import type { Position } from '../../domain/geo';
 import type { SpeciesRef } from '../../domain/species/ref';
@@ -19,7 +19,8 @@ export interface Edition {
   /** Whether this species counts in the results, though its records are in neither `data` nor the stints. */
   withholds: (species: SpeciesRef) => boolean;
   /** Those records, without anything that tells where or when. */
-  withheld: Record<keyof Pick<Evidence, 'points' | 'flights' | 'tallies'>, BareRecord[]>;
+  withheld: Record<'points' | 'flights' | 'tallies', BareRecord[]>;
+  tracksWithheld: boolean;
 }
 
 /** Cells by the name of their column. */
@@ -31,4 +32,15 @@ export function stampsOf({ copy, results }: Edition): string[] {
     ...(copy === 'confidential' ? ['CONFIDENTIAL'] : []),
     ...(results.project.exampleSeed === null ? [] : ['SYNTHETIC']),
   ];
+}
+
+/** Each species and scenario that has all its inputs. */
+export function estimatesIn({
+  collisions,
+}: Results): { found: SpeciesEstimates; species: SpeciesRef; estimate: Estimate }[] {
+  return collisions.flatMap((found) =>
+    found.estimates.flatMap((estimate) =>
+      typeof estimate === 'string' ? [] : [{ found, species: found.bird.species, estimate }],
+    ),
+  );
 }

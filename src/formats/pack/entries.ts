@@ -68,7 +68,7 @@ export async function* packEntries(
   for (const [index, figure] of figures.entries()) {
     const number = String(index + 1).padStart(String(figures.length).length, '0');
     yield {
-      path: `figures/${prefix}${number}_${slugOf(figure.title)}.svg`,
+      path: `figures/${prefix}${number}_${slugOf(figure.title.replace(/[,()]/g, ''))}.svg`,
       chunks: [svgFile(figure, stamps)],
     };
   }

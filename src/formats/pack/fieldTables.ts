@@ -13,6 +13,10 @@ function endingWith(table: DataTable, records: readonly BareRecord[]): DataTable
   const names = table.columns.map(([name]) => name);
   return {
     ...table,
+    about:
+      records.length > 0
+        ? `${table.about}. Withheld ones come last, with no survey, time or place`
+        : table.about,
     async *rows() {
       yield* table.rows();
       yield records.map((record) => names.map((name) => record[name] ?? null));

@@ -167,6 +167,13 @@ export function publicCopyOf(edition: Edition, sensitivity: Sensitivity): Editio
   }));
   const { site, area } = publicGround(results, sensitivity);
 
+  // A point lies on or near its track, which shows where the observer stopped or turned aside. If only that
+  // survey's track went, the gap would point to it.
+  const tracksWithheld = surveys.some(
+    (survey, index) =>
+      survey.kind === 'transect' && survey.pointCount !== results.evidence.surveys[index]?.pointCount,
+  );
+
   const shownRows = (rows: readonly PointRow[]): PointRow[] =>
     rows
       .filter(
@@ -215,11 +222,14 @@ export function publicCopyOf(edition: Edition, sensitivity: Sensitivity): Editio
       site,
       surveys,
       points: (survey) => mapBatches(() => data.points(survey), shownRows)(),
+      track: tracksWithheld ? async () => [] : data.track,
       flights: mapBatches(data.flights, (batch) =>
         shown(batch).map((flight) => ({ ...flight, notes: '', ageSex: plain(flight.ageSex) })),
       ),
       tallies: mapBatches(data.tallies, shown),
     },
+    sketches: tracksWithheld ? [] : edition.sketches,
+    tracksWithheld,
     withholds: covers,
     withheld: bareRecords(results.evidence, data.counted, isWithheld),
   };

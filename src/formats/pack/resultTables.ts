@@ -1,6 +1,6 @@
 import { activityOf, METHODS, type Passage } from '../../analysis/activity';
 import { effortOf, routeMonths } from '../../analysis/effort';
-import { collisionsOf, type Estimate, type SpeciesEstimates } from '../../analysis/estimate';
+import { collisionsOf, type Estimate } from '../../analysis/estimate';
 import type { Range } from '../../analysis/interval';
 import { watchedSeasons } from '../../analysis/present/effort';
 import { assumedViews } from '../../analysis/present/estimate';
@@ -11,7 +11,7 @@ import { compassPoint, snapDirection } from '../../domain/direction';
 import { formatMonths } from '../../domain/seasons';
 import type { SpeciesRef } from '../../domain/species/ref';
 import { dataTable, type Column, type DataTable } from '../dataTable';
-import type { Edition } from './edition';
+import { estimatesIn, type Edition } from './edition';
 
 /** Ten digits are enough to check any figure, and hide the noise of binary fractions. */
 function measure<Row>(
@@ -172,17 +172,6 @@ function periodsOf({ years, mean }: Estimate): Period[] {
     ]),
     { ...mean, level: 'mean', name: 'Mean year' },
   ];
-}
-
-/** Each species and scenario that has all its inputs. */
-export function estimatesIn({
-  collisions,
-}: Results): { found: SpeciesEstimates; species: SpeciesRef; estimate: Estimate }[] {
-  return collisions.flatMap((found) =>
-    found.estimates.flatMap((estimate) =>
-      typeof estimate === 'string' ? [] : [{ found, species: found.bird.species, estimate }],
-    ),
-  );
 }
 
 function estimateTables(results: Results): DataTable[] {

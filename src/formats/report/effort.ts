@@ -21,8 +21,8 @@ export function* effort({ results, watches, transects, table, figure }: Context)
     watches.length > 0 && figure(timeOfDayChart('Hours watched, by time of day', watches, PRINT)),
     transects.length > 0 && figure(timeOfDayChart('Transect hours, by time of day', transects, PRINT)),
   ];
-  yield markup`<div class="pair">${charts}</div>`;
   yield table(transectEffortTable(results));
+  yield markup`<div class="pair">${charts}</div>`;
   const leftOut = leftOutTable(results);
   yield leftOut.rows.length > 0 ? table(leftOut) : paragraphs('No survey was left out of the analysis.');
 }
@@ -51,7 +51,7 @@ export function* surveyLog({ results: { evidence, stints }, table }: Context): G
         ),
       }));
   const log = (given: Table): Markup =>
-    markup`<div class="log">${table({ ...given, wordColumns: 4, note: 'Effort is what counts: without breaks, and without whatever was left out.' })}</div>`;
+    markup`<div class="log small">${table({ ...given, wordColumns: 4, note: 'Effort is what counts: without breaks, and without whatever was left out.' })}</div>`;
 
   yield log({
     title: 'Watches',

@@ -12,32 +12,37 @@ import { workingOf } from '../../analysis/present/working';
 import { groupBy } from '../../domain/findings';
 import { describeScenario } from '../../domain/modelInputs';
 import { speciesName } from '../../domain/species/ref';
-import { estimatesIn } from '../pack/resultTables';
+import { estimatesIn } from '../pack/edition';
 import { about, listed, type Context } from './context';
-import { markup, paragraphs, tableMarkup, type Markup } from './markup';
+import { markup, paragraphs, sideBySide, tableMarkup, type Markup } from './markup';
 import { speciesHeading } from './species';
 import { PRINT } from './svg';
 
 function estimateMarkup({ table, figure }: Context, found: SpeciesEstimates, estimate: Estimate): Markup {
   const { species, conduct } = found.bird;
-  const name = `${speciesName(species)}, ${estimate.scenario.name}`;
+  const name = `${speciesName(species)} (${estimate.scenario.name})`;
   const headline = headlineOf(found, estimate);
   const cautions = [...(conduct ? [] : [UNCONFIRMED]), ...cautionsOf(found, estimate)];
 
-  const rates = table(about(name, avoidanceTable(found, estimate)));
-  const charts = estimate.years.map(
-    (year) =>
-      conduct &&
-      year.transits &&
-      figure(
-        about(name, monthlyChart(estimate, year, conduct.avoidancePercent, PRINT)),
-        'A dash is not surveyed; a range is drawn at its upper end',
-      ),
-  );
-  return markup`<article><div class="whole">${speciesHeading(species, estimate.scenario.name)}
-${headline && markup`<p class="headline"><strong>${headline.figure}</strong> <span>${headline.meaning}<small>${headline.detail}</small></span></p>`}
-${cautions.length > 0 && markup`<ul class="cautions">${cautions.map((caution) => markup`<li>${caution}</li>`)}</ul>`}
-${rates}</div><div class="pair">${charts}</div>${table(about(name, periodTable(found, estimate)))}</article>`;
+  const verdict = [
+    headline &&
+      markup`<p class="headline"><strong>${headline.figure}</strong> ${headline.meaning}<small>${headline.detail}</small></p>`,
+    cautions.length > 0 && markup`<ul>${cautions.map((caution) => markup`<li>${caution}</li>`)}</ul>`,
+    table(avoidanceTable(found, estimate)),
+  ];
+  const charts = estimate.years.map((year) => {
+    if (!conduct || !year.transits?.count[1]) return null;
+    const notes = [
+      year.seasons.some(({ byMonth }) => byMonth.some(({ step }) => !step)) && 'A dash is not surveyed.',
+      year.transits.count[0] < year.transits.count[1] && 'A range is drawn at its upper end.',
+    ];
+    return figure(
+      about(name, monthlyChart(estimate, year, conduct.avoidancePercent, PRINT)),
+      notes.filter(Boolean).join(' '),
+    );
+  });
+  const periods = table(periodTable(found, estimate));
+  return markup`<article class="estimate small whole">${speciesHeading(species, estimate.scenario.name)}${sideBySide([verdict, charts], periods)}</article>`;
 }
 
 export function* estimates(context: Context): Generator<Markup> {
@@ -85,7 +90,7 @@ export function* working({ results, withholds }: Context): Generator<Markup> {
   for (const { found, species, estimate } of estimatesIn(results)) {
     const hidden = withholds(species) && !found.bird.density;
     const tables = workingOf(results, found, hidden ? withoutViews(estimate) : estimate);
-    yield markup`<article class="working">${speciesHeading(species, estimate.scenario.name)}${tables.map((table) => tableMarkup(table))}
+    yield markup`<article class="working small">${speciesHeading(species, estimate.scenario.name)}${tables.map((table) => tableMarkup(table))}
 ${hidden && markup`<p class="withheld">The bird-seconds at each vantage point are withheld from this copy.</p>`}</article>`;
   }
 }

@@ -1,21 +1,20 @@
 import { transectsIn, watchesIn } from '../../analysis/effort';
 import type { Figure } from '../../analysis/present/figure';
 import { formatDay } from '../../domain/time';
-import { stampsOf, type Edition } from '../pack/edition';
+import { estimatesIn, stampsOf, type Edition } from '../pack/edition';
 import { openChecks } from './checks';
 import { listed, type Context, type Section } from './context';
 import { effort, surveyLog } from './effort';
 import { estimates, working } from './estimates';
-import { atlasOf, MAP_SIZES } from './maps';
+import { atlasesOf } from './maps';
 import { markup, tableMarkup, type Markup } from './markup';
 import { methods } from './methods';
 import { noticesOf } from './notices';
-import { hasAccount, speciesAccounts, speciesRecorded } from './species';
+import { accountedIn, routedIn, routeTables, speciesAccounts, speciesRecorded } from './species';
 import { styleSheet } from './style';
 import { datesOf, keyFigures, summary } from './summary';
 import { svgOf } from './svg';
 import { weather } from './weather';
-import { estimatesIn } from '../pack/resultTables';
 
 function contextOf(edition: Edition, figures: Figure[]): Context {
   let tableCount = 0;
@@ -23,22 +22,23 @@ function contextOf(edition: Edition, figures: Figure[]): Context {
     ...edition,
     watches: watchesIn(edition.results.stints),
     transects: transectsIn(edition.results.stints),
-    maps: { large: atlasOf(edition, MAP_SIZES.large), small: atlasOf(edition, MAP_SIZES.small) },
+    maps: atlasesOf(edition),
     table: (table) => (table.rows.length > 0 ? tableMarkup(table, `Table ${++tableCount}`) : markup``),
     figure: (figure, note) =>
-      markup`<figure>${svgOf(figure)}<figcaption><b>Figure ${figures.push(figure)}</b> ${figure.title}${note && markup`<span>${note}</span>`}</figcaption></figure>\n`,
+      markup`<figure>${svgOf(figure)}<figcaption><b>Figure ${figures.push(figure)}</b> ${figure.title}${note && markup`. <span>${note}</span>`}</figcaption></figure>\n`,
   };
 }
 
 /** Those that apply to the project: chapters by number, and appendices by letter. */
-function sectionsOf({ results }: Context): (Section & { label: string })[] {
+function sectionsOf(context: Context): (Section & { label: string })[] {
+  const { results } = context;
   const chapters = [
     { title: 'Summary', write: summary },
     { title: 'Methods', write: methods },
     { title: 'Survey effort', write: effort },
     { title: 'Weather', write: weather },
     { title: 'Species recorded', write: speciesRecorded },
-    results.activity.some(hasAccount) && { title: 'Species accounts', write: speciesAccounts, newPage: true },
+    accountedIn(results).length > 0 && { title: 'Species accounts', write: speciesAccounts },
     results.collisions.length > 0 && { title: 'Collision estimates', write: estimates, newPage: true },
     { title: 'Open checks', write: openChecks },
   ].filter((section) => !!section);
@@ -48,11 +48,12 @@ function sectionsOf({ results }: Context): (Section & { label: string })[] {
       write: working,
       newPage: true,
     },
+    routedIn(context).length > 0 && { title: 'Passage by route and month', write: routeTables },
     results.evidence.surveys.length > 0 && { title: 'Survey log', write: surveyLog },
   ].filter((section) => !!section);
   return [
     ...chapters.map((section, index) => ({ ...section, label: String(index + 1) })),
-    ...appendices.map((section, index) => ({ ...section, label: 'AB'.charAt(index) })),
+    ...appendices.map((section, index) => ({ ...section, label: 'ABC'.charAt(index) })),
   ];
 }
 

@@ -14,6 +14,7 @@ export interface Frame {
   positionAt: (x: number, y: number) => Position;
 }
 
+export const GROUND = '#f8f9f5';
 const MARGIN_PX = 22;
 
 function cornersOf(groups: readonly (readonly Position[])[]): Position[] {
@@ -70,7 +71,7 @@ export function graticule({ width, height, pixelOf, positionAt }: Frame): Mark[]
   // The corners are kept for the scale bar and the north arrow.
   const [from, to] = [positionAt(30, height - 44), positionAt(width - 60, 30)];
   function ticks(low: number, high: number, sides: string): { deg: number; label: string }[] {
-    const step = roundDown((high - low) / (width > 400 ? 2 : 1));
+    const step = roundDown((high - low) / (width > 400 ? 2.5 : 1.5));
     const first = Math.ceil(low / step);
     return Array.from({ length: Math.floor(high / step) - first + 1 }, (_, index) => {
       const deg = (first + index) * step;
@@ -113,7 +114,7 @@ export function scaleBar({ width, height, metresPerPx }: Frame): Mark[] {
   const lengthM = roundDown((metresPerPx * width) / 4);
   const [left, top, length] = [12, height - 17, lengthM / metresPerPx];
   return [
-    box(4, top - 7, length + 58, 19, '#fff', { fillOpacity: 0.85 }),
+    box(4, top - 7, length + 50, 19, GROUND, { fillOpacity: 0.85 }),
     box(left, top, length, 5, '#fff', { stroke: PRINT.ink, strokeWidth: 0.8 }),
     box(left, top, length / 2, 5, PRINT.ink),
     smallWords(

@@ -35,8 +35,8 @@ export const SITE_SYMBOLS = {
   place: { label: 'Marked place', shape: 'm-3-3l6 6m0-6l-6 6', style: pen(PRINT.muted, 1.2) },
   turbine: {
     label: 'Turbine',
-    shape: 'm-5 0a5 5 0 1 0 10 0a5 5 0 1 0-10 0m5 0v-5m0 5l4.3 2.5m-4.3-2.5l-4.3 2.5',
-    style: pen(PRINT.ink, 1, { fill: '#fff' }),
+    shape: 'm-4 0a4 4 0 1 0 8 0a4 4 0 1 0-8 0m4 0v-4m0 4l3.5 2m-3.5-2l-3.5 2',
+    style: pen(PRINT.ink, 0.9, { fill: '#fff' }),
   },
   vantagePoint: {
     label: 'Vantage point',
@@ -56,7 +56,7 @@ const ZONES: [zone: Zone | null, words: string, shape: string, dashes: string][]
 export const ZONE_SYMBOLS = ZONES.map(([zone, where, shape, strokeDasharray]) => ({
   zone,
   point: { label: `Record ${where}`, shape, style: pen('#fff', 0.5, { fill: colourOf(zone) }) },
-  flight: { label: `Flight ${where}`, shape: 'line', style: pen(colourOf(zone), 1.1, { strokeDasharray }) },
+  flight: { label: `Flight ${where}`, shape: 'line', style: pen(colourOf(zone), 0.9, { strokeDasharray }) },
 }));
 
 const at = (pixel: Pixel): string => `${Math.round(pixel[0] * 10) / 10} ${Math.round(pixel[1] * 10) / 10}`;
@@ -109,7 +109,7 @@ export function drawLines(
   return { symbol, marks };
 }
 
-const LEGEND = { rowPx: 17, swatchPx: 22, letterPx: 5.1, gapPx: 12 };
+const LEGEND = { rowPx: 15, swatchPx: 18, letterPx: 4.9, gapPx: 10 };
 
 /** In rows beneath the map. */
 export function legend(

@@ -8,17 +8,15 @@ import { zoneOfRecord } from '../../domain/observation';
 import { positionsOf, type Shape } from '../../domain/shapes';
 import { extentOf, type SiteLayer } from '../../domain/site';
 import { viewshedOf } from '../../domain/vantagePoint';
-import type { Edition } from '../pack/edition';
-import { frameAround, graticule, northArrow, scaleBar, smallWords, type Frame } from './mapFrame';
+import { stampsOf, type Edition } from '../pack/edition';
+import { frameAround, graticule, GROUND, northArrow, scaleBar, smallWords, type Frame } from './mapFrame';
 import { drawLines, drawPlaces, legend, SITE_SYMBOLS, ZONE_SYMBOLS, type Drawn } from './mapSymbols';
-import { PRINT } from './svg';
+import { PRINT, STAMP_COLOUR } from './svg';
 
 export interface Records {
   points: Point[];
   flights: Flight[];
 }
-
-export const MAP_SIZES = { large: [660, 470], small: [324, 280] } as const;
 
 /** Turbines beyond this many are drawn without their names. */
 const NAMED_TURBINES = 40;
@@ -57,7 +55,7 @@ function figureOf(title: string, frame: Frame, layers: Drawn[], names: Mark[]): 
     width,
     height: key.bottom,
     marks: [
-      box(0, 0, width, height, '#f8f9f5'),
+      box(0, 0, width, height, GROUND),
       ...graticule(frame),
       ...layers.flatMap(({ marks }) => marks),
       ...names,
@@ -76,28 +74,25 @@ export interface Atlas {
   records: (title: string, records: Records) => Figure;
 }
 
-/** Maps that share one frame, so that they can be compared. Null if nothing has a place. */
-export function atlasOf(
-  { results, sketches }: Edition,
-  [width, height]: readonly [number, number],
-): Atlas | null {
+/** Maps that share one frame, so that they can be compared. */
+function atlasOf(edition: Edition, frame: Frame): Atlas {
   const {
-    evidence: { site },
-    stints,
-    area,
-    project,
-  } = results;
+    results: {
+      evidence: { site },
+      area,
+      project,
+    },
+    sketches,
+  } = edition;
   const viewsheds = site.vantagePoints.map(viewshedOf);
-  const everywhere = [
-    extentOf(site),
-    ...viewsheds.map(positionsOf),
-    ...(area ? [positionsOf(area)] : []),
-    ...sketches,
-    ...stints.flatMap(({ points, flights }) => [points, ...flights.map(({ flight }) => flight.line)]),
-  ];
-  const frame = frameAround(everywhere, width, height);
-  if (!frame) return null;
-
+  // A map is the page most likely to be passed on alone.
+  const stamp = smallWords(
+    stampsOf(edition).join(' · '),
+    frame.width - 8,
+    frame.height - 11,
+    STAMP_COLOUR,
+    'end',
+  );
   const shapesOf = (...kinds: SiteLayer['kind'][]): Shape[] =>
     site.layers.flatMap(({ kind, features }) =>
       kinds.includes(kind) ? features.map(({ shape }) => shape) : [],
@@ -105,7 +100,8 @@ export function atlasOf(
   const layer = (kind: SiteLayer['kind']): Drawn =>
     drawLines(frame, SITE_SYMBOLS[kind], shapesOf(kind).flatMap(linesOf));
   const views = viewsheds.map((viewshed) => drawLines(frame, SITE_SYMBOLS.viewshed, linesOf(viewshed)));
-  const limits = [drawLines(frame, SITE_SYMBOLS.area, area ? linesOf(area) : []), layer('boundary')];
+  const [boundary, routes] = [layer('boundary'), layer('route')];
+  const limits = [drawLines(frame, SITE_SYMBOLS.area, area ? linesOf(area) : []), boundary];
   const turbines = drawPlaces(frame, SITE_SYMBOLS.turbine, site.turbines);
   const vantagePoints = drawPlaces(frame, SITE_SYMBOLS.vantagePoint, site.vantagePoints);
   const { minM, maxM } = markedRotor(project);
@@ -115,13 +111,13 @@ export function atlasOf(
     site() {
       const places = shapesOf('other', 'route', 'boundary').filter(({ type }) => type.endsWith('Point'));
       const ground = [layer('other'), drawPlaces(frame, SITE_SYMBOLS.place, places.flatMap(positionsOf))];
-      const walks = [layer('route'), drawLines(frame, SITE_SYMBOLS.track, sketches)];
+      const walks = [routes, drawLines(frame, SITE_SYMBOLS.track, sketches)];
       const named = [...(site.turbines.length <= NAMED_TURBINES ? site.turbines : []), ...site.vantagePoints];
       return figureOf(
         'The site and its surveys',
         frame,
         [...ground, ...views, ...walks, ...limits, turbines, vantagePoints],
-        labels(frame, named),
+        [...labels(frame, named), stamp],
       );
     },
     records(title, { points, flights }) {
@@ -138,9 +134,28 @@ export function atlasOf(
             title,
             frame,
             [...views, ...limits, ...birds, turbines, vantagePoints],
-            labels(frame, site.vantagePoints),
+            [...labels(frame, site.vantagePoints), stamp],
           )
-        : figureOf(title, frame, [...limits, turbines, ...birds], []);
+        : figureOf(title, frame, [routes, boundary, turbines, ...birds], [stamp]);
     },
   };
+}
+
+/** The page's width for everything, and half of it for point records alone. Null where nothing has a place. */
+export function atlasesOf(edition: Edition): Record<'large' | 'small', Atlas | null> {
+  const {
+    evidence: { site },
+    stints,
+    area,
+  } = edition.results;
+  const core = [extentOf({ ...site, vantagePoints: [] }), ...stints.map(({ points }) => points)];
+  const all = [
+    ...core,
+    site.vantagePoints,
+    ...[...site.vantagePoints.map(viewshedOf), ...(area ? [area] : [])].map(positionsOf),
+    ...edition.sketches,
+    ...stints.flatMap(({ flights }) => flights.map(({ flight }) => flight.line)),
+  ];
+  const [large, small] = [frameAround(all, 660, 416), frameAround(core, 340, 270)];
+  return { large: large && atlasOf(edition, large), small: small && atlasOf(edition, small) };
 }

@@ -22,8 +22,11 @@ export function markup(parts: TemplateStringsArray, ...contents: Content[]): Mar
 export const paragraphs = (...texts: Content[]): Markup =>
   markup`${texts.map((text) => text && markup`<p>${text}</p>\n`)}`;
 
+export const sideBySide = (left: Content, right: Content): Markup =>
+  markup`<div class="pair"><div>${left}</div><div>${right}</div></div>`;
+
 /** A table this short is never split between pages. */
-const SHORT_ROWS = 16;
+const SHORT_ROWS = 14;
 
 export function tableMarkup({ title, columns, wordColumns = 1, rows, note }: Table, label?: string): Markup {
   const line = (tag: string, cells: string[]): string =>

@@ -5,7 +5,7 @@ import { formatPosition } from '../../domain/geo';
 import { formatMonths, monthsOf } from '../../domain/seasons';
 import { speciesName } from '../../domain/species/ref';
 import { describeViewshed } from '../../domain/vantagePoint';
-import { estimatesIn } from '../pack/resultTables';
+import { estimatesIn } from '../pack/edition';
 import { listed, type Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
 
@@ -32,7 +32,7 @@ function targetSentence({ watches }: Context): string {
 function* watchMethods(context: Context): Generator<Markup> {
   yield markup`<h3>Vantage-point watches</h3>`;
   yield paragraphs(
-    `An observer at a fixed point timed each flight of a target species in each height band, and drew its line on a map. ${targetSentence(context)} Other birds could be tallied in five-minute blocks. Effort is the time watched, without breaks, and a watch that found no birds counts in full.`,
+    `An observer at a fixed point timed each flight of a target species in each height band, and drew its line on a map. ${targetSentence(context)} Other birds could be tallied in five-minute blocks. Effort is the time watched, without breaks, and a watch that found no birds counts in full. On the maps a flight is at rotor height if it spent any time in a band that the rotor reaches, and its arrow shows which way it went.`,
   );
   yield context.table(vantagePointTable(context));
 }
@@ -53,7 +53,7 @@ const MODEL = paragraphs(
 );
 
 export function* methods(context: Context): Generator<Markup> {
-  const { results, maps, figure, watches, transects } = context;
+  const { results, watches, transects } = context;
   const { project } = results;
   const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
   const seasons = project.seasons.map(
@@ -63,9 +63,8 @@ export function* methods(context: Context): Generator<Markup> {
   yield paragraphs([
     `Heights were judged in bands: ${listed(bands)}. Maps and height charts mark a rotor that sweeps ${formatRange(markedRotor(project))}${assumed ? ', which is assumed, since no turbine size was given' : ''}.`,
     watches.length > 0 && ` The year is divided into ${listed(seasons)}.`,
-    ' Times are local, and positions are in WGS84.',
+    ' Heights and directions are those of flying birds, wherever they flew. Times are local, and positions are in WGS84.',
   ]);
-  if (maps.large) yield figure(maps.large.site());
   if (watches.length > 0) yield* watchMethods(context);
   if (transects.length > 0) yield TRANSECTS;
   if (estimatesIn(results).length > 0)

@@ -5,6 +5,7 @@ import { listed } from './context';
 /** What a reader must know before anything else. */
 export function noticesOf({
   copy,
+  tracksWithheld,
   results: { project },
 }: Edition): { title: string; text: string; urgent: boolean }[] {
   const sensitive = listed(project.sensitiveSpecies.map(speciesName));
@@ -21,7 +22,7 @@ export function noticesOf({
     },
     copy === 'public' && {
       title: 'Public copy',
-      text: `Sensitive species count in every total, but where and when they were seen is withheld: ${sensitive}. The same goes for birds not identified to a listed species. All field notes are left out.`,
+      text: `Sensitive species count in every total, but their positions, flight lines and times are withheld: ${sensitive}. The same goes for birds not identified to a listed species. All field notes${tracksWithheld ? ' and GPS tracks' : ''} are left out.`,
       urgent: false,
     },
   ].filter((notice) => !!notice);

@@ -1,3 +1,4 @@
+import { FIGURE_WIDTH } from '../../analysis/present/figure';
 import type { Markup } from './markup';
 import { PRINT, SANS, STAMP_COLOUR } from './svg';
 
@@ -9,7 +10,7 @@ export function styleSheet(stamps: readonly string[]): Markup {
   return {
     markup: `
 @page {
-  size: A4; margin: 19mm 17.5mm 20mm;
+  size: A4; margin: 17mm 17.5mm 18mm;
   @top-center { content: "${stamps.join(' · ')}"; font: 700 8pt ${SANS}; letter-spacing: .14em; color: ${STAMP_COLOUR} }
   @bottom-left { content: "Bird survey report"; font: 8pt ${SANS}; color: ${muted} }
   @bottom-right { content: counter(page) " of " counter(pages); font: 8pt ${SANS}; color: ${muted} }
@@ -23,11 +24,11 @@ h2 { margin: 34px 0 14px; padding-bottom: 7px; border-bottom: 2px solid ${action
 h2 span, nav span { display: inline-block; min-width: 1.3em; color: ${action} }
 h3 { margin: 22px 0 8px; font-size: 18px }
 h4 { margin: 14px 0 4px; font-size: 12px }
-h2, h3, h4, caption { break-after: avoid }
+h2, h2 + p, h3, h4, caption { break-after: avoid }
 .species { display: flex; flex-wrap: wrap; gap: 0 8px; align-items: baseline; font-size: 20px }
 .species i { font-size: 15px; font-weight: 400; color: ${muted} }
 .species span { margin-left: auto; font: 700 12px ${SANS}; color: ${action} }
-p { margin: 0 0 9px; orphans: 3; widows: 3 }
+p { margin: 0 0 9px; break-inside: avoid }
 a { color: inherit; text-decoration: none }
 
 header { padding-top: 90px; border-top: 10px solid ${action} }
@@ -48,7 +49,7 @@ nav span { min-width: 1.8em; font-weight: 700 }
 
 .table { margin: 14px 0 18px }
 .whole, figure, tr, li { break-inside: avoid }
-table { width: 100%; border-collapse: collapse; font-size: 11.5px; line-height: 1.35; font-variant-numeric: tabular-nums }
+table { width: 100%; border-collapse: collapse; font-size: 11.5px; line-height: 15px; font-variant-numeric: tabular-nums }
 caption, figcaption { font-size: 11.5px; line-height: 1.35; font-weight: 700; text-align: left }
 caption { padding-bottom: 5px }
 caption b, figcaption b { margin-right: 3px; color: ${action} }
@@ -57,27 +58,33 @@ th { vertical-align: bottom; border-top: 1px solid ${ink}; border-bottom-color: 
 th, td:not(.n) { max-width: 420px }
 .n { text-align: right }
 td.n { white-space: nowrap }
-.total { break-before: avoid; background: ${TINT}; font-weight: 700 }
+.total { background: ${TINT}; font-weight: 700 }
 .note, figcaption span { font-size: 10.5px; font-weight: 400; color: ${muted} }
-.note { margin: 5px 0 0; break-before: avoid }
-.log table, .working table { font-size: 10px }
-.log td, .working td { padding-block: 2px }
+.note { margin: 5px 0 0; line-height: 14px; break-before: avoid }
+.small table { font-size: 10px; line-height: 13px }
+.small td, .small th { padding: 2px 5px; font-size: inherit }
+.estimate td.n { white-space: normal }
+.estimate .table { margin: 0 0 10px }
+.estimate caption { font-size: 10.5px }
 .log td:first-child { white-space: nowrap }
 .working table { table-layout: fixed }
 .working th:nth-child(-n + 2) { width: 24% }
-.working .table { margin: 10px 0 }
 
-figure { margin: 14px 0 }
+figure { margin: 12px 0 }
+article .table { margin: 6px 0 10px }
+.pair .table { margin-top: 0 }
 svg { display: block; max-width: 100%; height: auto }
 figcaption { margin-top: 5px }
-figcaption span { display: block }
-.pair { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr)); gap: 0 20px; align-items: end }
-.pair figure { margin: 6px 0 }
-.headline { display: flex; gap: 14px; align-items: center; padding: 10px 14px; background: ${TINT} }
-.headline strong { font-size: 32px; color: ${action} }
+.pair { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr)); gap: 0 20px; align-items: start }
+.pair figure { margin: 0 0 12px }
+.pair figcaption { font-size: 10.5px }
+svg[width='${FIGURE_WIDTH}'] { width: 275px }
+.headline { padding: 10px 14px; background: ${TINT} }
+.headline strong { margin-right: 4px; font-size: 28px; color: ${action} }
 .headline small { display: block; font-size: 11.5px; color: ${muted} }
 ul { margin: 8px 0; padding-left: 18px; font-size: 11.5px }
 .checks { margin-top: 0 }
+tr:nth-child(2), tr:nth-child(3), tr + tr:last-child { break-before: avoid }
 .withheld { padding: 7px 12px; border: 1px dashed ${muted}; font-size: 11.5px; color: ${muted} }
 
 @media print { header { break-after: page } .page { break-before: page } .page h2, header + main section:first-child h2 { margin-top: 0 } }

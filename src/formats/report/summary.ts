@@ -6,7 +6,7 @@ import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesName } from '../../domain/species/ref';
 import { TRAVEL_MODES } from '../../domain/survey';
 import { formatDay } from '../../domain/time';
-import { estimatesIn } from '../pack/resultTables';
+import { estimatesIn } from '../pack/edition';
 import { listed, type Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
 
@@ -53,7 +53,7 @@ function effortSentence(context: Context): string {
 }
 
 export function* summary(context: Context): Generator<Markup> {
-  const { results, checks, table } = context;
+  const { results, checks, maps, table, figure } = context;
   const { activity, stints } = results;
   const most = activity
     .slice(0, MOST_RECORDED)
@@ -82,4 +82,5 @@ export function* summary(context: Context): Generator<Markup> {
       ? `${countOf(checks.length, 'check of the data is', 'checks of the data are')} still open.`
       : 'No check of the data is open.',
   ]);
+  if (maps.large) yield figure(maps.large.site());
 }

@@ -20,9 +20,10 @@ export function svgOf({ title, description, width, height, marks }: Figure): Mar
 
 /** A figure that stands alone: on white, with the report's stamps beneath it. */
 export function svgFile(figure: Figure, stamps: readonly string[]): string {
-  const height = figure.height + (stamps.length > 0 ? 20 : 0);
-  const stamp =
-    stamps.length > 0 ? [words(stamps.join(' · '), figure.width / 2, height - 5, STAMP_COLOUR)] : [];
+  const text = stamps.join(' · ');
+  const lacksStamp = text !== '' && !figure.marks.some((mark) => mark.text === text);
+  const height = figure.height + (lacksStamp ? 20 : 0);
+  const stamp = lacksStamp ? [words(text, figure.width / 2, height - 5, STAMP_COLOUR)] : [];
   const marks = [box(0, 0, figure.width, height, '#fff'), ...figure.marks, ...stamp];
   return `<?xml version="1.0" encoding="UTF-8"?>\n${svgOf({ ...figure, height, marks }).markup}\n`;
 }
