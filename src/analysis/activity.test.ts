@@ -126,7 +126,7 @@ test('filters by date, route and survey', async () => {
     ids({}),
     ids({ to: Date.parse('2027-05-12') }),
     ids({ from: Date.parse('2027-05-13') }),
-    ids({ place: 'south' }),
+    ids({ place: 'route:south' }),
     ids({ surveyId: 'b' }),
   ]).toEqual(['abc', 'ab', 'c', 'bc', 'b']);
 });
