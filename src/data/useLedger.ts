@@ -5,6 +5,9 @@ import { useState } from 'react';
 import type { Ledger } from '../analysis/ledger';
 import type { Project } from '../domain/project';
 import {
+  disputes,
+  drafts,
+  flightDrafts,
   flights,
   layers,
   observations,
@@ -18,7 +21,8 @@ import { loadLedger } from '../transfer/evidence';
 import { useDatabase } from './DataProvider';
 import { dependsOn } from './useStoreQuery';
 
-const FIELD_DATA = dependsOn([
+/** The tables that a ledger is drawn from. */
+export const FIELD_DATA = [
   surveys,
   observations,
   flights,
@@ -27,7 +31,10 @@ const FIELD_DATA = dependsOn([
   turbines,
   layers,
   vantagePoints,
-]);
+  drafts,
+  flightDrafts,
+  disputes,
+];
 
 /** All of a project's field data. It is read only while a screen that shows it is in front. */
 export function useLedger(project: Project): { ledger: Ledger | undefined; percent: number | null } {
@@ -40,7 +47,7 @@ export function useLedger(project: Project): { ledger: Ledger | undefined; perce
         signal,
         onProgress: (share) => setPercent(Math.floor(share * 100)),
       }),
-    meta: FIELD_DATA,
+    meta: dependsOn(FIELD_DATA),
     subscribed: useIsFocused(),
     structuralSharing: false,
     gcTime: 60_000,

@@ -129,9 +129,19 @@ export function formatSpan(timing: Timing, present?: Moment): string {
   return `${from} – ${formatDay(end) === formatDay(start) ? '' : `${formatDay(end, present)} `}${formatClock(end)}`;
 }
 
+/** An instant of a survey, by the clock of its period. */
+export function momentIn({ periods, offsetMin }: Timing, at: number): Moment {
+  return { at, offsetMin: periodHolding(periods, at)?.startOffsetMin ?? offsetMin };
+}
+
 /** `whole survey`, `06:10 – 06:40` */
-export function formatExcluded({ span }: Exclusion, { periods, offsetMin }: Timing): string {
-  const clock = (at: number): string =>
-    formatClock({ at, offsetMin: periodHolding(periods, at)?.startOffsetMin ?? offsetMin });
-  return span ? span.map(clock).join(' – ') : 'whole survey';
+export function formatExcluded({ span }: Exclusion, timing: Timing): string {
+  return span ? span.map((at) => formatClock(momentIn(timing, at))).join(' – ') : 'whole survey';
+}
+
+export function exclusionMark({
+  exclusions,
+}: Pick<Survey, 'exclusions'>): 'excluded' | 'part excluded' | null {
+  if (exclusions.length === 0) return null;
+  return exclusions.some(({ span }) => !span) ? 'excluded' : 'part excluded';
 }

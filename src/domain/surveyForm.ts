@@ -29,6 +29,12 @@ export const transectDetailsSchema = named.extend({
     message: 'Wind direction must be 0 to 359°.',
   }),
   windSpeedMs: optionalNumberField({ min: 0, max: 60, message: 'Wind speed must be 0 to 60 m/s.' }),
+  /** It is typed in km. */
+  typedLengthM: optionalNumberField({
+    min: 0.01,
+    max: 500,
+    message: 'The length is in km, from 0.01 to 500.',
+  }).transform((km) => km && Math.round(km * 1000)),
 });
 
 /** The planned length is typed in hours. */

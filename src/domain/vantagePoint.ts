@@ -1,4 +1,4 @@
-import type { Position } from './geo';
+import { distanceM, fromLonLat, type Position } from './geo';
 import { areaKm2, formatArea, sector, type Area } from './shapes';
 
 export interface Arc {
@@ -25,6 +25,20 @@ export const isArc = (viewshed: Viewshed): viewshed is Arc => 'reachM' in viewsh
 export function viewshedOf(view: View): Area {
   const { viewshed } = view;
   return isArc(viewshed) ? sector(view, viewshed.bearingDeg, viewshed.widthDeg, viewshed.reachM) : viewshed;
+}
+
+/** How far away its farthest ground is, in metres. */
+export function reachOf(view: View): number {
+  const { lat, lon, viewshed } = view;
+  if (isArc(viewshed)) return viewshed.reachM;
+  // Picked on a flat map, since an imported outline can have thousands of corners.
+  const eastScale = Math.cos((lat * Math.PI) / 180);
+  let farthest = { corner: [lon, lat], square: 0 };
+  for (const corner of viewshed.coordinates.flatMap(([outline = []]) => outline)) {
+    const square = (((corner[0] ?? lon) - lon) * eastScale) ** 2 + ((corner[1] ?? lat) - lat) ** 2;
+    if (square > farthest.square) farthest = { corner, square };
+  }
+  return distanceM(view, fromLonLat(farthest.corner));
 }
 
 export const arcKm2 = ({ widthDeg, reachM }: Arc): number =>

@@ -4,16 +4,16 @@ import { nextWeather, salvageWeather, whenWeatherWasDue } from './weather';
 
 const noteAt = (hours) => nextWeather('note', 'watch', { at: T0 + hours * HOUR_MS, offsetMin: 120 });
 
-test('notes from paper are offered an hour apart, never in a break or past the end', () => {
+test('a note from paper is offered the first hour that has none, never in a break or past the end', () => {
   const [whole] = aWatch().periods;
   const periods = [
     { ...whole, endedAt: T0 + 1.5 * HOUR_MS },
     { ...whole, startedAt: T0 + 2.25 * HOUR_MS },
   ];
-  const offered = [undefined, noteAt(0), noteAt(1), noteAt(2.25)].map((last) =>
-    whenWeatherWasDue(periods, last),
+  const offered = [[], [0], [0, 1], [0, 1, 2.25], [1], [0, 2.25]].map((hours) =>
+    whenWeatherWasDue(periods, hours.map(noteAt)),
   );
-  expect(offered.map(({ at }) => (at - T0) / HOUR_MS)).toEqual([0, 1, 2.25, 3]);
+  expect(offered.map(({ at }) => (at - T0) / HOUR_MS)).toEqual([0, 1, 2.25, 3, 0, 1]);
 });
 
 test('a form left for a bird keeps every reading but the half-typed one', () => {

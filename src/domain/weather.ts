@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { optionalNumberField } from './numbers';
-import type { Period } from './survey';
+import type { Period, Timing } from './survey';
 import { HOUR_MS, type Moment } from './time';
 import { clockText, momentWithin, outsideEffort } from './timesForm';
 import { clockField } from './typedTime';
@@ -45,12 +45,30 @@ export function isWeatherDue(last: Weather | undefined, nowMs: number): boolean 
   return !last || nowMs - last.at >= HOUR_MS;
 }
 
-/** When a note that is typed in afterwards was due: an hour after the last, or as near to that as there was effort. */
-export function whenWeatherWasDue(periods: readonly Period[], last: Weather | undefined): Moment {
-  const dueAt = last ? last.at + HOUR_MS : 0;
-  const period = periods.find(({ endedAt }) => dueAt <= (endedAt ?? Infinity)) ?? periods.at(-1);
-  const { startedAt = dueAt, endedAt = null, startOffsetMin = 0 } = period ?? {};
-  return { at: Math.min(Math.max(dueAt, startedAt), endedAt ?? Infinity), offsetMin: startOffsetMin };
+/** When a note that is typed in afterwards was due: the first hour that has none, as near as there was effort. */
+export function whenWeatherWasDue(periods: readonly Period[], notes: readonly Weather[]): Moment {
+  function withinEffort(dueAt: number): Moment {
+    const period = periods.find(({ endedAt }) => dueAt <= (endedAt ?? Infinity)) ?? periods.at(-1);
+    const { startedAt = dueAt, endedAt = null, startOffsetMin = 0 } = period ?? {};
+    return { at: Math.min(Math.max(dueAt, startedAt), endedAt ?? Infinity), offsetMin: startOffsetMin };
+  }
+  return notes.reduce(
+    (due, { at }) => (at <= due.at + HOUR_MS / 2 ? withinEffort(at + HOUR_MS) : due),
+    withinEffort(0),
+  );
+}
+
+/** A note stands until the next. The first also stands for the start, if it was made on time. */
+export function spanOfWeather(
+  note: Weather,
+  notes: readonly Weather[],
+  watch: Timing,
+): [fromMs: number, toMs: number] {
+  const opens = note.id === notes[0]?.id && note.at <= watch.startedAt + HOUR_MS / 2;
+  return [
+    opens ? watch.startedAt : note.at,
+    notes.find(({ at }) => at > note.at)?.at ?? watch.finishedAt ?? note.at,
+  ];
 }
 
 export function describeWeather({

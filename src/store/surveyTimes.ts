@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import { shifted } from '../domain/flight';
-import { finishedTiming, periodHolding, startOf, type Period } from '../domain/survey';
+import { finishedTiming, periodHolding, startOf, type Exclusion, type Period } from '../domain/survey';
 import { TALLY_MS } from '../domain/tally';
 import { DAY_MS, formatClock, MINUTE_MS } from '../domain/time';
 import { dayNumber } from '../domain/timesForm';
@@ -71,7 +71,11 @@ export function correctTimes(db: Database, id: string, periods: Period[], update
       );
 
     if (shifts) await shiftContents(tx, id, byMs, offsetByMin);
-    await changeSurvey(tx, id, { ...timing, endGuessed: false, updatedAt });
+    const exclusions = survey.exclusions.map(({ span, reason }): Exclusion => ({
+      span: span && shifts ? [span[0] + byMs, span[1] + byMs] : span,
+      reason,
+    }));
+    await changeSurvey(tx, id, { ...timing, exclusions, endGuessed: false, updatedAt });
     await rebuildSummary(tx, survey.key);
   });
 }

@@ -8,7 +8,7 @@ import { loadFlights, saveFlight, timeFlight } from './flights';
 import { loadLooseEnds } from './looseEnds';
 import { listSpecies, loadProject, saveProject } from './projects';
 import { deleteVantagePoint } from './site';
-import { finishSurvey, loadSurvey, startWatch } from './surveys';
+import { finishSurvey, loadSurvey, replaceExclusion, startWatch } from './surveys';
 import { correctTimes } from './surveyTimes';
 import { addFixes, isRecording, loadTrack, loadTrackSummary } from './tracks';
 import { addToTally, loadTallies } from './watchNotes';
@@ -127,6 +127,19 @@ test('corrected times may not strand a flight, but a new date takes it along', a
     endedAt: aFlight().endedAt - 2 * DAY_MS,
     aliveAt: aFlight().aliveAt - 2 * DAY_MS,
   });
+});
+
+test('an exclusion is stored once, moves with its watch’s date, and can be taken back', async () => {
+  const db = await withWatch();
+  const fog = (hours) => ({ span: [at(hours).at, at(hours + 1).at], reason: 'Fog' });
+  const stored = async () => (await loadSurvey(db, 'watch')).exclusions;
+  await Promise.all([1, 2].map(() => replaceExclusion(db, 'watch', { after: fog(1) }, T0)));
+  await correctTimes(db, 'watch', [period(-1, 3)], T0);
+  expect(await stored()).toEqual([fog(1)]);
+  await correctTimes(db, 'watch', [period(-24, -21)], T0);
+  expect(await stored()).toEqual([fog(-23)]);
+  await replaceExclusion(db, 'watch', { before: fog(-23) }, T0);
+  expect(await stored()).toEqual([]);
 });
 
 test('the drive home leaves a transect’s track with its corrected end, and can be brought back', async () => {

@@ -5,6 +5,7 @@ import { isInParts } from '../analysis/spans';
 import { watchedSinceOf } from '../analysis/targets';
 import { partOf, reach, type Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
+import { loadDoubts } from '../store/checks';
 import type { Database } from '../store/database';
 import { loadPoints } from '../store/points';
 import { readFixes } from '../store/tracks';
@@ -23,7 +24,7 @@ export async function loadEvidence(
   const fixes: Evidence['fixes'] = new Map();
   for (const { id, key } of findings.surveys.filter((survey) => survey.trackM && isInParts(survey)))
     fixes.set(id, await db.read((q) => readFixes(q, key)));
-  return { ...findings, points, fixes };
+  return { ...findings, points, fixes, ...(await loadDoubts(db, { projectId: project.id, surveyId })) };
 }
 
 export async function loadLedger(

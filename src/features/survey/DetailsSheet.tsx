@@ -49,7 +49,7 @@ export function DetailsSheet(props: Props): ReactElement {
 }
 
 function TransectDetails({ survey, project, save, onClose }: Saving): ReactElement {
-  const { name, observer, route, travel, weather, windDirDeg, windSpeedMs } = survey;
+  const { name, observer, route, travel, weather, windDirDeg, windSpeedMs, typedLengthM } = survey;
   const form = useSchemaForm(
     transectDetailsSchema,
     {
@@ -60,6 +60,7 @@ function TransectDetails({ survey, project, save, onClose }: Saving): ReactEleme
       weather,
       windDirDeg: numberText(windDirDeg),
       windSpeedMs: numberText(windSpeedMs),
+      typedLengthM: numberText(typedLengthM && typedLengthM / 1000),
     },
     save,
   );
@@ -74,6 +75,12 @@ function TransectDetails({ survey, project, save, onClose }: Saving): ReactEleme
         options={TRAVEL_MODES}
         value={form.values.travel}
         onChange={(mode) => form.change({ travel: mode })}
+      />
+      <NumberField
+        label="Length (km)"
+        placeholder="if not that of the track"
+        containerStyle={null}
+        {...form.field('typedLengthM')}
       />
       <TextField label="Weather" {...form.field('weather')} />
       <View style={layout.row}>

@@ -8,6 +8,7 @@ import { confirmDelete } from '../../ui/overlays';
 import { Row } from '../../ui/Row';
 import { goBack } from '../../ui/Screen';
 import { HistoryRow, MoveSheet } from '../backup';
+import { ExclusionRows } from './ExclusionRows';
 import { TimesSheet } from './TimesSheet';
 
 /** What can be done to a survey of either kind once it is finished. */
@@ -30,6 +31,7 @@ export function SurveyActions({ survey }: { survey: Survey }): ReactElement {
         }
         onPress={() => setSheet('times')}
       />
+      <ExclusionRows survey={survey} />
       <Row label="Move to another project" onPress={() => setSheet('move')} />
       <HistoryRow recordId={survey.id} />
       <Button

@@ -1,4 +1,5 @@
 export { DetailsSheet } from './DetailsSheet';
+export { ExclusionRows } from './ExclusionRows';
 export { Figure, FigureRow, type FigureProps } from './Figures';
 export { KeepAwake } from './KeepAwake';
 export { ParkedChips } from './ParkedChips';

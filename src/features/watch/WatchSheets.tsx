@@ -34,13 +34,13 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
   const { survey, project, species, onClose } = shared;
   const [fresh] = useState(() => ({
     id: newId(),
-    moment: stateOf(survey) === 'active' ? now() : whenWeatherWasDue(survey.periods, log.weather.at(-1)),
+    moment: stateOf(survey) === 'active' ? now() : whenWeatherWasDue(survey.periods, log.weather),
   }));
   const flight = log.flights.find(({ id, endedAt }) => id === open && endedAt !== null);
   const note = log.weather.find(({ id }) => id === open);
 
   if (flight) return <FlightSheet {...shared} flight={flight} title={nameOfFlight(flight, log.flights)} />;
-  if (note) return <WeatherSheet {...shared} isStored note={note} />;
+  if (note) return <WeatherSheet {...shared} notes={log.weather} note={note} />;
   switch (open) {
     case 'list':
       return (
@@ -64,7 +64,7 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
       return (
         <WeatherSheet
           {...shared}
-          isStored={false}
+          notes={log.weather}
           note={nextWeather(fresh.id, survey.id, fresh.moment, log.weather.at(-1))}
         />
       );

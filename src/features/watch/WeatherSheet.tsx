@@ -5,7 +5,15 @@ import { useAction } from '../../data/useAction';
 import { numberText } from '../../domain/numbers';
 import { closed, type Survey } from '../../domain/survey';
 import { clockText } from '../../domain/timesForm';
-import { RAINS, salvageWeather, weatherSchema, WINDS, type Weather } from '../../domain/weather';
+import {
+  describeWeather,
+  RAINS,
+  salvageWeather,
+  spanOfWeather,
+  weatherSchema,
+  WINDS,
+  type Weather,
+} from '../../domain/weather';
 import { now } from '../../platform/device';
 import { deleteWeather, saveWeather } from '../../store/watchNotes';
 import { Choices } from '../../ui/Choices';
@@ -15,18 +23,21 @@ import { confirmDelete } from '../../ui/overlays';
 import { FieldError, NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { HistoryRow } from '../backup';
+import { ExclusionRows } from '../survey';
 import { StartFlightButton, type Interruptible } from './footers';
 
 const upTo = (top: number): number[] => Array.from({ length: top + 1 }, (_, index) => index);
 
 interface Props extends Interruptible {
   note: Weather;
-  isStored: boolean;
+  /** Those that are stored. */
+  notes: readonly Weather[];
   survey: Survey;
   onClose: () => void;
 }
 
-export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }: Props): ReactElement {
+export function WeatherSheet({ note, notes, survey, onStartFlight, onClose }: Props): ReactElement {
+  const isStored = notes.includes(note);
   const save = useAction(saveWeather).mutate;
   const remove = useAction(deleteWeather).mutate;
   const { windFrom, windBeaufort, cloudOktas, rain } = note;
@@ -80,6 +91,12 @@ export function WeatherSheet({ note, isStored, survey, onStartFlight, onClose }:
       {['time', 'visibilityKm', 'temperatureC'].map((name) => (
         <FieldError key={name} message={form.errors[name]} />
       ))}
+      {isStored && survey.status === 'finished' && (
+        <ExclusionRows
+          survey={survey}
+          proposed={{ span: spanOfWeather(note, notes, survey), reason: `Weather: ${describeWeather(note)}` }}
+        />
+      )}
       <Choices
         label="Wind from"
         options={WINDS}
