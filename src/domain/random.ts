@@ -7,13 +7,15 @@ export interface Random {
   pick<Item>(items: readonly Item[]): Item;
 }
 
+const { imul } = Math;
+
 /** The same numbers for the same seed. */
 export function seeded(seed: number): Random {
   let state = seed;
   function next(): number {
     state = (state + 0x9e3779b9) | 0;
-    const mixed = Math.imul(state ^ (state >>> 16), 0x21f0aaad);
-    const again = Math.imul(mixed ^ (mixed >>> 15), 0x735a2d97);
+    const mixed = imul(state ^ (state >>> 16), 0x21f0aaad);
+    const again = imul(mixed ^ (mixed >>> 15), 0x735a2d97);
     return ((again ^ (again >>> 15)) >>> 0) / 2 ** 32;
   }
   const below = (limit: number): number => Math.floor(next() * limit);
