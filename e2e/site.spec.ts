@@ -5,6 +5,7 @@ import {
   aPmtiles,
   aShapefile,
   BOUNDARY,
+  LAYOUT,
   LAYOUT_CSV,
   layoutAs,
   zipped,
@@ -73,6 +74,42 @@ test('I3: the app asks which grid; a turbine can then be moved in that grid', as
   await app.field('Northing (m)').fill('708000');
   await app.press('Place here', 'Save', 'T2');
   await expect(app.text('307500 E, 708000 N')).toBeVisible();
+});
+
+test('one KML gives turbines, a mast and a boundary; a second import doubles nothing', async ({
+  app,
+  page,
+}) => {
+  const folder = (name, placemarks) => `<Folder><name>${name}</name>${placemarks.join('')}</Folder>`;
+  const point = ({ name, lat, lon }) =>
+    `<Placemark><name>${name}</name><Point><coordinates>${lon},${lat},300</coordinates></Point></Placemark>`;
+  const ring = JSON.parse(BOUNDARY).geometry.coordinates[0].join(' ');
+  const kml = `<kml>${folder('WTG', LAYOUT.map(point))}${folder('Masts', [point({ name: 'Mast A', lat: 56.256, lon: -3.487 })])}${folder('Red line', [`<Placemark><Polygon><outerBoundaryIs><LinearRing><coordinates>${ring}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark>`])}</kml>`;
+  await onSite(app);
+  await app.pick('Import', 'site.kml', kml);
+  for (const [part, kind] of [
+    ['WTG', 'Turbines'],
+    ['Masts', 'Other'],
+    ['Red line', 'Boundary'],
+  ]) {
+    await app.radio(part).click();
+    await expect(app.radio(kind)).toBeChecked();
+    await app.press('Import');
+    await expect(app.button('Done')).toBeVisible();
+  }
+  await app.press('Done');
+  await expect(app.map.getByText('Mast A')).toBeVisible();
+
+  await app.pick('Import', 'layout.csv', LAYOUT_CSV);
+  await expect(app.radio('Turbines')).toBeChecked();
+  await app.press('Import', 'Add to it');
+  await expect(app.text('0 turbines imported; 3 already here')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '3 turbines' })).toBeVisible();
+
+  await app.press('Red line');
+  await app.radio('Planned route').click();
+  await app.press('Save');
+  await expect(app.text('Planned route · 1 feature')).toBeVisible();
 });
 
 test('with no fix a transect opens on the site', async ({ app, context }) => {

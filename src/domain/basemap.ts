@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import type { Bounds } from './geo';
+import { distanceM, type Bounds } from './geo';
+import { formatBytes } from './numbers';
+import { formatRoughly } from './place';
 
 /** What a tile file says of itself, once checked. */
 export interface TileSet {
@@ -22,6 +24,34 @@ export interface Basemap extends TileSet {
   sizeBytes: number;
   /** At most one of a project's is. */
   shown: boolean;
+}
+
+function describeCoverage([west, south, east, north]: Bounds): string {
+  if (east - west > 350) return 'The whole world';
+  if (east - west > 10)
+    return `${formatRoughly({ lat: south, lon: west })} to ${formatRoughly({ lat: north, lon: east })}`;
+  const middle = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const spanKm = (edge: object): number =>
+    Math.max(1, Math.round((2 * distanceM(middle, { ...middle, ...edge })) / 1000));
+  return `${spanKm({ lon: east })} × ${spanKm({ lat: north })} km at ${formatRoughly(middle)}`;
+}
+
+export function describeBasemap({
+  sizeBytes,
+  vectorLayers,
+  minZoom,
+  maxZoom,
+  bounds,
+  attribution,
+}: Basemap): string {
+  const levels = minZoom === maxZoom ? `${minZoom} only` : `${minZoom}–${maxZoom}`;
+  return [
+    `${formatBytes(sizeBytes)} · ${vectorLayers ? 'vector' : 'raster'} · zoom ${levels}`,
+    describeCoverage(bounds),
+    attribution,
+  ]
+    .join('\n')
+    .trim();
 }
 
 const TILE_ADDRESS = /^(https:\/\/[\w.-]+|http:\/\/(127\.0\.0\.1|localhost))(:\d+)?\/\S*$/;

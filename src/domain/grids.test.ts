@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
 import { distanceM, toLonLat } from './geo';
-import { formatInGrid, fromGrid, fromWkt, gridOf, GRIDS } from './grids';
+import { formatInGrid, fromGrid, fromWkt, gridOf, GRIDS, searchGrids } from './grids';
 import { gridSchema } from './place';
 
 /** Places on land in each national grid, as longitude and latitude. */
@@ -129,4 +129,12 @@ test('a position is shown and taken in the project’s grid', () => {
   expect(gridSchema(grid).safeParse({ easting, northing: `${northing}0` }).error.issues[0].message).toMatch(
     /outside/,
   );
+});
+
+test.each([
+  ['gauss kruger zone 3', 31467],
+  ['osgb', 27700],
+  ['EPSG: 25832', 25832],
+])('a search for %s finds EPSG:%i', (query, epsg) => {
+  expect(searchGrids(query)).toContain(gridOf(epsg));
 });

@@ -1,6 +1,7 @@
 import proj4 from 'proj4';
 
-import { fromLonLat, toLonLat, type Bounds, type Position } from './geo';
+import { distanceM, fromLonLat, isWithin, toLonLat, type Bounds, type Position } from './geo';
+import { normaliseName } from './species/ref';
 
 /** A coordinate system, with the part of the world that it is meant for. */
 export interface Grid {
@@ -42,6 +43,7 @@ const DATUMS = {
 
 const WORLD: Bounds = [-180, -90, 180, 90];
 const IRELAND: Bounds = [-11.5, 51, -5, 56];
+const GERMANY: Bounds = [3, 47, 16, 56];
 const range = (first: number, last: number): number[] =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
 
@@ -77,19 +79,21 @@ const gaussKruger = (epsg: number, zone: number, suffix = ''): Grid =>
     `German Gauss-Krüger zone ${zone}${suffix}`,
     `tmerc +lon_0=${zone * 3} +k=1 +x_0=${zone}500000`,
     'german',
-    [5, 47, 16, 56],
+    GERMANY,
   );
 
 export const WGS84 = grid(4326, 'WGS84 latitude and longitude', 'longlat', 'modern', WORLD);
 
+export const BRITISH_GRID = grid(
+  27700,
+  'British National Grid',
+  'tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000',
+  'british',
+  [-9, 49.8, 3.5, 61.5],
+);
+
 export const GRIDS: readonly Grid[] = [
-  grid(
-    27700,
-    'British National Grid',
-    'tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000',
-    'british',
-    [-9, 49.8, 3.5, 61.5],
-  ),
+  BRITISH_GRID,
   irishGrid(29903, 'Irish Grid'),
   grid(
     2157,
@@ -126,22 +130,68 @@ export const GRIDS: readonly Grid[] = [
   ...range(1, 60).map((zone) => utm(32700, 'WGS84', zone, 'modern', true)),
   ...range(28, 38).map((zone) => utm(23000, 'ED50', zone, 'ed50')),
   ...range(2, 5).map((zone) => gaussKruger(5674 + zone, zone, ' (E-N)')),
+  ...(
+    [
+      [4647, 32],
+      [5650, 33],
+    ] as const
+  ).map(([epsg, zone]) =>
+    grid(
+      epsg,
+      `German UTM, eastings starting ${zone}`,
+      `tmerc +lon_0=${zone * 6 - 183} +k=0.9996 +x_0=${zone}500000`,
+      'modern',
+      GERMANY,
+    ),
+  ),
+  { ...utm(25800, 'ETRS89', 33, 'modern'), epsg: 3006, name: 'Swedish SWEREF99 TM' },
+  { ...utm(25800, 'ETRS89', 35, 'modern'), epsg: 3067, name: 'Finnish TM35FIN' },
+  grid(
+    3035,
+    'European LAEA',
+    'laea +lat_0=52 +lon_0=10 +x_0=4321000 +y_0=3210000',
+    'modern',
+    [-36, 24, 45, 85],
+  ),
   irishGrid(29902, 'Irish Grid (TM65)'),
   grid(4258, 'ETRS89 latitude and longitude', 'longlat', 'modern', WORLD),
+  grid(4277, 'OSGB36 latitude and longitude', 'longlat', 'british', BRITISH_GRID.area),
   grid(4230, 'ED50 latitude and longitude', 'longlat', 'ed50', [-17, 26, 49, 85]),
   { epsg: 3857, name: 'Web Mercator', definition: 'EPSG:3857', area: WORLD },
 ];
 
+/** Other codes for the same grids: with heights, or with the axes listed the other way round. */
+const SAME_AS: Record<number, number> = {
+  4937: 4258,
+  4979: 4326,
+  5698: 2154,
+  7405: 27700,
+  7415: 28992,
+  9793: 2154,
+  9794: 2154,
+  ...Object.fromEntries(range(28, 37).map((zone) => [3012 + zone, 25800 + zone])),
+};
+
 export function gridOf(epsg: number | null | undefined): Grid | undefined {
-  return GRIDS.find((each) => each.epsg === epsg);
+  const code = SAME_AS[epsg ?? 0] ?? epsg;
+  return GRIDS.find((each) => each.epsg === code);
 }
 
 export const isInDegrees = ({ definition }: Grid): boolean => definition.includes('longlat');
 
+const NICKNAMES: Record<number, string> = {
+  27700: 'OSGB36 BNG',
+  2157: 'ITM',
+  2180: 'PUWG 1992',
+  28992: 'Amersfoort',
+};
+
 export function searchGrids(query: string): Grid[] {
-  const words = query.toLowerCase().replace('epsg:', '').split(/\s+/);
+  const words = normaliseName(query)
+    .replace(/epsg:?/, '')
+    .split(' ');
   return GRIDS.filter(({ epsg, name }) =>
-    words.every((word) => `${name} ${epsg}`.toLowerCase().includes(word)),
+    words.every((word) => normaliseName(`${name} ${epsg} ${NICKNAMES[epsg] ?? ''}`).includes(word)),
   );
 }
 
@@ -156,6 +206,14 @@ function unprojector(from: InstanceType<typeof proj4.Proj>): Unproject {
 
 export function fromGrid({ definition }: Grid): Unproject {
   return definition === WGS84.definition ? fromLonLat : unprojector(new proj4.Proj(definition));
+}
+
+/** The grids in which these coordinates lie within reach of a place. Datums a few hundred metres apart all do. */
+export function gridsNear(coordinates: readonly number[], place: Position, reachM: number): Grid[] {
+  return GRIDS.filter(({ area }) => isWithin(place, area)).filter((each) => {
+    const position = fromGrid(each)(coordinates);
+    return isWithin(position, each.area) && distanceM(position, place) <= reachM;
+  });
 }
 
 /** Null for a .prj that cannot be read, or whose datum cannot be shifted. */

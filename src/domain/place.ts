@@ -39,6 +39,11 @@ export function formatSource({ source, accuracyM }: Place): string {
   return source === 'gps' && accuracyM !== null ? `GPS ±${Math.round(accuracyM)} m` : source;
 }
 
+/** `56.25°N, 3.50°W`: enough to tell the right hill from the wrong country. */
+export function formatRoughly({ lat, lon }: Position): string {
+  return `${Math.abs(lat).toFixed(2)}°${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(2)}°${lon < 0 ? 'W' : 'E'}`;
+}
+
 export const DISTANCE_RULE = { min: 0, max: MAX_DISTANCE_M, message: 'Distance must be from 0 to 20,000 m.' };
 
 export const coordinatesSchema = z.object({

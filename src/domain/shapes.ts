@@ -3,7 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Geometry, MultiPolygon } from 'geojson';
 import clipping from 'polygon-clipping';
 
-import { fromLonLat, positionAt, toLonLat, type Position } from './geo';
+import { distanceM, fromLonLat, positionAt, toLonLat, type Bounds, type Position } from './geo';
 
 /** Any piece of ground. */
 export type Area = MultiPolygon;
@@ -12,10 +12,32 @@ export type Shape = Exclude<Geometry, { type: 'GeometryCollection' }>;
 type Rings = clipping.MultiPolygon;
 const toArea = (coordinates: number[][][][]): Area => ({ type: 'MultiPolygon', coordinates });
 
-export function positionsOf({ coordinates }: Shape): Position[] {
-  const flatten = (part: unknown[]): Position[] =>
-    typeof part[0] === 'number' ? [fromLonLat(part as number[])] : (part as unknown[][]).flatMap(flatten);
-  return flatten(coordinates);
+/** Its rings or lines. Points count as one line. */
+export function linesOf(shape: Shape): number[][][] {
+  if (shape.type === 'Point') return [[shape.coordinates]];
+  if (shape.type === 'MultiPoint' || shape.type === 'LineString') return [shape.coordinates];
+  return shape.type === 'MultiPolygon' ? shape.coordinates.flat() : shape.coordinates;
+}
+
+export const positionsOf = (shape: Shape): Position[] => linesOf(shape).flat().map(fromLonLat);
+
+export function boundsOf(shapes: readonly Shape[]): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lon, lat } of shapes.flatMap(positionsOf)) {
+    west = Math.min(west, lon);
+    south = Math.min(south, lat);
+    east = Math.max(east, lon);
+    north = Math.max(north, lat);
+  }
+  return [west, south, east, north];
+}
+
+/** Zero within them. */
+export function distanceToBoundsM(from: Position, [west, south, east, north]: Bounds): number {
+  return distanceM(from, {
+    lon: Math.max(west, Math.min(east, from.lon)),
+    lat: Math.max(south, Math.min(north, from.lat)),
+  });
 }
 
 export const isArea = ({ type }: Shape): boolean => type.endsWith('Polygon');

@@ -1,5 +1,5 @@
 import { distanceM, type Position } from './geo';
-import { positionsOf, sector, unionOf, type Area, type Shape } from './shapes';
+import { boundsOf, sector, unionOf, type Area, type Shape } from './shapes';
 import type { VantagePoint } from './vantagePoint';
 
 export interface SiteTurbine extends Position {
@@ -31,6 +31,10 @@ export type AnalysisArea = { bufferM: number } | { layerId: string };
 
 export const DEFAULT_BUFFER_M = 500;
 export const MAX_TURBINES = 2000;
+/** Further than this from the rest of a project, a position is probably a mistake. */
+export const FAR_M = 50_000;
+/** No two turbines stand this close, and no grid is out by more. */
+const SAME_TURBINE_M = 20;
 
 /** Null when none is chosen, or when what it rests on is gone. */
 export function analysisAreaOf(
@@ -51,10 +55,25 @@ export function nearestTurbine(
     .sort((a, b) => a.distanceM - b.distanceM)[0];
 }
 
+/** Those that the project does not have yet, so that a layout imported twice counts once. */
+export function newTurbines(incoming: readonly SiteTurbine[], present: readonly Position[]): SiteTurbine[] {
+  const isSame = (a: Position, b: Position): boolean =>
+    Math.abs(a.lat - b.lat) < 0.001 && distanceM(a, b) < SAME_TURBINE_M;
+  return incoming.filter((turbine) => !present.some((other) => isSame(turbine, other)));
+}
+
 /** What "zoom to the site" shows. Other layers may cover a county, so they count only when alone. */
 export function extentOf({ turbines, layers, vantagePoints }: Site): Position[] {
   const outline = (some: SiteLayer[]): Position[] =>
-    some.flatMap(({ features }) => features.flatMap(({ shape }) => positionsOf(shape)));
+    some
+      .filter(({ features }) => features.length > 0)
+      .flatMap(({ features }) => {
+        const [west, south, east, north] = boundsOf(features.map(({ shape }) => shape));
+        return [
+          { lon: west, lat: south },
+          { lon: east, lat: north },
+        ];
+      });
   const core = [...turbines, ...vantagePoints, ...outline(layers.filter(({ kind }) => kind !== 'other'))];
   return core.length > 0 ? core : outline(layers);
 }

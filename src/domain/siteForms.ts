@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Position } from './geo';
 import { numberField, numberText, optionalNumberField } from './numbers';
 import type { Area } from './shapes';
+import { LAYER_KINDS } from './site';
 import { arcKm2, isArc, type Arc, type Viewshed } from './vantagePoint';
 
 const DEFAULT_ARC: Arc = { bearingDeg: 0, widthDeg: 180, reachM: 2000, visibleKm2: null };
@@ -11,6 +12,12 @@ export const landmarkSchema = z.object({
   name: z.string().trim().min(1, 'Give it a name.'),
   position: z.custom<Position | null>().pipe(z.custom<Position>(Boolean, 'Give it a position.')),
 });
+
+export const turbineSchema = landmarkSchema.extend({
+  rotorDiameterM: optionalNumberField({ min: 1, max: 500, message: 'Give 1 to 500 m, or leave it blank.' }),
+});
+
+export const layerSchema = z.object({ name: landmarkSchema.shape.name, kind: z.enum(LAYER_KINDS) });
 
 export const vantagePointSchema = landmarkSchema
   .extend({

@@ -1,14 +1,21 @@
-const SLICE = 500;
+import { reach, type Progress } from './progress';
+
+const SLICE_MS = 30;
 
 /** A long loop that lets the screen draw between slices. */
 export async function mapInSlices<Item, Result>(
   items: readonly Item[],
   convert: (item: Item) => Result,
+  { signal, onProgress = () => undefined }: Progress = {},
 ): Promise<Result[]> {
   const results: Result[] = [];
-  for (let start = 0; start < items.length; start += SLICE) {
-    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
-    results.push(...items.slice(start, start + SLICE).map(convert));
+  let sliceEnd = Date.now() + SLICE_MS;
+  for (const item of items) {
+    if (Date.now() > sliceEnd) {
+      await reach({ signal, onProgress }, results.length / items.length);
+      sliceEnd = Date.now() + SLICE_MS;
+    }
+    results.push(convert(item));
   }
   return results;
 }

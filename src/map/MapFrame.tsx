@@ -71,6 +71,11 @@ export function MapFrame({
           onSettle={setCamera}
         />
       </MapGuard>
+      {camera.zoom < (backdrop.fromZoom ?? -Infinity) && (
+        <Text variant="caption" style={styles.tooFar}>
+          Zoom in to see the basemap
+        </Text>
+      )}
       <View style={[styles.foot, { bottom: insetBottom + space.xs }]}>
         <View style={[styles.scale, { width: scaleM / perPixel }]}>
           <Text variant="caption" numberOfLines={1} allowFontScaling={false}>
@@ -120,6 +125,14 @@ const useStyles = themedStyles((theme) => ({
     borderBottomWidth: 3,
     borderColor: theme.ink,
     backgroundColor: `${theme.surface}cc`,
+  },
+  tooFar: {
+    position: 'absolute',
+    top: space.xs,
+    alignSelf: 'center',
+    paddingHorizontal: space.sm,
+    backgroundColor: theme.warningGround,
+    pointerEvents: 'none',
   },
   credit: {
     flexShrink: 1,

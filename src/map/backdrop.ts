@@ -11,6 +11,8 @@ export interface Backdrop {
   style: StyleSpecification;
   vectorLayers: string[] | null;
   credit: string;
+  /** Zoomed out further than this, a basemap has no level to show. */
+  fromZoom?: number;
 }
 
 const OPENSTREETMAP = {
@@ -37,7 +39,14 @@ export function backdropOf(
     const style = styleOf(
       vectorLayers ? { type: 'vector', ...source } : { type: 'raster', tileSize: 256, ...source },
     );
-    return { key: id, style, vectorLayers, credit: attribution };
+    // The map counts levels in tiles of 512 pixels, and rounds to the nearest for a raster.
+    return {
+      key: id,
+      style,
+      vectorLayers,
+      credit: attribution,
+      fromZoom: vectorLayers ? minZoom : minZoom - 1.5,
+    };
   }
   if (!onlineTiles) return { key: 'none', style: styleOf(), vectorLayers: [], credit: '' };
   const { address, credit } = tileAddress ? { address: tileAddress, credit: tileCredit } : OPENSTREETMAP;

@@ -16,19 +16,19 @@ function vectorLayers(name: string, dark: boolean): MapLayer[] {
     {
       ...of('areas'),
       type: 'fill',
-      filter: ['==', '$type', 'Polygon'],
+      filter: ['==', ['geometry-type'], 'Polygon'],
       paint: { 'fill-color': colour, 'fill-opacity': 0.25 },
     },
     {
       ...of('lines'),
       type: 'line',
-      filter: ['!=', '$type', 'Point'],
+      filter: ['!=', ['geometry-type'], 'Point'],
       paint: { 'line-color': colour, 'line-width': 1.25 },
     },
     {
       ...of('points'),
       type: 'circle',
-      filter: ['==', '$type', 'Point'],
+      filter: ['==', ['geometry-type'], 'Point'],
       paint: { 'circle-color': colour, 'circle-radius': 3.5 },
     },
   ];

@@ -1,8 +1,8 @@
 import type { Feature, FeatureCollection } from 'geojson';
 
-import type { Bounds, Position } from '../domain/geo';
+import { fromLonLat, type Bounds, type Position } from '../domain/geo';
 import type { Area, Shape } from '../domain/shapes';
-import { extentOf, type Site } from '../domain/site';
+import { extentOf, type Site, type SiteLayer } from '../domain/site';
 import { viewshedOf, type VantagePoint } from '../domain/vantagePoint';
 import { collection, line, point, trueRadius } from './features';
 import type { Scene } from './types';
@@ -12,6 +12,16 @@ const shaped = (kind: string, geometry: Shape): Feature => ({
   properties: { kind },
   geometry,
 });
+
+const MAX_NAMED_POINTS = 200;
+
+/** Masts, gates and nests have their names shown; a layer of every tree does not. */
+function namedPoints({ id, features }: SiteLayer): Scene['labels'] {
+  if (features.length > MAX_NAMED_POINTS) return [];
+  return features.flatMap(({ name, shape }, index) =>
+    name && shape.type === 'Point' ? { id: `${id}-${index}`, name, ...fromLonLat(shape.coordinates) } : [],
+  );
+}
 
 export function drawSite(
   site: Site,
@@ -33,7 +43,7 @@ export function drawSite(
       ...turbines,
       ...site.vantagePoints.map((each) => point(each, { id: each.id, kind: 'vantage' })),
     ]),
-    labels: [...site.vantagePoints, ...site.turbines],
+    labels: [...site.vantagePoints, ...site.turbines, ...site.layers.flatMap(namedPoints)],
     extent: extentOf(site),
   };
 }

@@ -1,6 +1,8 @@
 import { inkOf, markLayer, TRUE_RADIUS, type MapLayer, type SourceId } from './styling';
 
 const ROTOR_ZOOM = 13;
+/** Smaller from afar, where a whole wind farm must fit a phone. */
+const LANDMARK_SIZE = ['interpolate', ['linear'], ['zoom'], 10, 0.12, 13, 0.28];
 
 /** Each kind has its own dash or weight as well as its colour. */
 export function siteLayers(dark: boolean): MapLayer[] {
@@ -19,6 +21,7 @@ export function siteLayers(dark: boolean): MapLayer[] {
     filter: ['==', ['get', 'kind'], kind],
     paint: { 'line-color': colour, 'line-width': width, ...(dash && { 'line-dasharray': dash }) },
   });
+  const landmarks = markLayer('landmarks', 'site', ['get', 'kind'], ['has', 'id']);
   return [
     {
       id: 'viewshed',
@@ -37,7 +40,7 @@ export function siteLayers(dark: boolean): MapLayer[] {
       id: 'layer-points',
       source: 'site',
       type: 'circle',
-      filter: ['all', ['==', '$type', 'Point'], ['!has', 'id']],
+      filter: ['all', ['==', ['geometry-type'], 'Point'], ['!', ['has', 'id']]],
       paint: {
         'circle-color': grey,
         'circle-radius': 4.5,
@@ -59,6 +62,6 @@ export function siteLayers(dark: boolean): MapLayer[] {
         'circle-stroke-width': 1,
       },
     },
-    markLayer('landmarks', 'site', ['get', 'kind'], ['has', 'id']),
+    { ...landmarks, layout: { ...landmarks.layout, 'icon-size': LANDMARK_SIZE } } as MapLayer,
   ];
 }

@@ -43,4 +43,4 @@ export interface CanvasProps {
 /** A tap counts for a feature this near. */
 export const REACH_PX = 22;
 /** From a landmark's middle down to its name. */
-export const LABEL_DROP_PX = 14;
+export const LABEL_DROP_PX = 10;

@@ -7,6 +7,7 @@ import { aFile, nodeFiles, scratchFolders } from '../testing/nodeFiles';
 import { describeSamples, readSample } from '../testing/samples';
 import { anMbtiles, aPmtiles } from '../testing/siteFiles';
 import { deleteBasemap, importBasemap } from './basemaps';
+import { withSqlFile } from './incoming';
 
 const newFolder = scratchFolders();
 
@@ -48,7 +49,6 @@ test.each([
     () => Buffer.from(anMbtiles().toString('latin1').replaceAll('tiles', 'birds'), 'latin1'),
     /not MBTiles/,
   ],
-  ['with a zoom that is no number', () => anMbtiles({ maxzoom: 'high' }), /maxzoom is not a number/],
   ['with impossible bounds', () => anMbtiles({ bounds: '1,2,3' }), /impossible bounds/],
 ])('I4: a map file %s is refused, and the good one stays', async (_how, contents, cause) => {
   const { db, bring, stored } = await device();
@@ -56,6 +56,17 @@ test.each([
   await expect(bring(aFile('hill.mbtiles', contents()))).rejects.toThrow(cause);
   expect(await loadBasemaps(db, 'project')).toEqual([good]);
   expect(stored()).toEqual(['map-1.mbtiles']);
+});
+
+test('a phone’s map engine is left no wrong levels to read', async () => {
+  const { files, bring } = await device();
+  const basemap = await bring(
+    aFile('hill.mbtiles', anMbtiles({ name: 'hill', minzoom: 'low', maxzoom: '18' })),
+  );
+  expect(basemap).toMatchObject({ minZoom: 0, maxZoom: 0 });
+  expect(
+    await withSqlFile(files, basemap.filePath, (file) => file.query('select name from metadata', [])),
+  ).toEqual([['name']]);
 });
 
 test('a large file is read in pieces, can be cancelled, and past the limit is refused from its header', async () => {

@@ -1,7 +1,7 @@
-import type { Basemap } from '../domain/basemap';
-import type { FileStore, PickedFile } from '../domain/platform';
+import type { Basemap, TileSet } from '../domain/basemap';
+import type { FileStore, PickedFile, SqlConnection } from '../domain/platform';
 import type { Progress } from '../domain/progress';
-import { describeMbtiles } from '../formats/basemap/mbtiles';
+import { describeMbtiles, dropStatedLevels } from '../formats/basemap/mbtiles';
 import { damaged } from '../formats/basemap/metadata';
 import { describePmtiles } from '../formats/basemap/pmtiles';
 import { stemOf } from '../formats/fileName';
@@ -14,6 +14,12 @@ import { writeFile } from './writeFile';
 export const basemapFolder = (projectId: string): string => `basemaps/${projectId}`;
 
 export const isBasemap = ({ name }: PickedFile): boolean => /\.(mb|pm)tiles$/i.test(name);
+
+async function adoptMbtiles(copy: SqlConnection): Promise<TileSet> {
+  const tileSet = await describeMbtiles(copy);
+  await dropStatedLevels(copy);
+  return tileSet;
+}
 
 /** A file that fails a check, or a copy that is cancelled, leaves nothing behind. */
 export async function importBasemap(
@@ -33,7 +39,7 @@ export async function importBasemap(
   const filePath = `${basemapFolder(projectId)}/${id}.${sqlite ? 'mbtiles' : 'pmtiles'}`;
   try {
     await writeFile(files, filePath, piecesOf(file, request));
-    const tileSet = pmtiles ?? (await withSqlFile(files, filePath, describeMbtiles));
+    const tileSet = pmtiles ?? (await withSqlFile(files, filePath, adoptMbtiles));
     const basemap = {
       ...tileSet,
       id,

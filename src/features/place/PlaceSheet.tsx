@@ -14,10 +14,13 @@ import {
 import { formatInGrid, gridOf } from '../../domain/grids';
 import { coordinatesSchema, gridSchema, sightLineSchema } from '../../domain/place';
 import type { Project } from '../../domain/project';
+import { FAR_M } from '../../domain/site';
 import { PlacePicker } from '../../map/PlacePicker';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
+import { confirmDiscard } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
 import { FieldError, TextField } from '../../ui/TextField';
@@ -100,6 +103,19 @@ export function PlaceSheet({
     observer && `${formatLength(distanceM(observer, chosen))} at ${bearingDeg(observer, chosen)}°`,
   ];
 
+  const known = scene?.extent[0] ?? observer;
+  const awayM = chosen && known ? distanceM(chosen, known) : 0;
+
+  function switchTo(next: Method): void {
+    setOnMap(chosen ?? onMap);
+    setAttempted(false);
+    setMethod(next);
+  }
+
+  async function leave(): Promise<void> {
+    if (!Object.values(typed).some(Boolean) || (await confirmDiscard())) onClose();
+  }
+
   function apply(): void {
     if (!chosen) return setAttempted(true);
     onPlace(chosen);
@@ -109,10 +125,10 @@ export function PlaceSheet({
   return (
     <Sheet
       title={title}
-      onClose={onClose}
+      onClose={leave}
       footer={<Button large label="Place here" onPress={apply} style={layout.fill} />}
     >
-      <Choices hideLabel label="Way to place it" options={methods} value={method} onChange={setMethod} />
+      <Choices hideLabel label="Way to place it" options={methods} value={method} onChange={switchTo} />
       {method === 'Map' && (
         <View style={layout.inset}>
           {scene && <PlacePicker scene={scene} centre={onMap} observer={observer} onMove={setOnMap} />}
@@ -137,6 +153,9 @@ export function PlaceSheet({
       )}
       {method === 'Map' && attempted && !chosen && (
         <FieldError message="Drag the map until the cross is on the spot." />
+      )}
+      {awayM > FAR_M && (
+        <Notice message={`That is ${formatLength(awayM)} from the site. Check the digits and signs.`} />
       )}
       <Hint>{facts?.filter(Boolean).join(' · ') ?? hints[method]}</Hint>
     </Sheet>

@@ -24,7 +24,9 @@ export function AnalysisAreaSheet({
   onClose: () => void;
 }): ReactElement {
   const stored = project.analysisArea;
-  const [choice, setChoice] = useState(stored && 'layerId' in stored ? stored.layerId : 'buffer');
+  const [choice, setChoice] = useState(
+    site.layers.find(({ id }) => stored && 'layerId' in stored && id === stored.layerId)?.id ?? 'buffer',
+  );
   const save = useAction((db, analysisArea: AnalysisArea | null) =>
     changeProject(db, project.id, { analysisArea, updatedAt: now().at }),
   ).mutate;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useSettings } from '../../data/useSettings';
-import type { Basemap } from '../../domain/basemap';
+import { describeBasemap, type Basemap } from '../../domain/basemap';
+import { isWithin, type Position } from '../../domain/geo';
 import { formatBytes } from '../../domain/numbers';
 import { files } from '../../platform/files';
 import { showBasemap } from '../../store/basemaps';
@@ -11,49 +12,38 @@ import { deleteBasemap } from '../../transfer/basemaps';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { confirmDelete } from '../../ui/overlays';
 import { RadioRow } from '../../ui/RadioRow';
 import { Hint } from '../../ui/Text';
 
-function describe({
-  sizeBytes,
-  vectorLayers,
-  minZoom,
-  maxZoom,
-  bounds: [west, south, east, north],
-  attribution,
-}: Basemap): string {
-  const degrees = (value: number, [below, above]: string): string =>
-    `${Math.abs(value).toFixed(2)}°${value < 0 ? below : above}`;
-  return [
-    `${formatBytes(sizeBytes)} · ${vectorLayers ? 'vector' : 'raster'} · zoom ${minZoom}–${maxZoom}`,
-    `${degrees(south, 'SN')} to ${degrees(north, 'SN')}, ${degrees(west, 'WE')} to ${degrees(east, 'WE')}`,
-    attribution,
-  ]
-    .filter(Boolean)
-    .join('\n');
-}
-
-export function BasemapCard({
-  projectId,
-  basemaps,
-}: {
+interface Props {
   projectId: string;
   basemaps: Basemap[];
-}): ReactElement {
+  landmarks: Position[];
+}
+
+export function BasemapCard({ projectId, basemaps, landmarks }: Props): ReactElement {
   const { onlineTiles } = useSettings();
   const show = useAction((db, id: string | null) => showBasemap(db, projectId, id)).mutate;
   const remove = useAction((db, basemap: Basemap) => deleteBasemap(db, files, basemap)).mutate;
   const { sqlBytes, anyBytes } = files.limits;
+  const inUse = basemaps.find(({ shown }) => shown);
+  const uncovered = inUse ? landmarks.filter((each) => !isWithin(each, inUse.bounds)).length : 0;
 
   return (
     <Card title="Basemap">
+      {uncovered > 0 && (
+        <Notice
+          message={`This basemap does not cover ${uncovered < landmarks.length ? 'all of ' : ''}the site.`}
+        />
+      )}
       {basemaps.map((basemap) => (
         <View key={basemap.id} style={layout.centredRow}>
           <View style={layout.fill}>
             <RadioRow
               label={basemap.name}
-              hint={describe(basemap)}
+              hint={describeBasemap(basemap)}
               selected={basemap.shown}
               onPress={() => show(basemap.id)}
             />
@@ -73,7 +63,7 @@ export function BasemapCard({
         <RadioRow
           label={onlineTiles ? 'Online map' : 'Plain grid'}
           hint={onlineTiles ? 'Needs a signal' : undefined}
-          selected={!basemaps.some(({ shown }) => shown)}
+          selected={!inUse}
           onPress={() => show(null)}
         />
       )}

@@ -11,20 +11,23 @@ import { space } from '../../ui/theme';
 
 interface Props {
   epsg: number | undefined;
+  /** Listed first. */
+  likely?: Grid[];
   offers?: (grid: Grid) => boolean;
   onPick: (grid: Grid) => void;
   onClose: () => void;
 }
 
-export function GridSheet({ epsg, offers = () => true, onPick, onClose }: Props): ReactElement {
+export function GridSheet({ epsg, likely = [], offers = () => true, onPick, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
+  const found = searchGrids(query).filter(offers);
   return (
     <Sheet title="Which grid?" scroll={false} onClose={onClose}>
       <View style={{ paddingHorizontal: space.md }}>
         <TextField label="Name or EPSG code" autoCorrect={false} value={query} onChangeText={setQuery} />
       </View>
       <FlatList
-        data={searchGrids(query).filter(offers)}
+        data={[...new Set([...likely.filter((grid) => found.includes(grid)), ...found])]}
         keyExtractor={(grid) => String(grid.epsg)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.list}
@@ -38,6 +41,7 @@ export function GridSheet({ epsg, offers = () => true, onPick, onClose }: Props)
           <RadioRow
             label={item.name}
             detail={`EPSG:${item.epsg}`}
+            hint={likely.includes(item) ? 'Lands near the project' : undefined}
             selected={item.epsg === epsg}
             onPress={() => {
               onPick(item);

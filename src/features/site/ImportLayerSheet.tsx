@@ -2,35 +2,23 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
 import { countOf } from '../../domain/numbers';
+import { formatRoughly } from '../../domain/place';
 import type { PickedFile } from '../../domain/platform';
 import type { Project } from '../../domain/project';
-import { isArea } from '../../domain/shapes';
-import { LAYER_KINDS, MAX_TURBINES, type Site } from '../../domain/site';
+import type { Site } from '../../domain/site';
 import { stemOf } from '../../formats/fileName';
 import { newId, now } from '../../platform/device';
 import { addLayer, importTurbines } from '../../store/site';
-import type { LayerPlan } from '../../transfer/layerPlan';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { layout } from '../../ui/layout';
-import { showToast } from '../../ui/overlays';
+import { choose, showToast } from '../../ui/overlays';
 import { SwitchRow } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Hint } from '../../ui/Text';
-import { KIND_NAMES } from './kindNames';
+import { KIND_NAMES, kindsFor, likeliestKind, type Kind } from './kinds';
 import { LayerPreview } from './LayerPreview';
 import { useLayerPlan } from './useLayerPlan';
-
-type Kind = keyof typeof KIND_NAMES;
-
-/** The likeliest first. */
-function kindsFor({ turbines, features }: LayerPlan): Kind[] {
-  const others = features.some(({ shape }) => isArea(shape))
-    ? LAYER_KINDS
-    : (['route', 'boundary', 'other'] as const);
-  if (turbines.length === 0) return [...others];
-  return turbines.length > MAX_TURBINES ? ['other', 'route', 'boundary'] : ['turbines', ...others];
-}
 
 interface Props {
   file: PickedFile;
@@ -39,79 +27,85 @@ interface Props {
   onClose: () => void;
 }
 
-export function ImportLayerSheet({ file, project, site: opened, onClose }: Props): ReactElement {
-  const [site] = useState(opened);
+export function ImportLayerSheet({ file, project, site, onClose }: Props): ReactElement {
   const layer = useLayerPlan(file, project.id, site);
-  const { plan, entries, reading } = layer;
-  const [chosenKind, setKind] = useState<Kind>();
-  const [replace, setReplace] = useState(false);
+  const { plan, entries, entry, parts, part } = layer;
+  const key = `${entry}/${part}`;
+  const name = part || stemOf(entries.length > 1 ? entry : file.name);
+  const hasSeveral = entries.length > 1 || parts.length > 1;
+  const [chosenKinds, setKinds] = useState<Record<string, Kind>>({});
+  const [imported, setImported] = useState<string[]>([]);
   const [useSize, setUseSize] = useState(project.hubHeightM === null && project.rotorDiameterM === null);
-  const kinds = plan ? kindsFor(plan) : [];
-  const kind = kinds.find((each) => each === chosenKind) ?? kinds[0];
-  const name = stemOf(entries.length > 1 ? (reading.entry ?? entries[0] ?? '') : file.name);
+  const kind = plan && (chosenKinds[key] ?? likeliestKind(plan, name));
+  const done = imported.includes(key);
 
-  const preview = useMemo(() => {
+  const added = useMemo(() => {
     if (!plan || !kind) return null;
     const own = () => ({ id: newId(), projectId: project.id });
     const turbines = kind === 'turbines' ? plan.turbines.map((turbine) => ({ ...turbine, ...own() })) : [];
     const layers = kind === 'turbines' ? [] : [{ ...own(), name, kind, features: plan.features }];
-    const kept = replace && kind === 'turbines' ? [] : site.turbines;
-    return {
-      added: { turbines, layers, vantagePoints: [] },
-      whole: { ...site, turbines: [...turbines, ...kept], layers: [...site.layers, ...layers] },
-    };
-  }, [plan, kind, name, replace, site, project.id]);
+    return { turbines, layers, vantagePoints: [] };
+  }, [plan, kind, name, project.id]);
 
-  const store = useAction(async (db, { turbines, layers: [added] }: Site) => {
-    if (added) await addLayer(db, added);
-    else
-      await importTurbines(
-        db,
-        { projectId: project.id, turbines, replace, size: useSize ? (plan?.commonSize ?? null) : null },
-        now().at,
-      );
-    showToast(`${added ? name : countOf(turbines.length, 'turbine')} imported`);
-    // A zip may hold more that is wanted.
-    if (entries.length === 1) onClose();
+  const store = useAction(async (db, { turbines, layers: [first], replace }: Site & { replace: boolean }) => {
+    if (first) {
+      await addLayer(db, first);
+      showToast(`${name} imported`);
+    } else {
+      const size = useSize ? (plan?.commonSize ?? null) : null;
+      const count = await importTurbines(db, { projectId: project.id, turbines, replace, size }, now().at);
+      const known = turbines.length - count;
+      showToast(`${countOf(count, 'turbine')} imported${known > 0 ? `; ${known} already here` : ''}`);
+    }
+    setImported([...imported, key]);
+    if (!hasSeveral) onClose();
   });
-  const done = store.isSuccess && store.variables === preview?.added;
-  const leftOut = plan?.features.filter(({ shape }) => !shape.type.endsWith('Point')).length ?? 0;
+
+  async function take(what: Site): Promise<void> {
+    const answer =
+      kind === 'turbines' && site.turbines.length > 0
+        ? await choose({
+            title: `The project has ${countOf(site.turbines.length, 'turbine')} already`,
+            choices: [
+              { label: 'Replace the layout', value: 'replace' },
+              { label: 'Add to it', value: 'add' },
+            ],
+          })
+        : 'add';
+    if (answer) store.mutate({ ...what, replace: answer === 'replace' });
+  }
+
+  const button =
+    done && hasSeveral ? (
+      <Button large kind="outline" label="Done" onPress={onClose} style={layout.fill} />
+    ) : (
+      added && (
+        <Button
+          large
+          label="Import"
+          disabled={layer.busy || store.isPending}
+          onPress={() => take(added)}
+          style={layout.fill}
+        />
+      )
+    );
 
   return (
-    <Sheet
-      title={file.name}
-      onClose={onClose}
-      footer={
-        preview && (
-          <Button
-            large
-            label="Import"
-            disabled={layer.busy || store.isPending || done}
-            onPress={() => store.mutate(preview.added)}
-            style={layout.fill}
-          />
-        )
-      }
-    >
-      <LayerPreview project={project} layer={layer} preview={preview}>
+    <Sheet title={file.name} onClose={onClose} footer={button}>
+      <LayerPreview project={project} site={site} layer={layer} added={added} done={done}>
         {plan && (
-          <Choices
-            label="What is this layer?"
-            options={kinds}
-            nameOf={(each) => KIND_NAMES[each]}
-            value={kind}
-            onChange={setKind}
-          />
-        )}
-        {plan && (
-          <Hint>
-            {kind === 'turbines'
-              ? countOf(plan.turbines.length, 'turbine')
-              : countOf(plan.features.length, 'feature')}
-            {kind === 'turbines' &&
-              leftOut > 0 &&
-              `. Import the file again for its ${countOf(leftOut, 'other shape')}.`}
-          </Hint>
+          <>
+            <Hint>
+              {`${kind === 'turbines' ? countOf(plan.turbines.length, 'turbine') : countOf(plan.features.length, 'feature')} around ${formatRoughly(plan.middle)}`}
+            </Hint>
+            <Choices
+              label="What is this layer?"
+              options={kindsFor(plan)}
+              nameOf={(each) => KIND_NAMES[each]}
+              value={kind}
+              onChange={(each) => setKinds({ ...chosenKinds, [key]: each })}
+            />
+          </>
         )}
         {kind === 'turbines' && plan?.commonSize && (
           <SwitchRow
@@ -119,14 +113,6 @@ export function ImportLayerSheet({ file, project, site: opened, onClose }: Props
             detail={`Hub ${plan.commonSize.hubHeightM} m and rotor ${plan.commonSize.rotorDiameterM} m, for the project`}
             value={useSize}
             onChange={setUseSize}
-          />
-        )}
-        {kind === 'turbines' && site.turbines.length > 0 && (
-          <SwitchRow
-            label="Replace the layout"
-            detail={`Removes the ${countOf(site.turbines.length, 'turbine')} here now`}
-            value={replace}
-            onChange={setReplace}
           />
         )}
       </LayerPreview>

@@ -47,8 +47,8 @@ export function ImportViewshedSheet({ file, project, site, onPick, onClose }: Pr
         features: [{ name: '', shape: viewshed }],
       },
     ];
-    return { viewshed, added: { turbines: [], vantagePoints: [], layers }, whole: { ...site, layers } };
-  }, [polygons, part, site]);
+    return { viewshed, added: { turbines: [], vantagePoints: [], layers } };
+  }, [polygons, part]);
 
   function pick(viewshed: Area): void {
     onPick(viewshed);
@@ -71,7 +71,7 @@ export function ImportViewshedSheet({ file, project, site, onPick, onClose }: Pr
         )
       }
     >
-      <LayerPreview project={project} layer={layer} preview={preview}>
+      <LayerPreview project={project} site={site} layer={layer} added={preview?.added ?? null}>
         {polygons?.length === 0 && (
           <Notice kind="error" message="A viewshed needs polygons, and this file has none." />
         )}

@@ -17,22 +17,32 @@ import type { LayerReading } from './useLayerPlan';
 
 interface Props {
   project: Project;
+  site: Site;
   layer: LayerReading;
-  /** What would be imported, and the site as it would then be. */
-  preview: { added: Site; whole: Site } | null;
+  /** What would be imported. */
+  added: Site | null;
+  /** It is part of the site now. */
+  done?: boolean;
   children?: ReactNode;
 }
 
 /** The file on the map, what is doubtful about it, and the choices that could put it right. */
-export function LayerPreview({ project, layer, preview, children }: Props): ReactElement {
-  const { entries, asks, plan, fault, busy, reading, change } = layer;
+export function LayerPreview({ project, site, layer, added, done, children }: Props): ReactElement {
+  const { entries, parts, plan, fault, busy, percent, reading, change } = layer;
+  const asks = done ? {} : layer.asks;
   const [choosingGrid, setChoosingGrid] = useState(false);
   const backdrop = useScene(project)?.backdrop;
-  const drawn = useMemo(
-    () =>
-      preview && { ...drawSite(preview.whole, project.rotorDiameterM, null), focus: extentOf(preview.added) },
-    [preview, project.rotorDiameterM],
-  );
+  const drawn = useMemo(() => {
+    if (!added) return null;
+    const whole = done
+      ? site
+      : {
+          ...site,
+          turbines: [...added.turbines, ...site.turbines],
+          layers: [...site.layers, ...added.layers],
+        };
+    return { ...drawSite(whole, project.rotorDiameterM, null), focus: extentOf(added) };
+  }, [site, added, done, project.rotorDiameterM]);
   const needsAnswer = asks.grid && reading.epsg === undefined;
 
   return (
@@ -42,15 +52,21 @@ export function LayerPreview({ project, layer, preview, children }: Props): Reac
           label="Layer in this zip"
           options={entries}
           nameOf={stemOf}
-          value={reading.entry ?? entries[0]}
+          value={reading.entry ?? layer.entry}
           onChange={(entry) => change({ entry })}
         />
       )}
-      {busy && !plan && <Notice kind="info" message="Reading the file…" />}
+      {parts.length > 1 && (
+        <Choices
+          label="Part of this file"
+          options={parts}
+          value={reading.part ?? layer.part}
+          onChange={(part) => change({ part })}
+        />
+      )}
+      {busy && (!plan || percent > 0) && <Notice kind="info" message={`Reading the file… ${percent}%`} />}
       {fault && !busy && <Notice kind={needsAnswer ? 'warning' : 'error'} message={fault} />}
-      {plan?.warnings.map((message) => (
-        <Notice key={message} message={message} />
-      ))}
+      {!done && plan?.warnings.map((message) => <Notice key={message} message={message} />)}
       {asks.grid && (
         <Row
           label="Grid"
@@ -63,7 +79,11 @@ export function LayerPreview({ project, layer, preview, children }: Props): Reac
           <FittedMap scene={{ ...drawn, backdrop }} focus={drawn.focus} />
         </View>
       )}
-      {children}
+      {done ? (
+        <Notice kind="info" message="This one is on the site now. Choose another above, or finish." />
+      ) : (
+        children
+      )}
       {asks.swap && (
         <SwitchRow
           label="Swap coordinates"
@@ -78,6 +98,7 @@ export function LayerPreview({ project, layer, preview, children }: Props): Reac
       {choosingGrid && (
         <GridSheet
           epsg={reading.epsg}
+          likely={layer.likelyGrids}
           onPick={({ epsg }) => change({ epsg })}
           onClose={() => setChoosingGrid(false)}
         />

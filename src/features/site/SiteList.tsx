@@ -1,32 +1,32 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import type { Basemap } from '../../domain/basemap';
 import { gridOf, isInDegrees, WGS84 } from '../../domain/grids';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
-import type { Site } from '../../domain/site';
+import type { Site, SiteLayer } from '../../domain/site';
 import { describeViewshed } from '../../domain/vantagePoint';
 import { now } from '../../platform/device';
 import { changeProject } from '../../store/projects';
-import { deleteLayer } from '../../store/site';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
-import { confirmDelete } from '../../ui/overlays';
 import { Row } from '../../ui/Row';
-import { Hint, Text } from '../../ui/Text';
+import { Hint } from '../../ui/Text';
 import { AnalysisAreaSheet } from './AnalysisAreaSheet';
 import { BasemapCard } from './BasemapCard';
 import { GridSheet } from './GridSheet';
-import { KIND_NAMES } from './kindNames';
+import { KIND_NAMES } from './kinds';
+import { LayerSheet } from './LayerSheet';
 
 const FIRST_TURBINES = 12;
 
-function describeArea({ analysisArea: area }: Project, { layers }: Site): string {
-  if (area && 'bufferM' in area) return `${area.bufferM} m around the turbines`;
+function describeArea({ analysisArea: area }: Project, { layers, turbines }: Site): string {
+  if (area && 'bufferM' in area)
+    return `${area.bufferM} m around the turbines${turbines.length > 0 ? '' : ', once there are some'}`;
   return (
     layers.find(({ id }) => id === area?.layerId)?.name ??
     'None. A 500 m buffer around the turbines is usual.'
@@ -42,16 +42,15 @@ interface Props {
 
 export function SiteList({ project, site, basemaps, onOpen }: Props): ReactElement {
   const { turbines, vantagePoints, layers } = site;
-  const [sheet, setSheet] = useState<'area' | 'grid' | null>(null);
+  const [sheet, setSheet] = useState<'area' | 'grid' | SiteLayer | null>(null);
   const [allTurbines, setAllTurbines] = useState(false);
-  const removeLayer = useAction(deleteLayer).mutate;
   const setGrid = useAction((db, gridEpsg: number | null) =>
     changeProject(db, project.id, { gridEpsg, updatedAt: now().at }),
   ).mutate;
   const grid = gridOf(project.gridEpsg) ?? WGS84;
 
   return (
-    <ScrollView contentContainerStyle={layout.list}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.list}>
       <Card title={turbines.length > 0 ? countOf(turbines.length, 'turbine') : 'Turbines'}>
         {turbines.length === 0 && (
           <Hint>
@@ -77,29 +76,26 @@ export function SiteList({ project, site, basemaps, onOpen }: Props): ReactEleme
       )}
       {layers.length > 0 && (
         <Card title="Layers">
-          {layers.map(({ id, name, kind, features }) => (
-            <View key={id} style={layout.centredRow}>
-              <View style={layout.fill}>
-                <Text variant="label">{name}</Text>
-                <Hint>{`${KIND_NAMES[kind]} · ${countOf(features.length, 'feature')}`}</Hint>
-              </View>
-              <IconButton
-                icon="trash"
-                tone="muted"
-                label={`Delete ${name}`}
-                onPress={async () => (await confirmDelete(name)) && removeLayer(id)}
-              />
-            </View>
+          {layers.map((layer) => (
+            <Row
+              key={layer.id}
+              label={layer.name}
+              detail={`${KIND_NAMES[layer.kind]} · ${countOf(layer.features.length, 'feature')}`}
+              onPress={() => setSheet(layer)}
+            />
           ))}
         </Card>
       )}
-      <BasemapCard projectId={project.id} basemaps={basemaps} />
+      <BasemapCard projectId={project.id} basemaps={basemaps} landmarks={[...turbines, ...vantagePoints]} />
       <Card>
         {turbines.length + layers.length > 0 && (
           <Row label="Analysis area" detail={describeArea(project, site)} onPress={() => setSheet('area')} />
         )}
         <Row label="Positions shown in" detail={grid.name} onPress={() => setSheet('grid')} />
       </Card>
+      {sheet && typeof sheet === 'object' && (
+        <LayerSheet layer={sheet} project={project} onClose={() => setSheet(null)} />
+      )}
       {sheet === 'area' && <AnalysisAreaSheet project={project} site={site} onClose={() => setSheet(null)} />}
       {sheet === 'grid' && (
         <GridSheet

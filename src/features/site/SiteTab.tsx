@@ -72,8 +72,11 @@ export function SiteTab({ project, frame }: { project: Project; frame: ScreenPro
     if (kind) setOpen({ kind, id: newId(), at: at && wrapPosition(at) });
   }
 
-  const show = (id: string): void =>
-    setOpen({ id, kind: site?.turbines.some((turbine) => turbine.id === id) ? 'turbine' : 'vantagePoint' });
+  function show(id: string): void {
+    if (site?.turbines.some((each) => each.id === id)) setOpen({ id, kind: 'turbine' });
+    if (site?.vantagePoints.some((each) => each.id === id)) setOpen({ id, kind: 'vantagePoint' });
+  }
+
   const LandmarkSheet = open && SHEETS[open.kind];
 
   return (

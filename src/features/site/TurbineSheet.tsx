@@ -2,12 +2,14 @@ import { useState, type ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
 import type { Position } from '../../domain/geo';
+import { numberText } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { nextName, type Site } from '../../domain/site';
-import { landmarkSchema } from '../../domain/siteForms';
+import { turbineSchema } from '../../domain/siteForms';
 import { deleteTurbine, saveTurbine } from '../../store/site';
 import { FormSheet } from '../../ui/FormSheet';
 import { confirmDelete } from '../../ui/overlays';
+import { NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { LandmarkFields } from './LandmarkFields';
 
@@ -26,13 +28,14 @@ export function TurbineSheet({ id, at, project, site, onClose }: LandmarkProps):
   const save = useAction(saveTurbine).mutate;
   const remove = useAction(deleteTurbine).mutate;
   const form = useSchemaForm(
-    landmarkSchema,
-    { name: turbine?.name ?? nextName('T', site.turbines), position: turbine ?? at ?? null },
-    ({ name, position: { lat, lon } }) =>
-      save(
-        { id, projectId: project.id, rotorDiameterM: turbine?.rotorDiameterM ?? null, name, lat, lon },
-        { onSuccess: onClose },
-      ),
+    turbineSchema,
+    {
+      name: turbine?.name ?? nextName('T', site.turbines),
+      position: turbine ?? at ?? null,
+      rotorDiameterM: numberText(turbine?.rotorDiameterM ?? null),
+    },
+    ({ position: { lat, lon }, ...details }) =>
+      save({ id, projectId: project.id, ...details, lat, lon }, { onSuccess: onClose }),
   );
 
   return (
@@ -45,6 +48,12 @@ export function TurbineSheet({ id, at, project, site, onClose }: LandmarkProps):
       onClose={onClose}
     >
       <LandmarkFields form={form} project={project} />
+      <NumberField
+        label="Rotor on the map (m)"
+        placeholder="the project’s diameter"
+        containerStyle={null}
+        {...form.field('rotorDiameterM')}
+      />
     </FormSheet>
   );
 }

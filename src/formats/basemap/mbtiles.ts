@@ -53,11 +53,6 @@ export async function describeMbtiles(file: SqlConnection): Promise<TileSet> {
       : damaged(error);
   });
   if (!ArrayBuffer.isView(tile)) throw new Error('The map file holds no tiles.');
-  // The phones' map engine parses these unguarded, and would take the app down.
-  for (const name of ['minzoom', 'maxzoom', 'scale']) {
-    if (metadata.has(name) && !/^\s*\d+(\.\d*)?\s*$/.test(String(metadata.get(name))))
-      throw new Error(`The map file’s ${name} is not a number. Export it again.`);
-  }
   const [left = 0, bottom = 0, right = 0, top = 0] = corners.map((value) => Number(value) / 2 ** minZoom);
   const [southWest, northEast] = [unproject(left, 1 - bottom), unproject(right, 1 - top)];
   const bounds = metadata.has('bounds')
@@ -69,4 +64,16 @@ export async function describeMbtiles(file: SqlConnection): Promise<TileSet> {
     attribution: plainCredit(metadata.get('attribution')),
     vectorLayers: isPicture(tile as Uint8Array) ? null : vectorLayersOf(parseJson(metadata.get('json'))),
   };
+}
+
+/**
+ * The phones' map engine trusts these rows: it goes blank past a last level that is not there, and takes the app
+ * down on one that is no number. Without them it looks at the tiles. For the app's own copy only.
+ */
+export async function dropStatedLevels(file: SqlConnection): Promise<void> {
+  await file
+    .exec("delete from metadata where name in ('minzoom', 'maxzoom', 'scale')")
+    .catch((error: Error) => {
+      throw damaged(error);
+    });
 }

@@ -1,3 +1,5 @@
+import type { Geometry } from 'geojson';
+
 import { parseDecimal } from '../../domain/numbers';
 
 const SEXAGESIMAL =
@@ -29,4 +31,43 @@ export function parseMetres(text: string, { mayBeDegrees }: { mayBeDegrees: bool
   if (mayBeDegrees && decimal !== null && Math.abs(decimal) <= 180) return decimal;
   const mark = /^-?[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/.exec(plain)?.[1];
   return mark ? parseDecimal(plain.replaceAll(mark, '')) : decimal;
+}
+
+const SQUARE_LETTERS = 'ABCDEFGHJKLMNOPQRSTUVWXYZ';
+
+/** `NO 07100 07700` or `NO071077`, as metres in the British National Grid. */
+export function parseGridReference(text: string): number[] | null {
+  const [, letters, digits = ''] =
+    /^([HNOST][A-HJ-Z])((?:\d\d){3,5})$/.exec(text.replace(/\s/g, '').toUpperCase()) ?? [];
+  const [east = '', north = east] = text.match(/\d+/g) ?? [];
+  if (!letters || east.length !== north.length) return null;
+  const [large = 0, small = 0] = [...letters].map((letter) => SQUARE_LETTERS.indexOf(letter));
+  const within = (part: string): number => Number(part.padEnd(5, '0'));
+  // Both letters run in rows of five from the north-west, and the origin is the corner of SV.
+  return [
+    ((large % 5) - 2) * 500_000 + (small % 5) * 100_000 + within(digits.slice(0, digits.length / 2)),
+    (3 - Math.floor(large / 5)) * 500_000 +
+      (4 - Math.floor(small / 5)) * 100_000 +
+      within(digits.slice(digits.length / 2)),
+  ];
+}
+
+const SHAPE_TYPES = ['Point', 'MultiPoint', 'LineString', 'MultiLineString', 'Polygon', 'MultiPolygon'];
+
+/** `POINT Z (-3.5 56.25 312)`, and the other simple shapes. */
+export function parseWellKnownText(text: string): Geometry | null {
+  const [, word = '', brackets = ''] = /^([a-z]+?)\s*Z?M?\s*(\(.*\))$/i.exec(text) ?? [];
+  const type = SHAPE_TYPES.find((each) => each.toUpperCase() === word.toUpperCase());
+  const json = brackets
+    .replace(/[^(),\s][^(),]*/g, (tuple) => JSON.stringify(tuple.trim().split(/\s+/).map(Number)))
+    .replaceAll('(', '[')
+    .replaceAll(')', ']');
+  try {
+    const members = JSON.parse(json) as unknown[][];
+    const coordinates =
+      type === 'Point' ? members[0] : type === 'MultiPoint' ? members.map((each) => each.flat()) : members;
+    return type ? ({ type, coordinates } as Geometry) : null;
+  } catch {
+    return null;
+  }
 }

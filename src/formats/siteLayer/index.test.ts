@@ -1,7 +1,7 @@
 import { distanceM, fromLonLat } from '../../domain/geo';
 import { describeSamples, readSample } from '../../testing/samples';
 import { aShapefile, BOUNDARY, LAYOUT, LAYOUT_CSV, layoutAs, zipped } from '../../testing/siteFiles';
-import { readSiteLayer, turbineSizeOf } from '.';
+import { layersIn, partsOf, readSiteLayer, turbineSizeOf } from '.';
 
 const read = (name, contents, options) => readSiteLayer(name, Buffer.from(contents), options);
 const only = (files) => Object.values(files)[0];
@@ -24,6 +24,32 @@ describe('the same layout', () => {
     ['layout.gpx', () => only(layoutAs('a.gpx'))],
     ['layout.geojson', () => only(layoutAs('a.geojson'))],
     ['with a crs.geojson', () => only(layoutAs('a.geojson', '-t_srs', 'EPSG:27700'))],
+    [
+      'with heights.geojson',
+      () =>
+        only(layoutAs('a.geojson', '-t_srs', 'EPSG:27700', '-dim', 'XYZ'))
+          .toString()
+          .replace('27700', '7405'),
+    ],
+    [
+      'multipoints with heights.zip',
+      () => zipped(layoutAs('a.shp', '-nlt', 'MULTIPOINT25D', '-lco', 'ENCODING=UTF-8')),
+    ],
+    ['from QGIS.kmz', () => only(layoutAs('a.kmz', '-f', 'LIBKML'))],
+    ['holding a KMZ.zip', () => zipped(layoutAs('a.kmz', '-f', 'LIBKML'))],
+    [
+      'with a prefix.kml',
+      () =>
+        only(layoutAs('a.kml', '-f', 'KML'))
+          .toString()
+          .replace(/<(\/?)(?=\w)/g, '<$1ns0:')
+          .replace('xmlns', 'xmlns:ns0'),
+    ],
+    [
+      '3D models.kml',
+      () =>
+        `<kml><!-- ${placemark('1,2')} -->${LAYOUT.map(({ name, lat, lon }) => `<Placemark><name>${name}</name><Model><Location><longitude>${lon}</longitude><latitude>${lat}</latitude></Location></Model></Placemark>`).join('')}</kml>`,
+    ],
     ['british.zip', () => zipped(aShapefile())],
     ['utm.zip', () => zipped(aShapefile(25830))],
     ['from a mac.zip', () => zipped({ ...aShapefile(), '__MACOSX/._layout.shp': Buffer.alloc(9) })],
@@ -35,6 +61,19 @@ describe('the same layout', () => {
       'a title, empty rows, tabs and upper case',
       `\ufeffLayout v3\r\n\r\n${LAYOUT_CSV.replace(/^.*/, (header) => header.toUpperCase()).replaceAll(',', '\t')}\t\t\n`,
     ],
+    ['a row of units', LAYOUT_CSV.replace('\n', '\n,[°],[°],m,m\n')],
+    ['rows not yet placed', `${LAYOUT_CSV}T4,tbc,tbc\nT5,0,0`],
+    ['west in the heading', LAYOUT_CSV.replace('Longitude', 'Longitude (°W)').replaceAll('-', '')],
+    [
+      'hemispheres apart',
+      'Name,Lat,N/S,Lon,E/W\nT1,56.252,N,3.503,W\nT2,56.254,N,3.497,W\nTür 3,56.249,N,3.492,W',
+    ],
+    [
+      'degrees, minutes and seconds apart',
+      'Name,Lat deg,Lat min,Lat sec,Lon deg,Lon min,Lon sec\nT1,56,15,7.2,-3,30,10.8\nT2,56,15,14.4,-3,29,49.2\nTür 3,56,14,56.4,-3,29,31.2',
+    ],
+    ['British grid references', 'Name,Grid ref\nT1,NO 06972 07625\nT2,NO0734907840\nTür 3,no 07646 07276'],
+    ['well-known text', `EPSG:4326\n${only(layoutAs('a.csv', '-lco', 'GEOMETRY=AS_WKT', '-dim', 'XYZ'))}`],
     ['a row of totals', `${LAYOUT_CSV}Total,168.755,-10.492,270,390`],
     [
       'degrees, minutes and seconds',
@@ -110,6 +149,53 @@ test('keeps polygons, lines and the turbine’s size', async () => {
   });
 });
 
+test('takes neither a model for a name, nor a tower for a rotor', async () => {
+  const { features } = await read(
+    'a.csv',
+    'No,Turbine type,Lat,Lon,Tower diameter,Rotor diameter,Hub diameter,Hub height\n1,V136,56.25,-3.5,4.2,136,4,90\n2,V150,56.26,-3.5,4.2,150,4,90',
+  );
+  expect(features.map(({ properties }) => properties.name)).toEqual(['1', '2']);
+  expect(turbineSizeOf(features[0])).toEqual({ hubHeightM: 90, rotorDiameterM: 136 });
+});
+
+test.each([
+  ['HUB_HT', 'ROTOR_DIAM'],
+  ['Nabenhöhe', 'Rotordurchmesser'],
+  ['hubHeight', 'Rotor [m]'],
+  ['Hauteur du moyeu', 'Diamètre du rotor'],
+  ['t_hh', 't_rd'],
+])('%s and %s give the turbine’s size', (hub, rotor) => {
+  expect(turbineSizeOf({ properties: { [hub]: '90 m', [rotor]: 136 } })).toEqual({
+    hubHeightM: 90,
+    rotorDiameterM: 136,
+  });
+});
+
+test('O is east under a German heading', async () => {
+  const { features } = await read('a.csv', 'WEA;Breite;Länge\nWEA 1;54°36′N;12°37′48″O');
+  expect(features[0].geometry.coordinates).toEqual([12.63, 54.6]);
+});
+
+test('a turbine deleted from a shapefile stays deleted', async () => {
+  const parts = aShapefile();
+  parts['layout.dbf'].write('*', parts['layout.dbf'].readUInt16LE(8));
+  expect((await read('a.zip', zipped(parts))).features.map(({ properties }) => properties.name)).toEqual([
+    'T2',
+    'Tür 3',
+  ]);
+});
+
+test('a long KML keeps its order, and is parted by folder and kind of shape', async () => {
+  const many = Array.from({ length: 300 }, (_, index) => placemark(`${index / 100},56`)).join('\n');
+  const track = '<Placemark><LineString><coordinates>1,2 3 , 4</coordinates></LineString></Placemark>';
+  const text = `<kml><Document><name>Site</name><Folder><name>WTG</name>${many}</Folder>${track}${placemark('1,2')}</Document></kml>`;
+  const parts = partsOf(await layersIn('a.kml', Buffer.from(text)).get('a.kml')());
+  expect([...parts.keys()]).toEqual(['WTG', 'Site (lines)', 'Site (points)']);
+  expect(parts.get('WTG').features.map(({ geometry }) => geometry.coordinates[0])).toEqual(
+    Array.from({ length: 300 }, (_, index) => index / 100),
+  );
+});
+
 const cut = (bytes) => bytes.subarray(0, bytes.length - 30);
 const placemark = (coordinates) =>
   `<kml><Placemark><Point><coordinates>${coordinates}</coordinates></Point></Placemark></kml>`;
@@ -131,6 +217,11 @@ test.each([
   ['a.csv', () => 'Name,Height\nT1,90', /No columns hold positions/],
   ['a.csv', () => 'Name,Lat,Lon\nT1,56.2,tbc', /Row 2 has “tbc” for Lon/],
   ['a.csv', () => 'Name,Lat,Lon\nT1,56,2,-3,5', /Row 2 has more cells/],
+  ['a.csv', () => 'Name,Lat,Lon,,\nT1,56,2,3,5', /Row 2 has more cells/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,56.2,', /Row 2 has nothing for Lon/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,3.5 W,56.2 N', /belongs in the other column/],
+  ['a.csv', () => 'Name,Lat,Lon\nT1,42.5 N,3.5 O', /east or west/],
+  ['a.csv', () => 'Name,NGR\nT1,NO 071 07700', /not a British grid reference/],
   ['a.csv', () => 'Name,Lat,Lon\nT1,156.2,3', /swapped/],
 ])('bad input %#, %s, names its cause', async (name, contents, cause) => {
   await expect(read(name, contents())).rejects.toThrow(cause);

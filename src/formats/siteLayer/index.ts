@@ -4,9 +4,10 @@ import { layersIn } from './open';
 import { placeLayer, type Placing } from './place';
 
 export { turbineSizeOf } from './attributes';
-export { layersIn } from './open';
+export { layersIn, type LayerSource } from './open';
+export { partsOf } from './parts';
 export { OffGridError, placeLayer, type PlacedLayer, type Placing } from './place';
-export { GridNeededError, refuseIfTooLarge, type RawLayer } from './types';
+export { firstPair, GridNeededError, refuseIfTooLarge, type RawLayer } from './types';
 
 /** Every feature of a KML, KMZ, GeoJSON, GPX, CSV or zipped shapefile, in WGS84. */
 export async function readSiteLayer(
@@ -16,6 +17,6 @@ export async function readSiteLayer(
 ): Promise<FeatureCollection> {
   const layers = [];
   for (const read of layersIn(fileName, bytes).values())
-    layers.push(await placeLayer(read(options.encoding), options));
+    layers.push(await placeLayer(await read(options), options));
   return { type: 'FeatureCollection', features: layers.flatMap(({ features }) => features) };
 }

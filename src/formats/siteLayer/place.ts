@@ -2,11 +2,12 @@ import type { Feature, Geometry } from 'geojson';
 
 import { isOnEarth, isWithin } from '../../domain/geo';
 import { gridOf } from '../../domain/grids';
-import { roundTo } from '../../domain/numbers';
+import { parseDecimal, roundTo } from '../../domain/numbers';
+import { partOf, type Progress } from '../../domain/progress';
 import { mapInSlices } from '../../domain/slices';
 import type { Shape } from '../../domain/shapes';
 import { namesOf } from './attributes';
-import { frameOf, GridNeededError, type Frame, type RawLayer } from './types';
+import { frameOf, GridNeededError, type Frame, type RawFeature, type RawLayer } from './types';
 
 export interface Placing {
   /** For a file that does not say which grid it uses. */
@@ -33,27 +34,37 @@ const LEVELS: Record<Shape['type'], number[]> = {
   MultiPolygon: [1, 1, 4],
 };
 
-const malformed = (): Error => new Error('The file has a shape whose coordinates are damaged or missing.');
-
-function shapesOf(geometry: Geometry | null | undefined): Shape[] {
-  if (!geometry) return [];
-  if (geometry.type === 'GeometryCollection' && Array.isArray(geometry.geometries))
-    return geometry.geometries.flatMap(shapesOf);
-  if (!Object.hasOwn(LEVELS, geometry.type) || !('coordinates' in geometry)) throw malformed();
-  return geometry.coordinates?.length === 0 ? [] : [geometry];
+function toNumber(value: unknown): number {
+  const number = typeof value === 'string' ? parseDecimal(value) : value;
+  if (!Number.isFinite(number)) throw new RangeError();
+  return number as number;
 }
 
-function convert(part: unknown, [fewest, ...inner]: number[], move: (pair: number[]) => number[]): unknown {
-  if (!Array.isArray(part)) throw malformed();
+/** A checked copy, without heights and with its rings closed. Each of its pairs is added to `pairs` too. */
+function copyOf(part: unknown, levels: number[], pairs: number[][], depth = 0): unknown[] {
+  if (!Array.isArray(part)) throw new RangeError();
+  const fewest = levels[depth];
   if (fewest === undefined) {
-    if (!Number.isFinite(part[0]) || !Number.isFinite(part[1])) throw malformed();
-    return move(part as number[]);
+    const pair = [toNumber(part[0]), toNumber(part[1])];
+    pairs.push(pair);
+    return pair;
   }
-  const members = part.map((member) => convert(member, inner, move));
+  const members = part.map((member) => copyOf(member, levels, pairs, depth + 1));
   const isRing = fewest === 4;
-  if (isRing && String(members[0]) !== String(members.at(-1))) members.push(members[0]);
-  if (members.length < fewest) throw malformed();
+  if (isRing && String(members[0]) !== String(members.at(-1))) members.push(copyOf(members[0], [], pairs));
+  if (members.length < fewest) throw new RangeError();
   return members;
+}
+
+function shapesOf(geometry: Geometry | null | undefined, pairs: number[][]): Shape[] {
+  if (!geometry) return [];
+  if (geometry.type === 'GeometryCollection')
+    return geometry.geometries.flatMap((each) => shapesOf(each, pairs));
+  const { type, coordinates } = geometry;
+  if (!Object.hasOwn(LEVELS, type)) throw new RangeError();
+  return coordinates.length === 0
+    ? []
+    : [{ type, coordinates: copyOf(coordinates, LEVELS[type], pairs) } as Shape];
 }
 
 function frameFor({ frame }: RawLayer, epsg: number | undefined): Frame {
@@ -65,34 +76,49 @@ function frameFor({ frame }: RawLayer, epsg: number | undefined): Frame {
 }
 
 /** Converts to WGS84, to the centimetre, and gives every feature a `name`. */
-export async function placeLayer(raw: RawLayer, { epsg, swap }: Placing): Promise<PlacedLayer> {
+export async function placeLayer(
+  raw: RawLayer,
+  { epsg, swap, ...progress }: Placing & Progress,
+): Promise<PlacedLayer> {
   if (raw.features.length === 0) throw new Error('The file has no features.');
   const { unproject, area } = frameFor(raw, epsg);
+  const pairs: number[][] = [];
 
-  function move([x = 0, y = 0]: number[]): number[] {
-    const position = unproject(swap ? [y, x] : [x, y]);
-    if (isOnEarth(position) && (!area || isWithin(position, area)))
-      return [roundTo(position.lon, 7), roundTo(position.lat, 7)];
-    throw new OffGridError(
-      `The position ${x}, ${y} lies outside its grid. The grid may be wrong, or the coordinates swapped.`,
-    );
+  function check(feature: RawFeature): { feature: RawFeature; shapes: Shape[] } {
+    try {
+      return { feature, shapes: shapesOf(feature?.geometry, pairs) };
+    } catch (cause) {
+      throw new Error(
+        `Feature ${raw.features.indexOf(feature) + 1} has coordinates that are damaged or missing.`,
+        { cause },
+      );
+    }
   }
 
-  const groups = await mapInSlices(raw.features, (feature) =>
-    shapesOf(feature?.geometry).map(({ type, coordinates }): Feature<Shape> => ({
-      type: 'Feature',
-      properties: typeof feature.properties === 'object' ? feature.properties : {},
-      geometry: { type, coordinates: convert(coordinates, LEVELS[type], move) } as Shape,
-    })),
-  );
-  const features = groups.flat();
-  if (features.length === 0) throw new Error('The file has no features with a position.');
-  const names = namesOf(features);
+  function move(pair: number[]): void {
+    const position = unproject(swap ? [...pair].reverse() : pair);
+    if (!isOnEarth(position) || (area && !isWithin(position, area)))
+      throw new OffGridError(
+        `The position ${pair.join(', ')} lies outside its grid. The grid may be wrong, or the coordinates swapped.`,
+      );
+    pair[0] = roundTo(position.lon, 7);
+    pair[1] = roundTo(position.lat, 7);
+  }
+
+  const checked = await mapInSlices(raw.features, check, partOf(progress, 0, 0.2));
+  const placed = checked.filter(({ shapes }) => shapes.length > 0);
+  if (placed.length === 0) throw new Error('The file has no features with a position.');
+  // Pair by pair, since one outline can hold nearly all of them.
+  await mapInSlices(pairs, move, partOf(progress, 0.2, 1));
+  const names = namesOf(placed.map(({ feature }) => feature.properties));
   return {
-    features: features.map((feature, index) => ({
-      ...feature,
-      properties: { ...feature.properties, name: names[index] },
-    })),
-    skippedCount: groups.filter((group) => group.length === 0).length,
+    features: placed.flatMap(({ feature, shapes }, index) =>
+      shapes.map((geometry) => ({
+        type: 'Feature',
+        properties: { ...feature.properties, name: names[index] },
+        geometry,
+      })),
+    ),
+    skippedCount: checked.length - placed.length,
   };
 }

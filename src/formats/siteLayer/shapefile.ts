@@ -7,6 +7,9 @@ import { fromWkt } from '../../domain/grids';
 import { decode, notText } from '../text';
 import { orDamaged, type RawLayer } from './types';
 
+const SHAPE_TYPE_AT = 32;
+const MULTIPATCH = 31;
+
 const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /** The library reads what is there and says nothing of the rest, so the lengths are checked first. */
@@ -16,14 +19,20 @@ function readShapes(shp: Uint8Array): (Geometry | null)[] {
   for (let at = 100; at < view.getInt32(24) * 2; at += 8 + view.getInt32(at + 4) * 2) {
     if (view.getInt32(at + 4) < 2) throw new RangeError();
   }
-  return parseShp(view);
+  // Read as its flat type: heights are not wanted, and the library fails on a lone multipoint that has one.
+  const flat = viewOf(new Uint8Array(shp));
+  flat.setUint8(SHAPE_TYPE_AT, flat.getUint8(SHAPE_TYPE_AT) % 10);
+  return parseShp(flat);
 }
 
-function readAttributes(dbf: Uint8Array, encoding: string): Record<string, unknown>[] {
+/** Null for a deleted row, which stays in the file behind a star until a GIS repacks it. */
+function readAttributes(dbf: Uint8Array, encoding: string): (Record<string, unknown> | null)[] {
   const view = viewOf(dbf);
-  const rowBytes = Math.max(1, view.getUint16(10, true));
-  if (view.getUint16(8, true) + view.getUint32(4, true) * rowBytes > dbf.length) throw new RangeError();
-  return parseDbf(view, encoding);
+  const [headerBytes, rowBytes] = [view.getUint16(8, true), Math.max(1, view.getUint16(10, true))];
+  if (headerBytes + view.getUint32(4, true) * rowBytes > dbf.length) throw new RangeError();
+  return parseDbf(view, encoding).map((row, index) =>
+    dbf[headerBytes + index * rowBytes] === 0x2a ? null : row,
+  );
 }
 
 function frameOfPrj(prj: Uint8Array | undefined): RawLayer['frame'] {
@@ -43,17 +52,17 @@ export function readShapefile(
 ): RawLayer {
   const [shp = new Uint8Array(), dbf, cpg] = [part('shp'), part('dbf'), part('cpg')];
   const encoding = chosenEncoding ?? (cpg ? decode(cpg, 'windows-1252').trim() : 'utf-8');
+  if (shp[SHAPE_TYPE_AT] === MULTIPATCH)
+    throw new Error('The shapefile holds 3D models. Export it as points, lines or polygons.');
   const shapes = orDamaged('shapefile', () => readShapes(shp));
   const rows = dbf && orDamaged('shapefile’s .dbf', () => readAttributes(dbf, encoding));
   if (rows && rows.length !== shapes.length)
     throw new Error('The shapefile’s .dbf does not belong to its .shp.');
   if (JSON.stringify(rows)?.includes('\ufffd')) throw notText(encoding);
   return {
-    features: shapes.map((geometry, index) => ({
-      type: 'Feature',
-      geometry,
-      properties: rows?.[index] ?? {},
-    })),
+    features: shapes.flatMap((geometry, index) =>
+      rows?.[index] === null ? [] : { type: 'Feature', geometry, properties: rows?.[index] ?? {} },
+    ),
     frame: frameOfPrj(part('prj')),
   };
 }

@@ -13,17 +13,25 @@ export interface Frame {
 
 export const frameOf = (grid: Grid): Frame => ({ unproject: fromGrid(grid), area: grid.area });
 
+export type RawFeature = Feature<Geometry | null> & { folder?: string };
+
 /** Features in the coordinates of their file. */
 export interface RawLayer {
-  features: Feature<Geometry | null>[];
+  features: RawFeature[];
   /** Or else why it is not known, in words for the user. */
   frame: Frame | string;
 }
 
+export function firstPair(features: readonly RawFeature[]): number[] {
+  const shape = features.find((feature) => feature?.geometry)?.geometry as Shape | undefined;
+  let part: unknown = shape?.coordinates;
+  while (Array.isArray(part) && Array.isArray(part[0])) part = part[0];
+  return Array.isArray(part) ? part.slice(0, 2).map(Number) : [];
+}
+
 /** For a file that should be in degrees. Many are not: GIS tools write metres under any heading. */
 export function inDegrees(features: RawLayer['features']): RawLayer {
-  const first = features.find((feature) => feature?.geometry)?.geometry as Shape | undefined;
-  const [x = 0, y = 0] = [first?.coordinates ?? []].flat(4);
+  const [x = 0, y = 0] = firstPair(features);
   const frame =
     Math.max(x, y) > 1000
       ? 'The file’s coordinates are not degrees, and it does not say which grid they are in.'
