@@ -11,11 +11,15 @@ export const fileAt = (path: string): File => new File(Paths.document, path);
 const absolutePath = (path: string): string => decodeURIComponent(fileAt(path).uri.replace('file://', ''));
 
 /** Expo's `File.slice()` would read the whole file. */
-export function readPart(uri: string, offset: number, length: number): Uint8Array<ArrayBuffer> {
+export function readPart(uri: string, offset: number, length: number, tries = 3): Uint8Array<ArrayBuffer> {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
     handle.offset = offset;
     return handle.readBytes(length);
+  } catch (error) {
+    // On Android, Expo keeps no hold on a picked file's descriptor, so the garbage collector can close it mid-read.
+    if (tries === 1) throw error;
+    return readPart(uri, offset, length, tries - 1);
   } finally {
     handle.close();
   }
@@ -35,13 +39,10 @@ export const files: FileStore = {
   limits: { anyBytes: 4e9, sqlBytes: 4e9 },
   async openSql(path) {
     fileAt(path).parentDirectory.create({ intermediates: true, idempotent: true });
-    const absolute = absolutePath(path);
-    const cut = absolute.lastIndexOf('/');
-    const handle = await openDatabaseAsync(
-      absolute.slice(cut + 1),
-      { useNewConnection: true },
-      absolute.slice(0, cut),
-    );
+    // As an address: given a bare path, iOS keeps its accents and spaces percent-encoded, and so opens another file.
+    const { uri } = fileAt(path);
+    const cut = uri.lastIndexOf('/');
+    const handle = await openDatabaseAsync(uri.slice(cut + 1), { useNewConnection: true }, uri.slice(0, cut));
     return { ...toConnection(handle), close: () => handle.closeAsync() };
   },
   async attachSql(connection, path) {

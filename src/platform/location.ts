@@ -17,7 +17,7 @@ const OPTIONS: Location.LocationTaskOptions = {
   showsBackgroundLocationIndicator: true,
   mayShowUserSettingsDialog: false,
   foregroundService: {
-    notificationTitle: 'Recording a transect',
+    notificationTitle: 'Recording a survey',
     notificationBody: 'The track stays on this phone.',
   },
 };
@@ -66,5 +66,7 @@ export const openLocationSettings: ((access: LocationAccess) => Promise<void>) |
 /** One fix, for marking where the user stands. */
 export async function locateOnce(): Promise<Fix> {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) throw new Error('Location is denied.');
-  return toFix(await Location.getCurrentPositionAsync({ accuracy: OPTIONS.accuracy }));
+  // By default Android would refuse a GPS fix until the user had agreed to network location.
+  const { accuracy, mayShowUserSettingsDialog } = OPTIONS;
+  return toFix(await Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog }));
 }

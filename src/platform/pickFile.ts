@@ -3,9 +3,11 @@ import { File } from 'expo-file-system';
 
 import type { PickedFile } from '../domain/platform';
 import { readPart } from './files';
+import { onSystemScreen } from './systemScreen';
 
 export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0];
+  const asset = (await onSystemScreen(() => getDocumentAsync({ copyToCacheDirectory: false, base64: false })))
+    .assets?.[0];
   if (!asset) return null;
   // Only a browser gives `file`.
   const { name, uri, file } = asset;

@@ -3,6 +3,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { Sharing } from '../domain/platform';
 import { fileAt } from './files';
+import { onSystemScreen } from './systemScreen';
 
 const TYPES: Record<string, { mimeType: string; UTI: string }> = {
   csv: { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' },
@@ -15,10 +16,11 @@ const ANY = { mimeType: 'application/octet-stream', UTI: 'public.data' };
 
 export const sharing: Sharing = {
   verb: 'Share',
-  share: (path) => shareAsync(fileAt(path).uri, TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? ANY),
+  share: (path) =>
+    onSystemScreen(() => shareAsync(fileAt(path).uri, TYPES[path.slice(path.lastIndexOf('.') + 1)] ?? ANY)),
   async email(paths, subject) {
     if (!(await isAvailableAsync()))
       throw new Error('No mail account is set up on this phone. Use Share instead.');
-    await composeAsync({ subject, attachments: paths.map((path) => fileAt(path).uri) });
+    await onSystemScreen(() => composeAsync({ subject, attachments: paths.map((path) => fileAt(path).uri) }));
   },
 };

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from './Button';
+import { Cover } from './Cover';
 import { useOverlays } from './overlays';
 import { Text } from './Text';
 import { radius, space, themedStyles } from './theme';
@@ -13,13 +14,7 @@ export function Dialog(): ReactElement | null {
   if (!question) return null;
   const { title, message, choices, cancelLabel = 'Cancel', answer } = question;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => answer(null)}
-    >
+    <Cover aria-label={title} onRequestClose={() => answer(null)}>
       <View style={styles.scrim}>
         <ScrollView style={styles.box} contentContainerStyle={styles.content}>
           <Text variant="title" role="heading">
@@ -38,7 +33,7 @@ export function Dialog(): ReactElement | null {
           <Button kind="plain" label={cancelLabel} onPress={() => answer(null)} />
         </ScrollView>
       </View>
-    </Modal>
+    </Cover>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useId, useLayoutEffect, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout } from './layout';
 import { IconButton } from './Button';
+import { Cover } from './Cover';
 import { HIDE_COVERED, Layer } from './Layer';
 import { useOverlays } from './overlays';
 import { Text } from './Text';
@@ -45,14 +46,7 @@ export function Sheet({
   }, [id]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      aria-hidden={HIDE_COVERED && covered}
-      onRequestClose={onClose}
-    >
+    <Cover aria-label={title} aria-hidden={HIDE_COVERED && covered} onRequestClose={onClose}>
       <Layer sheetId={id}>
         <KeyboardAvoidingView
           behavior="padding"
@@ -87,7 +81,7 @@ export function Sheet({
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         </KeyboardAvoidingView>
       </Layer>
-    </Modal>
+    </Cover>
   );
 }
 

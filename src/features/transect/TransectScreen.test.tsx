@@ -52,7 +52,7 @@ test('R3: a launch resumes tracking under a notice, and Finish stops it', async 
   expect(Location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({
     pausesUpdatesAutomatically: false,
     distanceInterval: 0,
-    foregroundService: { notificationTitle: 'Recording a transect' },
+    foregroundService: { notificationTitle: 'Recording a survey' },
   });
   await press('button', 'Finish');
   await screen.findByText('End this transect?');
