@@ -28,15 +28,15 @@ export function metresPerPixel(lat: number, zoom: number): number {
 /** The camera that shows them all within this many pixels, no closer than suits a walk. */
 export function fit(positions: readonly Position[], widthPx: number, heightPx = widthPx): Camera | null {
   if (positions.length === 0) return null;
-  let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const [x, y] of positions.map(project)) {
-    [left, top, right, bottom] = [
-      Math.min(left, x),
-      Math.min(top, y),
-      Math.max(right, x),
-      Math.max(bottom, y),
-    ];
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of positions) {
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
   }
+  const [left, top] = project({ lon: west, lat: north });
+  const [right, bottom] = project({ lon: east, lat: south });
   const zoom = Math.log2(Math.min(widthPx / (right - left), heightPx / (bottom - top)) / WORLD_PX);
   return {
     centre: unproject((left + right) / 2, (top + bottom) / 2),

@@ -25,6 +25,9 @@ import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 // OpenStreetMap's tile policy asks each app to name itself.
 TransformRequestManager.addHeader({ id: 'agent', name: 'User-Agent', value: 'OfflineBirdSurveyLogger' });
 
+/** A phone has nothing to fetch: loading this module is all there is to do. */
+export function prepareMap(): void {}
+
 export function MapCanvas({
   mapStyle,
   layers,

@@ -22,12 +22,15 @@ import { MapLabel } from './MapLabel';
 import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS } from './styling';
 import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 
-// Fetched at launch, since on a first visit the signal may be gone by the time a map opens.
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
-prewarm();
 const images = Object.entries(MAP_IMAGES).map(
   ([name, asset]) => [name, Object.assign(new Image(), { src: Asset.fromModule(asset).uri })] as const,
 );
+
+/** Starts the map's worker, and keeps it between maps. Loading this module has fetched the marks. */
+export function prepareMap(): void {
+  prewarm();
+}
 
 export function MapCanvas({
   mapStyle,

@@ -13,7 +13,7 @@ import { formatLength } from '../domain/geo';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { space, themedStyles, useTheme } from '../ui/theme';
-import { gridFeatures } from './features';
+import { gridAt, gridFeatures } from './features';
 import { labelsInView } from './labels';
 import { mapLayers } from './layers';
 import { MapCanvas } from './MapCanvas';
@@ -23,6 +23,8 @@ import type { CanvasProps, Scene } from './types';
 /** Europe, for a map that has nothing to show yet. */
 export const OVERVIEW: Camera = { centre: { lat: 52, lon: 8 }, zoom: 3 };
 const SCALE_PX = 96;
+/** More marks than this would hide each other, and the site, at their full size. */
+const CROWD = 150;
 
 interface Props extends Omit<CanvasProps, 'mapStyle' | 'layers' | 'labels' | 'onSettle' | 'onUserMove'> {
   scene: Scene;
@@ -46,9 +48,11 @@ export function MapFrame({
   const styles = useStyles();
   const { dark } = useTheme();
   const [camera, setCamera] = useState(canvas.start);
-  const layers = useMemo(() => mapLayers(backdrop, dark), [backdrop, dark]);
+  const crowded = (data.points?.features.length ?? 0) + (data.flights?.features.length ?? 0) > CROWD;
+  const layers = useMemo(() => mapLayers(backdrop, dark, crowded), [backdrop, dark, crowded]);
   const shownLabels = useMemo(() => labelsInView(labels, camera), [labels, camera]);
-  const grid = useMemo(() => gridFeatures(camera), [camera]);
+  const [gridStep, gridX, gridY] = gridAt(camera);
+  const grid = useMemo(() => gridFeatures(gridStep, gridX, gridY), [gridStep, gridX, gridY]);
 
   const perPixel = metresPerPixel(camera.centre.lat, camera.zoom);
   const magnitude = 10 ** Math.floor(Math.log10(perPixel * SCALE_PX));

@@ -6,10 +6,11 @@ import type { MapPoint } from '../domain/observation';
 import type { Fix, TrackFix } from '../domain/track';
 import { IconButton } from '../ui/Button';
 import { space } from '../ui/theme';
-import { pointFeatures, positionFeatures, trackFeatures } from './features';
+import { NOTHING, pointFeatures, positionFeatures } from './features';
 import { MapFrame, OVERVIEW } from './MapFrame';
 import { fit } from '../domain/mercator';
 import type { CanvasProps, Scene } from './types';
+import { useTrackParts } from './useTrackParts';
 
 interface Props {
   track: readonly TrackFix[];
@@ -25,8 +26,6 @@ interface Props {
   onLongPress?: (position: Position) => void;
 }
 
-/** The bulk of the track is sent to the map again only once in this many fixes. */
-const TAIL_FIXES = 200;
 const FIT_PX = 250;
 
 export function SurveyMap({
@@ -50,22 +49,18 @@ export function SurveyMap({
   const [target, setTarget] = useState<CanvasProps['target']>(start);
   const [following, setFollowing] = useState(true);
   const [followed, setFollowed] = useState(position);
-  const [settled, setSettled] = useState(track);
 
   if (position !== followed) {
     setFollowed(position);
     if (position && following) setTarget(followed ? { centre: position } : overview());
   }
-  const stillStarts = track[settled.length - 1]?.at === settled.at(-1)?.at;
-  if (!stillStarts || track.length - settled.length > TAIL_FIXES) setSettled(track);
 
   const data = {
-    track: useMemo(() => trackFeatures(settled), [settled]),
-    tail: useMemo(() => trackFeatures(track.slice(Math.max(0, settled.length - 1))), [track, settled]),
+    ...useTrackParts(track),
     position: useMemo(() => positionFeatures(position), [position]),
     points: useMemo(() => pointFeatures(points), [points]),
     selected: useMemo(
-      () => pointFeatures(points.filter(({ id }) => id === selectedId)),
+      () => (selectedId ? pointFeatures(points.filter(({ id }) => id === selectedId)) : NOTHING),
       [points, selectedId],
     ),
   };

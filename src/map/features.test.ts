@@ -22,15 +22,15 @@ test('rough steps are faded, and no line crosses a gap', () => {
 });
 
 test.each([
-  ['raster', null],
-  ['vector', ['water', 'roads']],
-])('the layers make a valid style over %s tiles', (type, vectorLayers) => {
+  ['raster', null, false],
+  ['vector', ['water', 'roads'], true],
+])('the layers make a valid style over %s tiles', (type, vectorLayers, crowded) => {
   const sources = Object.fromEntries(SOURCE_IDS.map((id) => [id, { type: 'geojson', data: NOTHING }]));
   expect(
     validateStyleMin({
       version: 8,
       sources: { tiles: { type, tiles: ['basemap://hill'] }, ...sources },
-      layers: mapLayers({ vectorLayers }, false),
+      layers: mapLayers({ vectorLayers }, false, crowded),
     }),
   ).toEqual([]);
 });

@@ -7,6 +7,7 @@ import { siteLayers } from './siteLayers';
 import { inkOf, markLayer, TRUE_RADIUS, type MapLayer, type SourceId } from './styling';
 
 const POSITION_BLUE = '#1a73e8';
+const SKETCH_GREY = '#76827b';
 const ROUNDED = { 'line-cap': 'round', 'line-join': 'round' } as const;
 const RING = { 'circle-stroke-color': '#ffffff', 'circle-stroke-width': 2 };
 const BY_ZONE: DataDrivenPropertyValueSpecification<string> = [
@@ -21,6 +22,20 @@ const BY_ZONE: DataDrivenPropertyValueSpecification<string> = [
   NO_ZONE_COLOUR,
 ];
 
+/** On a crowded map, birds have their full size, arrows and marks only from this zoom. */
+const DETAIL_ZOOM = 15;
+
+function size(fullPx: number, farPx: number, crowded: boolean): DataDrivenPropertyValueSpecification<number> {
+  return crowded
+    ? ['interpolate', ['exponential', 2], ['zoom'], DETAIL_ZOOM - 4, farPx, DETAIL_ZOOM, fullPx]
+    : fullPx;
+}
+
+const detail = (layer: MapLayer, crowded: boolean): MapLayer => ({
+  ...layer,
+  minzoom: crowded ? DETAIL_ZOOM : 0,
+});
+
 function trackLayer(source: SourceId, dark: boolean): MapLayer {
   const paint = { 'line-color': inkOf(dark), 'line-width': 3.5 };
   return {
@@ -32,28 +47,41 @@ function trackLayer(source: SourceId, dark: boolean): MapLayer {
   };
 }
 
-function flightLayers(source: SourceId): MapLayer[] {
+function flightLayers(source: SourceId, crowded: boolean): MapLayer[] {
+  const line = { source, type: 'line', layout: ROUNDED } as const;
+  const heads = markLayer(
+    `${source}-heads`,
+    source,
+    ['concat', 'head-', ['get', 'zone']],
+    ['has', 'directionDeg'],
+    ['get', 'directionDeg'],
+  );
   return [
-    {
-      id: `${source}-edge`,
-      source,
-      type: 'line',
-      layout: ROUNDED,
-      paint: { 'line-color': '#ffffff', 'line-width': 5 },
-    },
-    { id: source, source, type: 'line', layout: ROUNDED, paint: { 'line-color': BY_ZONE, 'line-width': 3 } },
-    markLayer(
-      `${source}-heads`,
-      source,
-      ['concat', 'head-', ['get', 'zone']],
-      ['has', 'directionDeg'],
-      ['get', 'directionDeg'],
-    ),
+    detail({ ...line, id: `${source}-edge`, paint: { 'line-color': '#ffffff', 'line-width': 5 } }, crowded),
+    { ...line, id: source, paint: { 'line-color': BY_ZONE, 'line-width': size(3, 0.75, crowded) } },
+    detail(heads, crowded),
+  ];
+}
+
+function pointLayers(crowded: boolean): MapLayer[] {
+  const arrows = markLayer(
+    'arrows',
+    'points',
+    ['concat', 'arrow-', ['get', 'zone']],
+    ['has', 'directionDeg'],
+    ['get', 'directionDeg'],
+  );
+  const sizes = { 'circle-radius': size(8, 2, crowded), 'circle-stroke-width': size(2, 0.25, crowded) };
+  return [
+    detail(arrows, crowded),
+    { id: 'points', source: 'points', type: 'circle', paint: { ...RING, ...sizes, 'circle-color': BY_ZONE } },
+    // Colour is never the only signal: each zone has its mark too.
+    detail(markLayer('zones', 'points', ['get', 'zone'], ['!=', ['get', 'zone'], 'none']), crowded),
   ];
 }
 
 /** Bottom first. The grid lies under the tiles, so it shows wherever one is missing. */
-export function mapLayers(backdrop: Backdrop, dark: boolean): MapLayer[] {
+export function mapLayers(backdrop: Backdrop, dark: boolean, crowded: boolean): MapLayer[] {
   return [
     { id: 'ground', type: 'background', paint: { 'background-color': dark ? '#222725' : '#e4e6e3' } },
     { id: 'grid', source: 'grid', type: 'line', paint: { 'line-color': dark ? '#3a413e' : '#c6cac5' } },
@@ -65,10 +93,15 @@ export function mapLayers(backdrop: Backdrop, dark: boolean): MapLayer[] {
       type: 'circle',
       paint: { 'circle-color': POSITION_BLUE, 'circle-opacity': 0.18, 'circle-radius': TRUE_RADIUS },
     },
-    trackLayer('track', dark),
-    trackLayer('tail', dark),
-    ...flightLayers('flights'),
-    ...flightLayers('drawing'),
+    {
+      id: 'sketches',
+      source: 'sketches',
+      type: 'line',
+      paint: { 'line-color': SKETCH_GREY, 'line-width': size(2, 1, crowded) },
+    },
+    ...(['track', 'recent', 'tail'] as const).map((source) => trackLayer(source, dark)),
+    ...flightLayers('flights', crowded),
+    ...flightLayers('drawing', false),
     {
       id: 'position',
       source: 'position',
@@ -81,20 +114,6 @@ export function mapLayers(backdrop: Backdrop, dark: boolean): MapLayer[] {
       type: 'circle',
       paint: { 'circle-color': '#ffd84d', 'circle-radius': 16 },
     },
-    markLayer(
-      'arrows',
-      'points',
-      ['concat', 'arrow-', ['get', 'zone']],
-      ['has', 'directionDeg'],
-      ['get', 'directionDeg'],
-    ),
-    {
-      id: 'points',
-      source: 'points',
-      type: 'circle',
-      paint: { ...RING, 'circle-radius': 8, 'circle-color': BY_ZONE },
-    },
-    // Colour is never the only signal: each zone has its mark too.
-    markLayer('zones', 'points', ['get', 'zone'], ['!=', ['get', 'zone'], 'none']),
+    ...pointLayers(crowded),
   ];
 }

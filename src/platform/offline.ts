@@ -1,2 +1,4 @@
 /** An installed app needs no preparing. */
 export function prepareForOffline(): void {}
+
+export const worksOffline = (): boolean => true;

@@ -4,3 +4,5 @@ export function prepareForOffline(): void {
   // Either can be refused, and the app then works as an ordinary page.
   void Promise.allSettled([navigator.storage.persist(), navigator.serviceWorker?.register('/sw.js')]);
 }
+
+export const worksOffline = (): boolean => Boolean(navigator.serviceWorker?.controller);

@@ -10,6 +10,12 @@ import { inTransaction } from './transaction';
 /** Drizzle's query builder. Raw `all()` and `values()` give rows as arrays. */
 export type Queries = SqliteRemoteDatabase;
 
+/** A part of a long list. */
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
 type Listener = (tableNames: ReadonlySet<string>) => void;
 
 export interface WriteOptions {

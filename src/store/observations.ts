@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { HeightBand } from '../domain/bands';
 import type { Observation } from '../domain/observation';
-import type { Database, Queries } from './database';
+import type { Database, Page, Queries } from './database';
 import { deleteRecord, type Deleted } from './log/undo';
 import { drafts, observations, projects, surveys } from './schema';
 
@@ -40,15 +40,16 @@ export async function loadObservation(db: Database, id: string): Promise<Observa
   return observation ?? null;
 }
 
-/** Newest first. */
-export function loadObservations(db: Database, surveyId: string): Promise<Observation[]> {
-  return db.read((q) =>
-    q
+/** Newest first; all of them, unless a page is asked for. */
+export function loadObservations(db: Database, surveyId: string, page?: Page): Promise<Observation[]> {
+  return db.read((q) => {
+    const all = q
       .select()
       .from(observations)
       .where(eq(observations.surveyId, surveyId))
-      .orderBy(desc(observations.observedAt)),
-  );
+      .orderBy(desc(observations.observedAt));
+    return page ? all.limit(page.limit).offset(page.offset) : all;
+  });
 }
 
 /** The survey's newest record, with the project's bands as they are now. */

@@ -11,18 +11,18 @@ const RECORDS = [
 ] as const;
 
 /** Points, flights and tallies alike, where they have a species. */
-function recorded(where: SQL): SQL {
-  const selects = RECORDS.map(
+function recorded(where: SQL, kinds = RECORDS.slice()): SQL {
+  const selects = kinds.map(
     ([table, at], source) =>
       sql`select species_id, species_key, scientific_name, common_name, ${at} as at, ${source} * 1e12 + rowid as place from ${table} where species_id <> '' and ${where}`,
   );
   return sql.join(selects, sql` union all `);
 }
 
-async function loadSpecies(db: Database, where: SQL, order: SQL): Promise<SpeciesRef[]> {
+async function loadSpecies(db: Database, records: SQL, order: SQL): Promise<SpeciesRef[]> {
   const rows = await db.read((q) =>
     q.values<[number | null, string, string]>(
-      sql`select species_key, scientific_name, common_name from (${recorded(where)}) group by species_id order by ${order}`,
+      sql`select species_key, scientific_name, common_name from (${records}) group by species_id order by ${order}`,
     ),
   );
   return rows.map(([key, scientificName, commonName]) => ({ key, scientificName, commonName }));
@@ -34,12 +34,22 @@ const RECENT_SURVEYS = 10;
 /** The species of the project's surveys before this one, the latest seen first. */
 export function loadEarlierSpecies(db: Database, projectId: string, surveyId: string): Promise<SpeciesRef[]> {
   const earlier = sql`select id from surveys where project_id = ${projectId} and id <> ${surveyId} order by started_at desc limit ${RECENT_SURVEYS}`;
-  return loadSpecies(db, sql`survey_id in (${earlier})`, sql`max(at) desc`);
+  return loadSpecies(db, recorded(sql`survey_id in (${earlier})`), sql`max(at) desc`);
 }
 
 /** In the order in which they were first saved, so that a new one goes last. */
 export function loadSurveySpecies(db: Database, surveyId: string): Promise<SpeciesRef[]> {
-  return loadSpecies(db, sql`survey_id = ${surveyId}`, sql`min(place)`);
+  return loadSpecies(db, recorded(sql`survey_id = ${surveyId}`), sql`min(place)`);
+}
+
+const inProject = (projectId: string): SQL =>
+  sql`survey_id in (select id from surveys where project_id = ${projectId})`;
+
+/** Those with a point or a flight, by name. A tally has no place on a map. */
+export function loadMappedSpecies(db: Database, projectId: string): Promise<SpeciesRef[]> {
+  const placed = RECORDS.filter(([table]) => table !== tallies);
+  const name = sql`iif(common_name = '', scientific_name, common_name) collate nocase`;
+  return loadSpecies(db, recorded(inProject(projectId), placed), name);
 }
 
 export interface FreeText {
@@ -49,7 +59,7 @@ export interface FreeText {
 }
 
 const freeTextIn = (projectId: string): SQL =>
-  sql`species_key is null and scientific_name = '' and survey_id in (select id from surveys where project_id = ${projectId})`;
+  sql`species_key is null and scientific_name = '' and ${inProject(projectId)}`;
 
 export async function loadFreeText(db: Database, projectId: string): Promise<FreeText[]> {
   const rows = await db.read((q) =>

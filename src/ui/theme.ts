@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 const light = {
@@ -52,7 +53,12 @@ export const target = { min: 44, main: 56 } as const;
 /** The widest that a column of text or a form grows. */
 export const COLUMN_WIDTH = 640;
 
-export function useTheme(): Theme {
+/** Given once, at the top: in a browser each use of the system's scheme is a listener of its own. */
+export const ThemeContext = createContext(light);
+
+export const useTheme = (): Theme => use(ThemeContext);
+
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? dark : light;
 }
 

@@ -1,11 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useDatabase } from '../../data/DataProvider';
+import { usePagedQuery } from '../../data/usePagedQuery';
 import { useSite } from '../../data/useSite';
-import { dependsOn } from '../../data/useStoreQuery';
 import { formatLength } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
@@ -15,42 +13,37 @@ import { formatSixtieths, MINUTE_MS } from '../../domain/time';
 import { isArc, viewshedOf, type VantagePoint } from '../../domain/vantagePoint';
 import { MiniMap } from '../../map/MiniMap';
 import { now } from '../../platform/device';
-import { HISTORY_PAGE, loadHistory, type HistoryEntry } from '../../store/history';
+import { loadHistory, type HistoryEntry } from '../../store/history';
 import { flights as flightsTable, observations, projects, surveys, tracks } from '../../store/schema';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export function History({ project, header }: { project: Project; header: ReactElement }): ReactElement {
-  const db = useDatabase();
   const vantagePoints = useSite(project.id)?.vantagePoints;
-  const { data, hasNextPage, isFetching, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['history', project.id, project.updatedAt],
-    queryFn: ({ pageParam }) => loadHistory(db, project, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (page, _pages, offset) => (page.length === HISTORY_PAGE ? offset + HISTORY_PAGE : null),
-    meta: dependsOn([projects, surveys, flightsTable, observations, tracks]),
-    // Behind the map it would be read again with every fix.
-    enabled: useIsFocused(),
-  });
+  const history = usePagedQuery(
+    ['history', project.id, project.updatedAt],
+    [projects, surveys, flightsTable, observations, tracks],
+    (db, page) => loadHistory(db, project, page),
+  );
 
   return (
-    <FlatList
-      data={data?.pages.flat()}
+    <LongList
+      {...history}
       keyExtractor={({ survey }) => survey.id}
       renderItem={({ item }) => (
         <SurveyCard {...item} point={vantagePoints?.find(({ id }) => id === item.survey.vantagePointId)} />
       )}
       extraData={vantagePoints}
-      onEndReached={() => hasNextPage && !isFetching && fetchNextPage()}
       contentContainerStyle={layout.list}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        data && (
+        history.data && (
           <EmptyState
             title="No transects yet"
             message="Start one when you are on site. There is no form to fill in first."
@@ -61,7 +54,7 @@ export function History({ project, header }: { project: Project; header: ReactEl
   );
 }
 
-function SurveyCard({
+const SurveyCard = memo(function SurveyCard({
   survey,
   pointCount,
   flightCount,
@@ -111,4 +104,4 @@ function SurveyCard({
       </Card>
     </Touchable>
   );
-}
+});

@@ -62,6 +62,7 @@ export function SurveysTab({ project, frame }: { project: Project; frame: Screen
 function SetUp({ project }: { project: Project }): ReactElement {
   const targets = project.targetSpecies.map(speciesName);
   const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
+  const wide = useWide();
   const disputes = useDisputes(project.id);
   const openTeam = (): void => router.push(`/project/${project.id}/team`);
   return (
@@ -74,6 +75,13 @@ function SetUp({ project }: { project: Project }): ReactElement {
       )}
       <BackupNotice project={project} />
       <Card style={{ paddingTop: 0, gap: 0 }}>
+        {!wide && (
+          <Row
+            label="Map of all surveys"
+            onPress={() => router.push(`/project/${project.id}/map`)}
+            style={{ minHeight: 48 }}
+          />
+        )}
         <Row label="Backup and team" onPress={openTeam} style={{ minHeight: 48 }} />
         <Row
           label="Target species"

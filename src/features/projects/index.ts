@@ -1,3 +1,4 @@
 export { ProjectFormScreen } from './ProjectFormScreen';
+export { ProjectMapScreen } from './ProjectMapScreen';
 export { ProjectScreen } from './ProjectScreen';
 export { ProjectsScreen } from './ProjectsScreen';

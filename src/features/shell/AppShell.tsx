@@ -5,22 +5,36 @@ import { ActivityIndicator } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DataProvider } from '../../data/DataProvider';
+import { prepareMap } from '../../map/MapCanvas';
 import { database } from '../../platform/database';
-import { prepareForOffline } from '../../platform/offline';
+import { prepareForOffline, worksOffline } from '../../platform/offline';
 import type { Database } from '../../store/database';
 import { Layer } from '../../ui/Layer';
-import { themedStyles, useTheme } from '../../ui/theme';
+import { ThemeContext, themedStyles, useSystemTheme, useTheme } from '../../ui/theme';
 import { TrackingController } from '../location';
 import { DatabaseTrouble } from './Trouble';
 import { useReturnToForm } from './useReturnToForm';
 
+const AFTER_LAUNCH_MS = 2000;
+
 export function AppShell(): ReactElement {
+  return (
+    <ThemeContext value={useSystemTheme()}>
+      <App />
+    </ThemeContext>
+  );
+}
+
+function App(): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
   const [opened, setOpened] = useState<Database | Error>();
   useEffect(() => {
     prepareForOffline();
     database().then(setOpened, setOpened);
+    // The first screen has no map. But on a first visit the signal may be gone by the time one opens.
+    const timer = setTimeout(() => prepareMap(), worksOffline() ? AFTER_LAUNCH_MS : 0);
+    return () => clearTimeout(timer);
   }, []);
 
   return (

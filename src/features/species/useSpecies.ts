@@ -24,7 +24,7 @@ export function useSpeciesIndex(): SpeciesIndex | undefined {
     ['species-index', speciesLanguage],
     [species],
     async (db) => buildSpeciesIndex(await loadSpeciesList(db), speciesLanguage),
-    { structuralSharing: false },
+    { structuralSharing: false, gcTime: Infinity },
   ).data;
 }
 

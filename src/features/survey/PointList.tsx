@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useStoreQuery } from '../../data/useStoreQuery';
+import { usePagedQuery } from '../../data/usePagedQuery';
 import { colourOf, type Turbine } from '../../domain/bands';
 import { compassPoint } from '../../domain/direction';
 import { titleOf, zoneOfRecord, type Observation } from '../../domain/observation';
@@ -9,6 +9,7 @@ import { formatClock } from '../../domain/time';
 import { loadObservations } from '../../store/observations';
 import { observations } from '../../store/schema';
 import { EmptyState } from '../../ui/EmptyState';
+import { LongList } from '../../ui/LongList';
 import { Row } from '../../ui/Row';
 import { space } from '../../ui/theme';
 
@@ -23,7 +24,7 @@ function describe({ observedAt, offsetMin, bandLabel, directionDeg, behaviour }:
     .join(' · ');
 }
 
-export function PointRow({
+export const PointRow = memo(function PointRow({
   record,
   turbine,
   onPress,
@@ -36,7 +37,7 @@ export function PointRow({
   return (
     <Row label={titleOf(record)} detail={describe(record)} leading={dot} onPress={() => onPress(record.id)} />
   );
-}
+});
 
 export function PointList({
   surveyId,
@@ -47,18 +48,16 @@ export function PointList({
   turbine: Turbine;
   onPress: (id: string) => void;
 }): ReactElement {
-  const records = useStoreQuery(
-    ['observations', surveyId],
-    [observations],
-    (db) => loadObservations(db, surveyId),
-    { gcTime: 0 },
-  ).data;
+  const records = usePagedQuery(['point-list', surveyId], [observations], (db, page) =>
+    loadObservations(db, surveyId, page),
+  );
   return (
-    <FlatList
-      data={records}
+    <LongList
+      {...records}
+      initialNumToRender={10}
       contentContainerStyle={styles.list}
       ListEmptyComponent={
-        records && (
+        records.data && (
           <EmptyState
             title="No birds yet"
             message="While the transect is active, tap Add point or long-press the map."

@@ -8,7 +8,7 @@ import type { Survey } from '../../domain/survey';
 import type { TrackFix } from '../../domain/track';
 import { SurveyMap } from '../../map/SurveyMap';
 import { loadLastPlace } from '../../store/history';
-import { fixes } from '../../store/schema';
+import { tracks } from '../../store/schema';
 import { loadTrack } from '../../store/tracks';
 import { useCurrentFix } from '../location';
 
@@ -20,7 +20,7 @@ export function TransectMap({ survey, project, ...map }: Props): ReactElement | 
   const key = ['track', survey.id];
   const track = useStoreQuery(
     key,
-    [fixes],
+    [tracks],
     (db) => loadTrack(db, survey.key, client.getQueryData<TrackFix[]>(key)),
     { structuralSharing: false, gcTime: 0 },
   ).data;

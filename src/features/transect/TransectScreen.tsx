@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,7 +9,7 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Project } from '../../domain/project';
 import { formatSpan, stateOf, type Survey } from '../../domain/survey';
 import { now } from '../../platform/device';
-import { loadMapPoints } from '../../store/history';
+import { loadMapPoints } from '../../store/mapRows';
 import { observations } from '../../store/schema';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
@@ -57,10 +57,10 @@ function Transect({
   const showList = (): void => setSheet('list');
   const closeSheet = (): void => setSheet(null);
 
-  function select(id: string): void {
-    closeSheet();
+  const select = useCallback((id: string) => {
+    setSheet(null);
     setSelectedId(id);
-  }
+  }, []);
 
   const list = <PointList surveyId={survey.id} turbine={project} onPress={select} />;
 
