@@ -28,7 +28,7 @@ export const TARGETS: Target[] = [
     scientificName: 'Milvus milvus',
     flightsPerWatch: [0.7, 0.8, 1.1, 1.4, 1.6, 1.8, 1.8, 1.6, 1.2, 1, 0.8, 0.7],
     flock: [1, 2],
-    heightM: [10, 190],
+    heightM: [2, 280],
     groundSpeedMs: 9,
     behaviours: ['foraging', 'foraging', 'soaring', 'circling', 'direct flight'],
     conduct: { avoidancePercent: 98.5, nightPercent: 0, flightType: 'gliding' },
@@ -38,7 +38,7 @@ export const TARGETS: Target[] = [
     scientificName: 'Anser anser',
     flightsPerWatch: [0.7, 0.8, 1.2, 0.5, 0, 0, 0, 0, 0.4, 1.5, 1.3, 0.8],
     flock: [6, 60],
-    heightM: [70, 260],
+    heightM: [70, 340],
     groundSpeedMs: 17,
     behaviours: ['direct flight'],
     conduct: { avoidancePercent: 99.6, nightPercent: 20, flightType: 'flapping' },
@@ -48,7 +48,7 @@ export const TARGETS: Target[] = [
     scientificName: 'Numenius arquata',
     flightsPerWatch: [0, 0, 0.6, 1.7, 1.9, 1.4, 0.6, 0.1, 0, 0, 0, 0],
     flock: [1, 4],
-    heightM: [5, 100],
+    heightM: [2, 90],
     groundSpeedMs: 12,
     behaviours: ['display', 'direct flight'],
     conduct: { avoidancePercent: 97.5, nightPercent: 10, flightType: 'flapping' },
@@ -58,7 +58,7 @@ export const TARGETS: Target[] = [
     scientificName: 'Circus cyaneus',
     flightsPerWatch: [0.1, 0.1, 0.4, 0.9, 0.9, 0.8, 0.8, 0.5, 0.3, 0.2, 0.1, 0.1],
     flock: [1, 1],
-    heightM: [2, 36],
+    heightM: [2, 45],
     groundSpeedMs: 7,
     behaviours: ['hunting/hovering', 'foraging'],
     conduct: { avoidancePercent: 98.5, nightPercent: 0, flightType: 'flapping' },
@@ -69,7 +69,7 @@ export const TARGETS: Target[] = [
     scientificName: 'Aquila chrysaetos',
     flightsPerWatch: [0.3, 0.4, 0.4, 0.2, 0.1, 0.1, 0.1, 0.2, 0.3, 0.3, 0.2, 0.2],
     flock: [1, 1],
-    heightM: [90, 380],
+    heightM: [90, 450],
     groundSpeedMs: 11,
     behaviours: ['soaring', 'circling'],
     conduct: { avoidancePercent: 98.5, nightPercent: 0, flightType: 'gliding' },
@@ -111,8 +111,12 @@ export function speciesOf({ scientificName }: Habits): SpeciesRef {
   return refOf(entry);
 }
 
-/** Small flocks are commoner than large ones. */
+/** Small flocks are commoner than large ones, and low flights than high ones. */
+const mostlyLow = (random: Random, [least, most]: Limits): number =>
+  least + random.below(random() * (most - least + 1));
+
 export function aFlock(random: Random, habits: Habits): SpeciesColumns & { count: number } {
-  const [least, most] = habits.flock;
-  return { ...toColumns(speciesOf(habits)), count: least + random.below(random() * (most - least + 1)) };
+  return { ...toColumns(speciesOf(habits)), count: mostlyLow(random, habits.flock) };
 }
+
+export const aHeightM = (random: Random, { heightM }: Habits): number => mostlyLow(random, heightM);

@@ -4,7 +4,7 @@ import type { Behaviour } from '../../domain/observation';
 import type { Project } from '../../domain/project';
 import type { Random } from '../../domain/random';
 import { contains, type Area } from '../../domain/shapes';
-import { aFlock, type Target } from './birds';
+import { aFlock, aHeightM, type Target } from './birds';
 import { rounded } from './site';
 import { bandAt } from './visit';
 
@@ -53,7 +53,7 @@ export function flown(
   while (line.length <= MIN_STEPS) line = wander(random, outlook, target.groundSpeedMs * STEP_S, behaviour);
 
   const seconds = (line.length - 1) * STEP_S + random.below(STEP_S);
-  const [firstM, lastM] = [random.between(...target.heightM), random.between(...target.heightM)];
+  const [firstM, lastM] = [aHeightM(random, target), aHeightM(random, target)];
   let flight = started;
   for (let second = 0; second < seconds; second += STEP_S + 1) {
     const band = bandAt(project, firstM + ((lastM - firstM) * second) / seconds);

@@ -10,7 +10,7 @@ import { exampleTransects } from './transects';
 import { exampleWatches } from './watches';
 
 /** Every id holds the seed. Take a new one with any change to what is generated, or a merge would mix the two. */
-const SEED = 1;
+const SEED = 2;
 
 /** Makes the synthetic example unless it is already here, and gives its id. It is the same on every device. */
 export async function makeExampleProject(db: Database, progress: Progress = {}): Promise<string> {

@@ -9,7 +9,7 @@ import type { SiteLayer } from '../../domain/site';
 import { MINUTE_MS, MONTHS } from '../../domain/time';
 import type { TrackFix } from '../../domain/track';
 import type { WholeSurvey } from '../../store/example';
-import { aFlock, SECONDARY, SMALL_BIRDS, TARGETS, type Habits } from './birds';
+import { aFlock, aHeightM, SECONDARY, SMALL_BIRDS, TARGETS, type Habits } from './birds';
 import { rounded } from './site';
 import { aVisit, bandAt, stretchOn } from './visit';
 
@@ -41,7 +41,7 @@ function sighting(
   fix: TrackFix,
 ): Omit<Observation, 'id' | 'surveyId' | 'offsetMin'> {
   const behaviour = random.pick(habits.behaviours);
-  const heightM = random.between(...habits.heightM);
+  const heightM = aHeightM(random, habits);
   const band = behaviour === 'perched' ? null : bandAt(project, heightM);
   const { place, ...range } = SMALL_BIRDS.includes(habits)
     ? { place: placeAtFix(fix), distanceM: null }

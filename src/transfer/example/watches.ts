@@ -87,7 +87,7 @@ function aWatch(random: Random, project: Project, point: VantagePoint, date: num
       return flown(random, project, outlook, target, newFlight(`${id}-flight-${index}`, id, start));
     }),
     tallies: blocks
-      .filter(() => random() < 0.1)
+      .filter(() => random() < 0.05)
       .map((block, index) => ({
         id: `${id}-tally-${index}`,
         surveyId: id,
