@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test';
+import Sqlite from 'better-sqlite3';
 
 import { seeded } from '../src/domain/random';
 import { expect, START, surveyor, test } from './support/app';
@@ -6,14 +7,14 @@ import { guard } from './support/fixtures';
 
 const KILLS = 10;
 
-test('a browser that is killed ten times loses no record that it called saved', async ({
+test('a browser that is killed ten times loses no record or fix that it called saved', async ({
   baseURL,
   launchOptions,
   viewport,
 }, testInfo) => {
   test.setTimeout(400_000);
   const random = seeded(10);
-  const saved = [];
+  const [saved, walked] = [[], []];
   let url = '/';
 
   for (let life = 0; life <= KILLS; life++) {
@@ -42,7 +43,14 @@ test('a browser that is killed ten times loses no record that it called saved', 
     );
 
     if (life === KILLS) {
-      const notes = (await app.finishAndReadCsv()).map((row) => row.notes);
+      await app.finish();
+      const [download] = await Promise.all([page.waitForEvent('download'), app.press('Back up')]);
+      const backup = new Sqlite(await download.path(), { readonly: true });
+      const [notes, lats] = ['notes from observations', 'lat from fixes'].map((what) =>
+        backup.prepare(`select ${what}`).pluck().all(),
+      );
+      backup.close();
+      expect(walked.filter((lat) => !lats.includes(lat))).toEqual([]);
       expect(saved.filter((note) => !notes.includes(note))).toEqual([]);
       expect(saved.length).toBeGreaterThanOrEqual(KILLS);
 
@@ -51,11 +59,16 @@ test('a browser that is killed ten times loses no record that it called saved', 
     }
 
     async function saveOne() {
+      // Writes take turns, so a fix that was shown before a record was saved has been stored.
+      const [latitude, accuracy] = [START.latitude + (walked.length + 1) / 1000, 5 + (walked.length % 20)];
+      await context.setGeolocation({ ...START, latitude, accuracy });
+      await expect(app.text(`±${accuracy} m`).first()).toBeVisible();
       await app.press('Add point');
       const notes = `life ${life} record ${saved.length}`;
       await app.describe({ notes });
       await app.save();
       saved.push(notes);
+      walked.push(latitude);
     }
     await saveOne();
 

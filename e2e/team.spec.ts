@@ -26,6 +26,9 @@ test('two browsers survey, correct the same record, merge and decide', async ({ 
   await app.finish();
   await expect(app.text('Not in a backup yet: 1 survey, 1 record')).toBeVisible();
   const first = await download(app, page, 'Back up');
+  await expect(app.text(/backup saved or sent/)).toBeVisible();
+  await expect(app.button('Back up')).toBeVisible();
+  await app.press('Yes');
   await expect(app.button('Back up')).toBeHidden();
   await app.press('Back');
 
@@ -65,9 +68,11 @@ test('deleting a project says what is in no backup, and a backup of all brings i
   await expect(app.text(/lost for good: 1 survey, 1 record, 1 set-up item/)).toBeVisible();
   await app.press('Cancel');
   const file = await download(app, page, 'Back up all projects');
-  await expect(app.button('Create')).toBeVisible();
+  await app.press('Yes');
+  await expect(app.button('Yes')).toBeHidden();
   await app.press('Delete');
-  await expect(app.text(/All of its data is in a backup/)).toBeVisible();
+  // The transect is still being walked.
+  await expect(app.text(/lost for good: 1 survey\./)).toBeVisible();
   await app.confirmDelete();
   await expect(app.text('No projects yet')).toBeVisible();
   await app.pick('Open project file', 'all.birdsurvey', file);

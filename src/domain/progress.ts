@@ -5,13 +5,22 @@ export interface Progress {
   onProgress?: (share: number) => void;
 }
 
-/** Reports, lets the screen draw, and stops the work if the user has cancelled it. */
+/**
+ * Reports, and stops the work if the user has cancelled it. For work that awaits the database or a file, which lets
+ * the screen draw. It sets no timer: Android stops those when the screen locks, and would leave a transaction open.
+ */
+export function pass({ signal, onProgress }: Progress, share: number): void {
+  onProgress?.(share);
+  if (signal?.aborted) throw new Error('It was cancelled.');
+}
+
+/** The same for work that awaits nothing else, and so must let the screen draw. */
 export async function reach({ signal, onProgress }: Progress, share: number): Promise<void> {
   if (onProgress) {
     onProgress(share);
     await new Promise((resolve) => setTimeout(resolve));
   }
-  if (signal?.aborted) throw new Error('It was cancelled.');
+  pass({ signal }, share);
 }
 
 /** For one stage of the work, whose own 0 to 1 covers this part of the whole. */

@@ -30,9 +30,9 @@ function damage(original, random) {
   if (kind === 2) return Buffer.concat([bytes.subarray(0, at + length), bytes.subarray(at)]);
   if (kind === 3) return bytes.fill(random.pick([0, 255]), at, Math.min(bytes.length, at + length));
   // Most of a small database is empty space, where damage would prove nothing.
-  const used = [...bytes.keys()].filter((index) => bytes[index] !== 0);
+  const inUse = (index = random.below(bytes.length)) => (bytes[index] ? index : inUse());
   for (let count = random.below(3); count >= 0; count--)
-    bytes[kind === 4 ? random.pick(used) : random.below(bytes.length)] = random.pick([
+    bytes[kind === 4 ? inUse() : random.below(bytes.length)] = random.pick([
       random.below(256),
       random.pick(bytes),
     ]);
@@ -109,13 +109,21 @@ test.each([
   );
 });
 
-test('the project file reader', async () => {
+test('the project file reader; and what it accepts can be merged, and backed up again', async () => {
   const [a, b] = [await aDevice(newFolder(), 'A'), await aDevice(newFolder(), 'B')];
   await seedEverything(a.db);
   const [original, before] = [await (await a.backUp()).read(), await everything(b.db)];
+  const accepted = [];
   await expectResultOrClearError(
-    (bytes) => previewProjectFile(b.db, b.files, aFile('a', bytes)),
+    (bytes) => previewProjectFile(b.db, b.files, aFile('a', bytes)).then(() => accepted.push(bytes)),
     (random) => damage(original, random),
   );
   expect(await everything(b.db)).toEqual(before);
+
+  const touchesData = (bytes) => original.some((byte, index) => byte !== 0 && byte !== bytes[index]);
+  for (const bytes of accepted.filter(touchesData)) {
+    const c = await aDevice(newFolder(), 'C');
+    await c.open(aFile('a', bytes));
+    await c.backUp();
+  }
 }, 240_000);

@@ -1,19 +1,33 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { newFlight } from '../domain/flight';
 import { flightValues } from '../domain/flightForm';
 import { draftToEdit } from '../domain/recordForm';
 import { nextWeather } from '../domain/weather';
-import { addBasemap } from '../store/basemaps';
+import { addBasemap, deleteBasemapRecord, showBasemap } from '../store/basemaps';
 import { discardDraft, saveDraft } from '../store/drafts';
 import { StorageFullError } from '../store/errors';
-import { deleteFlight, keepFlightDraft, saveFlight, timeFlight } from '../store/flights';
+import { addExample } from '../store/example';
+import { addExports, deleteExportRecord } from '../store/exports';
+import { deleteFlight, keepFlightDraft, markAlive, saveFlight, timeFlight } from '../store/flights';
 import { deleteDisputed, settleDispute } from '../store/log/conflicts';
 import { undoDelete } from '../store/log/undo';
+import { changeBird, deleteScenario, saveScenario } from '../store/modelInputs';
 import { addObservation, correctObservation, deleteObservation } from '../store/observations';
-import { changeProject, deleteProject, listSpecies, saveProject } from '../store/projects';
+import { markBackedUp } from '../store/projectFile/backedUp';
+import { changeProject, deleteProject, listSpecies, reviseProject, saveProject } from '../store/projects';
 import { assignSpecies } from '../store/recordedSpecies';
 import { saveSettings } from '../store/settings';
-import { deleteLayer, deleteTurbine, importTurbines, saveVantagePoint } from '../store/site';
-import { importSpecies, saveSpecies } from '../store/species';
+import {
+  addLayer,
+  deleteLayer,
+  deleteTurbine,
+  deleteVantagePoint,
+  importTurbines,
+  saveTurbine,
+  saveVantagePoint,
+} from '../store/site';
+import { deleteSpecies, importSpecies, saveSpecies } from '../store/species';
 import {
   continueSurvey,
   deleteSurvey,
@@ -26,7 +40,7 @@ import {
 import { correctTimes } from '../store/surveyTimes';
 import { combineVantagePoints, moveSurveys } from '../store/teams';
 import { addFixes } from '../store/tracks';
-import { addToTally, saveWeather } from '../store/watchNotes';
+import { addToTally, deleteWeather, saveWeather } from '../store/watchNotes';
 import { aDevice, everything, seedEverything } from '../testing/devices';
 import {
   aFlight,
@@ -49,8 +63,44 @@ const after = { id: 'running', end: now };
 const KITE = { key: 1, scientificName: 'Milvus milvus', commonName: 'Red Kite' };
 const LISTED = { ...KITE, id: 'key:1', code: 'KT' };
 const KITE_DISPUTE = { recordId: 'kite', tableName: 'observations', conflict: {} };
+const STORED = { id: 'stored', projectId: 'project', name: 'Map', filePath: 'x', sizeBytes: 1 };
+const BASEMAP = { ...STORED, format: 'pmtiles', minZoom: 0, maxZoom: 1, bounds: [0, 0, 1, 1], shown: true };
+const EXPORT = { ...STORED, format: 'csv', createdAt: T0, offsetMin: 0 };
+const SCENARIO = {
+  id: 'scenario',
+  name: 'Large',
+  turbineCount: 9,
+  hubHeightM: 100,
+  rotorDiameterM: 120,
+  rotorRpm: 12,
+  maxChordM: 4,
+  pitchDeg: 15,
+  bladeCount: 3,
+  operatingPercent: 85,
+  latitudeDeg: null,
+};
+const EXAMPLE = [
+  aProject({ id: 'example' }),
+  { turbines: [], layers: [], vantagePoints: [] },
+  [
+    {
+      survey: aSurvey({ id: 'made', key: 20, projectId: 'example', status: 'finished', finishedAt: now.at }),
+      observations: [anObservation({ id: 'bird', surveyId: 'made' })],
+      fixes: [{ ...aFix(0), period: 1 }],
+      flights: [],
+      tallies: [],
+      weather: [],
+    },
+  ],
+];
 
 const ACTIONS = {
+  addExample: ({ db }) => addExample(db, ...EXAMPLE),
+  reviseProject: ({ db }) => reviseProject(db, 'project', T0, () => ({ targetHours: 72 })),
+  saveScenario: ({ db }) => saveScenario(db, 'project', { ...SCENARIO, rotorRpm: 9 }, T0),
+  deleteScenario: ({ db }) => deleteScenario(db, 'project', SCENARIO.id, T0),
+  changeBird: ({ db }) => changeBird(db, 'project', KITE, { speedMs: 12 }, T0),
+  deleteSpecies: ({ db }) => deleteSpecies(db, 'old'),
   saveProject: ({ db }) => saveProject(db, 'project', aProject({ name: 'Renamed' }), T0),
   changeProject: ({ db }) => changeProject(db, 'project', { gridEpsg: 27700, updatedAt: T0 }),
   listSpecies: ({ db }) =>
@@ -73,17 +123,14 @@ const ACTIONS = {
     ),
   deleteTurbine: ({ db }) => deleteTurbine(db, 'turbine'),
   deleteLayer: ({ db }) => deleteLayer(db, 'layer'),
-  addBasemap: ({ db }) =>
-    addBasemap(db, {
-      ...aVantagePoint({ id: 'map' }),
-      filePath: 'x',
-      sizeBytes: 1,
-      format: 'pmtiles',
-      minZoom: 0,
-      maxZoom: 1,
-      bounds: [0, 0, 1, 1],
-      shown: true,
-    }),
+  addBasemap: ({ db }) => addBasemap(db, { ...BASEMAP, id: 'another' }),
+  showBasemap: ({ db }) => showBasemap(db, 'project', null),
+  deleteBasemapRecord: ({ db }) => deleteBasemapRecord(db, BASEMAP),
+  addExports: ({ db }) => addExports(db, [{ ...EXPORT, id: 'another' }]),
+  deleteExportRecord: ({ db }) => deleteExportRecord(db, EXPORT.id),
+  saveTurbine: ({ db }) => saveTurbine(db, aVantagePoint({ id: 'turbine' })),
+  addLayer: ({ db }) => addLayer(db, { ...aVantagePoint({ id: 'new' }), kind: 'other', features: [] }),
+  deleteVantagePoint: ({ db }) => deleteVantagePoint(db, 'twin'),
   saveVantagePoint: ({ db }) => saveVantagePoint(db, aVantagePoint({ name: 'Renamed' })),
   combineVantagePoints: ({ db }) => combineVantagePoints(db, 'vp', 'twin'),
   startTransect: ({ db }) => startTransect(db, { id: 'new', projectId: 'project', now, after }),
@@ -118,18 +165,43 @@ const ACTIONS = {
   saveWeather: ({ db }) => saveWeather(db, nextWeather('later', 'watch', now)),
   settleDispute: ({ db }) => settleDispute(db, KITE_DISPUTE),
   deleteDisputed: ({ db }) => deleteDisputed(db, KITE_DISPUTE),
-  applyProjectFile: ({ db, files }) => applyProjectFile(db, files),
+  markAlive: ({ db }) => markAlive(db, ['timed'], now.at + 1000),
+  deleteWeather: ({ db }) => deleteWeather(db, 'weather'),
+  markBackedUp: ({ db }) => markBackedUp(db, ['A.1', 'A.2']),
+  mergeFile: ({ db, files }) => applyProjectFile(db, files),
 };
+
+test('every action of the store is tried here', () => {
+  const sources = readdirSync('src/store', { recursive: true }).filter((name) => /(?<!test)\.ts$/.test(name));
+  const actions = sources
+    .flatMap((name) => [
+      ...readFileSync(`src/store/${name}`, 'utf8').matchAll(
+        /^export (?:async )?function (\w+)\(\s*db: Database/gm,
+      ),
+    ])
+    .map(([, name]) => name)
+    // These leave the database as it is.
+    .filter((name) => !/^(load|count|has|is|fillFile|previewFile)/.test(name));
+  expect(Object.keys(ACTIONS).sort()).toEqual(actions.sort());
+});
+
+/** What the engine says, and what the user is to be told. */
+const FAULTS = [
+  ['disk I/O error', 'disk I/O error'],
+  ['database or disk is full', new StorageFullError().message],
+];
 
 /** A busy device, with a colleague's file previewed, whose connection can be told to fail. */
 async function setUp() {
-  const real = nodeConnection();
-  const fault = { countdown: 0 };
-  const failing = (run) => (text, params) =>
-    !/^(ROLLBACK|detach)/.test(text) && --fault.countdown === 0
-      ? Promise.reject(new Error('disk I/O error'))
-      : run(text, params);
-  const device = await aDevice(newFolder(), 'A', {
+  const [real, folder] = [nodeConnection(), newFolder()];
+  const fault = { countdown: 0, message: '' };
+  const failing = (run) => async (text, params) => {
+    if (/^(ROLLBACK|detach)/.test(text) || --fault.countdown !== 0) return run(text, params);
+    // On a full disk the engine ends the transaction itself.
+    if (/full/.test(fault.message)) await real.exec('ROLLBACK').catch(() => undefined);
+    throw new Error(fault.message);
+  };
+  const device = await aDevice(folder, 'A', {
     connection: { exec: failing(real.exec), query: failing(real.query) },
   });
   const { db } = device;
@@ -151,33 +223,55 @@ async function setUp() {
   );
   await previewProjectFile(db, device.files, await colleague.backUp());
   await seedSurvey(db, aSurvey({ id: 'running', key: 9 }));
-  return { ...device, fault, deleted };
+  await addBasemap(db, BASEMAP);
+  await addExports(db, [EXPORT]);
+  await saveScenario(db, 'project', SCENARIO, T0);
+  await importSpecies(db, [{ ...LISTED, id: 'old' }], T0);
+  await seedSurvey(db, aWatch({ id: 'second', key: 10 }));
+  await timeFlight(db, newFlight('timed', 'second', now), (same) => same);
+  return { ...device, folder, fault, deleted };
 }
 
-test.each(Object.keys(ACTIONS))(
-  '%s is whole or absent, and reports it, whichever statement fails',
-  async (name) => {
-    const device = await setUp();
-    const before = await everything(device.db);
-    let statement = 1;
-    for (; ; statement++) {
-      device.fault.countdown = statement;
-      const failure = await ACTIONS[name](device).then(
+/** Fails each statement in turn, in each way, until the action gets through. */
+async function failAtEachStatement(device, act, expectNoTrace) {
+  for (let statement = 1; ; statement++) {
+    for (const [message, told] of FAULTS) {
+      Object.assign(device.fault, { countdown: statement, message });
+      const failure = await act(device).then(
         () => null,
         (error) => error,
       );
       if (device.fault.countdown > 0) {
         device.fault.countdown = 0;
         expect(failure).toBeNull();
-        break;
+        expect(statement).toBeGreaterThan(3);
+        return;
       }
-      expect(failure?.message).toBe('disk I/O error');
-      expect(await everything(device.db)).toEqual(before);
+      expect(failure?.message).toBe(told);
+      await expectNoTrace();
     }
-    expect(statement).toBeGreaterThan(3);
-    expect(await everything(device.db)).not.toEqual(before);
+  }
+}
+
+test.each(Object.keys(ACTIONS))(
+  '%s is whole or absent, and reports it, whichever statement fails',
+  async (name) => {
+    const device = await setUp();
+    const contents = async () => JSON.stringify(await everything(device.db));
+    const before = await contents();
+    await failAtEachStatement(device, ACTIONS[name], async () => expect(await contents()).toBe(before));
+    expect(await contents()).not.toBe(before);
   },
 );
+
+test('a backup leaves no file, and reports it, whichever statement fails', async () => {
+  const device = await setUp();
+  await failAtEachStatement(
+    device,
+    () => device.backUp(),
+    () => expect(readdirSync(device.folder)).not.toContain('outgoing'),
+  );
+});
 
 test.each(Object.keys(ACTIONS))(
   '%s is whole or absent on a full disk, and works once there is room',

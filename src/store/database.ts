@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { SHARED } from '../domain/log/shared';
 import type { Device, SqlConnection, SqlValue } from '../domain/platform';
 import { explainFailure } from './errors';
+import { refuseBreaches } from './log/guard';
 import { signSql, startLogSql } from './log/triggers';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
@@ -18,18 +19,21 @@ export interface Page {
 
 type Listener = (tableNames: ReadonlySet<string>) => void;
 
-export interface WriteOptions {
+interface WriteOptions {
   /** For work that keeps the log itself, or must leave no trace in it. */
   unlogged?: boolean;
-  /** Attaches a file for the length of the transaction, and gives the way to detach it. */
-  attach?: (connection: SqlConnection) => Promise<() => Promise<void>>;
 }
+
+/** Attaches a file, and gives the way to detach it. */
+type Attach = (connection: SqlConnection) => Promise<(succeeded: boolean) => Promise<void>>;
 
 /** All work takes its turn on one connection, so nothing reads or joins another's transaction. */
 export interface Database {
   read<T>(work: (q: Queries) => Promise<T>): Promise<T>;
   /** One transaction. It resolves once the change is on disk. */
   write<T>(work: (tx: Queries) => Promise<T>, options?: WriteOptions): Promise<T>;
+  /** Keeps a file attached, one at a time, while `work` takes its turns among other reads and writes. */
+  withFile<T>(attach: Attach, work: () => Promise<T>): Promise<T>;
   /** Hears which tables each committed write named; cascades are not listed. Returns the way to stop. */
   subscribe(listener: Listener): () => void;
 }
@@ -49,47 +53,59 @@ export function queriesOn(connection: SqlConnection, onWrite?: (table: string) =
   );
 }
 
+/** Gives a function that runs its work after all that it was given before. */
+function newQueue(): <T>(work: () => Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const turn = last.then(work).catch((error: unknown) => {
+      throw explainFailure(error);
+    });
+    last = turn.catch(() => undefined);
+    return turn;
+  };
+}
+
 export async function openDatabase(connection: SqlConnection, device: Device): Promise<Database> {
   // The browser's SQLite allows WAL only under an exclusive lock.
   await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL');
   await migrate(connection);
   await connection.exec(
-    `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; ${startLogSql(device.newId())}`,
+    `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 8000000; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; ${startLogSql(device.newId())}`,
   );
 
   const listeners = new Set<Listener>();
   let written = new Set<string>();
-  let queue: Promise<unknown> = Promise.resolve();
+  const [enqueue, enqueueFile] = [newQueue(), newQueue()];
   const queries = queriesOn(connection, (table) => {
     written.add(table);
     if (table in SHARED) written.add('changes');
   });
 
-  function enqueue<T>(work: () => Promise<T>): Promise<T> {
-    const turn = queue.then(work).catch((error: unknown) => {
-      throw explainFailure(error);
-    });
-    queue = turn.catch(() => undefined);
-    return turn;
-  }
-
   return {
     read: (work) => enqueue(() => work(queries)),
-    write: (work, { unlogged, attach } = {}) =>
+    write: (work, { unlogged } = {}) =>
       enqueue(async () => {
         const tableNames = (written = new Set());
-        const detach = await attach?.(connection);
+        const checkedWork = async (): ReturnType<typeof work> => {
+          const result = await work(queries);
+          if (!unlogged) await refuseBreaches(connection, tableNames);
+          return result;
+        };
+        const result = await inTransaction(connection, checkedWork, signSql(device.now(), !unlogged));
+        // Apart from the write, so that a listener that throws cannot make a saved record look lost.
+        for (const listener of listeners) void Promise.resolve(tableNames).then(listener);
+        return result;
+      }),
+    withFile: (attach, work) =>
+      enqueueFile(async () => {
+        const detach = await enqueue(() => attach(connection));
+        let succeeded = false;
         try {
-          const result = await inTransaction(
-            connection,
-            () => work(queries),
-            signSql(device.now(), !unlogged),
-          );
-          // Apart from the write, so that a listener that throws cannot make a saved record look lost.
-          for (const listener of listeners) void Promise.resolve(tableNames).then(listener);
+          const result = await work();
+          succeeded = true;
           return result;
         } finally {
-          await detach?.();
+          await enqueue(() => detach(succeeded));
         }
       }),
     subscribe(listener) {

@@ -17,11 +17,12 @@ export async function column<Value>(q: Queries, select: SQL): Promise<Value[]> {
   return JSON.parse(row?.[0] ?? '[]') as Value[];
 }
 
-const BATCH_ROWS = 2000;
+/** Few enough that a phone is through with a batch before the screen would stutter. */
+const BATCH_ROWS = 500;
 
-export function inBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_ROWS) }, (_, index) =>
-    items.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS),
+export function inBatches<Item>(items: readonly Item[], size = BATCH_ROWS): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
   );
 }
 

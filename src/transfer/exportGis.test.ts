@@ -26,7 +26,7 @@ beforeEach(async () => {
   await addFixes(db, [aFix(0), aFix(10, 20), aFix(1200, 900), aFix(1210, 920), aFix(3000, 2000)]);
   await addObservation(db, anObservation({ count: 3, notes: NOTES, ageSex: '007' }));
   await addObservation(db, anObservation({ id: 'far', lat: 56.3, lon: -3.4, observedAt: T0 + 1 }));
-  await saveFlight(db, aFlight({ id: 'no line', startedAt: T0 + 900_000, line: [] }));
+  await saveFlight(db, aFlight({ id: 'no-line', startedAt: T0 + 900_000, line: [] }));
   await saveFlight(db, aFlight());
   await saveTurbine(db, {
     id: 't',
@@ -80,7 +80,7 @@ test('the GeoJSON holds the records, and the GeoPackage the same features', asyn
     },
     { properties: { point_id: 'far', notes: null } },
     { geometry: { type: 'LineString' }, properties: { flight_id: 'flight', s_40_160: 60 } },
-    { geometry: null, properties: { flight_id: 'no line' } },
+    { geometry: null, properties: { flight_id: 'no-line' } },
     { geometry: { coordinates: [{ length: 2 }, { length: 2 }] }, properties: { layer: 'tracks' } },
     { properties: { vantage_point: 'VP1', viewshed_km2: 6.2832 } },
     { geometry: { type: 'MultiPolygon' } },

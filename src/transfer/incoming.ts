@@ -1,6 +1,6 @@
 import { formatBytes } from '../domain/numbers';
 import type { FileStore, PickedFile, SqlFile } from '../domain/platform';
-import { reach, type Progress } from '../domain/progress';
+import { pass, type Progress } from '../domain/progress';
 
 const CHUNK_BYTES = 4_000_000;
 
@@ -16,7 +16,7 @@ export async function* piecesOf(
   progress: Progress = {},
 ): AsyncGenerator<Uint8Array<ArrayBuffer>> {
   for (let offset = 0; offset < file.sizeBytes; offset += CHUNK_BYTES) {
-    await reach(progress, offset / file.sizeBytes);
+    pass(progress, offset / file.sizeBytes);
     yield await file.read(offset, CHUNK_BYTES);
   }
 }

@@ -2,11 +2,13 @@ import Sqlite from 'better-sqlite3';
 import { existsSync } from 'node:fs';
 
 import { historyOf } from '../domain/log/history';
+import { draftToEdit } from '../domain/recordForm';
 import { effortMs } from '../domain/survey';
 import { DAY_MS } from '../domain/time';
-import { loadDrafts } from '../store/drafts';
+import { discardDraft, loadDrafts, saveDraft } from '../store/drafts';
 import { loadFlights, saveFlight } from '../store/flights';
-import { deleteDisputed, loadDisputes, loadLog, settleDispute } from '../store/log/conflicts';
+import { insertRows } from '../store/insertRows';
+import { deleteDisputed, loadDisputes, loadLog, loadNames, settleDispute } from '../store/log/conflicts';
 import { undoDelete } from '../store/log/undo';
 import {
   addObservation,
@@ -15,11 +17,12 @@ import {
   loadObservation,
   loadObservations,
 } from '../store/observations';
-import { countNotBackedUp, markBackedUp } from '../store/projectFile/write';
+import { countNotBackedUp, markBackedUp } from '../store/projectFile/backedUp';
 import { deleteProject, loadProject, loadProjects, saveProject } from '../store/projects';
+import { observations } from '../store/schema';
 import { deleteVantagePoint, loadSite, saveVantagePoint } from '../store/site';
 import { importSpecies, loadSpeciesList } from '../store/species';
-import { deleteSurvey, finishSurvey, loadSurvey, startTransect } from '../store/surveys';
+import { deleteSurvey, finishSurvey, loadSurvey, saveSurveyDetails, startTransect } from '../store/surveys';
 import { combineVantagePoints, moveSurveys } from '../store/teams';
 import { addFixes, isRecording } from '../store/tracks';
 import { aDevice, everything, seedEverything, sharedData } from '../testing/devices';
@@ -61,6 +64,17 @@ async function exchange(a, b) {
 const edit = async ({ db }, changes) =>
   correctObservation(db, { ...(await loadObservation(db, 'kite')), ...changes });
 const removeKite = ({ db }) => deleteObservation(db, anObservation(), T0);
+const backUp = ({ db, files }, request) =>
+  writeProjectFile(db, files, {
+    projectIds: ['project'],
+    title: 'A',
+    now: { at: T0, offsetMin: 0 },
+    ...request,
+  });
+const backUpSafely = async (device) => markBackedUp(device.db, (await backUp(device)).freshChangeIds);
+const waiting = ({ db }) => countNotBackedUp(db, 'project');
+const walk = ({ db }) =>
+  startTransect(db, { id: 'walk', projectId: 'project', now: { at: T0, offsetMin: 120 } });
 const history = async ({ db }, id = 'kite') =>
   historyOf(await loadLog(db, id)).map(({ signature, lines }) => `${signature.split(',')[0]}: ${lines}`);
 
@@ -146,18 +160,137 @@ describe('a project file', () => {
     expect((await exchange(b, a)).disputes).toEqual([]);
   });
 
-  test('counts what is in no backup', async () => {
+  test('holds nothing of a record that a colleague deleted, or that was deleted in a conflict', async () => {
     const [a, b] = await team();
-    expect(await countNotBackedUp(b.db, 'project')).toEqual(NONE);
-    const { freshChangeIds } = await writeProjectFile(a.db, a.files, {
-      projectIds: ['project'],
-      title: 'A',
-      now: { at: T0, offsetMin: 0 },
+    await edit(b, { notes: 'Secret nest' });
+    await saveFlight(b.db, aFlight({ notes: 'Secret roost' }));
+    await removeKite(a);
+    await exchange(a, b);
+    await saveDraft(a.db, draftToEdit(await loadObservation(a.db, 'kite')));
+    await deleteDisputed(a.db, (await loadDisputes(a.db, 'project'))[0]);
+    await deleteSurvey(a.db, 'watch');
+    await exchange(a, b);
+    for (const each of [a, b]) expect((await bytesOf(await each.backUp())).includes('Secret')).toBe(false);
+  });
+
+  test('restores odd text, a half-made correction, and a watch on a clock that was reset', async () => {
+    const [a, b] = [await device('A', { clockErrorMs: -T0 }), await device('B')];
+    await seedEverything(a.db);
+    await edit(a, { notes: '"\\u0041" \0 \u2028 🦅', ageSex: '{"a":1}', lon: -1e-7, distanceM: 0.1 + 0.2 });
+    await saveDraft(a.db, draftToEdit(anObservation({ count: 8 })));
+    await seedSurvey(a.db, aWatch({ id: 'early', key: 9, startedAt: -1_800_000 }));
+    await b.open(await a.backUp());
+    expect(await sharedData(b.db)).toEqual(await sharedData(a.db));
+    expect(await loadDrafts(b.db, 'survey')).toContainEqual({
+      ...draftToEdit(anObservation({ count: 8 })),
+      parked: true,
     });
+  });
+
+  test('can always be made, since what it would refuse cannot be stored', async () => {
+    const [a, b] = await team();
+    const line = [{ lat: 56, lon: 181 }];
+    await expect(saveFlight(a.db, aFlight({ line }))).rejects.toThrow(/line.0.lon is not valid/);
+    await expect(saveFlight(a.db, aFlight({ endedAt: T0 + DAY_MS }))).rejects.toThrow(/do not sum/);
+    await expect(saveDraft(a.db, draftToEdit(anObservation(line[0])))).rejects.toThrow(/place.lon/);
+    expect(await b.open(await a.backUp())).toMatchObject({ addedChanges: 0 });
+  });
+
+  test('is refused if this device could not open it again, and at once if it is far too large', async () => {
+    const [a] = await team();
+    const within = (sqlBytes, onProgress) =>
+      backUp({ ...a, files: { ...a.files, limits: { sqlBytes } } }, { onProgress });
+    const [{ sizeBytes }, onProgress] = [await a.backUp(), jest.fn()];
+    await within(sizeBytes);
+    await expect(within(sizeBytes - 1)).rejects.toThrow(/limit/);
+    await expect(within(50_000, onProgress)).rejects.toThrow(/limit of 50 kB/);
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+});
+
+describe('work goes on', () => {
+  /** Backs up two surveys that are each too large to share a turn, and calls `meanwhile` between them. */
+  async function backUpAround(a, meanwhile) {
+    await a.db.write(async (tx) => {
+      for (const id of ['survey', 'watch'])
+        await insertRows(
+          tx,
+          observations,
+          Array.from({ length: 900 }, (_, index) => anObservation({ id: id + index, surveyId: id })),
+        );
+    });
+    let acted;
+    const onProgress = (share) => share > 0 && (acted ??= meanwhile());
+    return a.backUp({ onProgress });
+  }
+
+  test('during a backup, which stays sound', async () => {
+    const [a, b] = await team();
+    const file = await backUpAround(a, () =>
+      Promise.all([
+        saveFlight(a.db, aFlight({ count: 7 })),
+        saveVantagePoint(a.db, aVantagePoint({ id: 'new' })),
+        combineVantagePoints(a.db, 'vp', 'new'),
+        edit(a, { count: 2 }),
+      ]),
+    );
+    await b.open(file);
+    expect(await loadFlights(b.db, 'watch')).toMatchObject([{ count: 7 }]);
+    expect(await loadSurvey(b.db, 'watch')).toMatchObject({ vantagePointId: 'new' });
+    expect(await loadObservation(b.db, 'kite')).toMatchObject({ count: 1 });
+  });
+
+  test('but half a project is never offered as its backup', async () => {
+    const [a] = await team();
+    await expect(backUpAround(a, () => deleteProject(a.db, 'project'))).rejects.toThrow(/has been deleted/);
+  });
+
+  test('when the screen locks in a merge, which stops timers, and a fix that comes meanwhile is kept', async () => {
+    const [a, b] = await team();
+    await edit(b, { count: 2 });
+    await walk(a);
+    await previewProjectFile(a.db, a.files, await b.backUp());
+    const timer = jest.spyOn(globalThis, 'setTimeout');
+    let stored;
+    await applyProjectFile(a.db, a.files, [], { onProgress: () => (stored ??= addFixes(a.db, [aFix(5)])) });
+    expect(timer).not.toHaveBeenCalled();
+    timer.mockRestore();
+    await stored;
+    expect((await sharedData(a.db)).fixes.filter(([id]) => id === 'walk')).toHaveLength(1);
+  });
+});
+
+describe('what is in no backup', () => {
+  test('is counted until the file is safe, and an edit made since then stays so', async () => {
+    const [a] = await team();
+    const { freshChangeIds } = await backUp(a);
     await edit(a, { count: 2 });
-    expect(await countNotBackedUp(a.db, 'project')).toEqual({ surveys: 2, records: 4, setUp: 4 });
+    expect(await waiting(a)).toEqual({ surveys: 2, records: 4, setUp: 4 });
     await markBackedUp(a.db, freshChangeIds);
-    expect(await countNotBackedUp(a.db, 'project')).toEqual({ ...NONE, records: 1 });
+    expect(await waiting(a)).toEqual({ ...NONE, records: 1 });
+    expect((await backUp(a, { setUpOnly: true })).freshChangeIds).toEqual([]);
+  });
+
+  test('includes what was merged, but not what was restored', async () => {
+    const [a, b] = await team();
+    expect(await waiting(b)).toEqual(NONE);
+    await edit(a, { count: 2 });
+    await b.open(await a.backUp());
+    expect(await waiting(b)).toEqual({ ...NONE, records: 1 });
+  });
+
+  test('includes a survey that is still active, or has gained track or a parked sighting', async () => {
+    const [a, b] = await team();
+    await walk(a);
+    await b.open(await a.backUp());
+    for (const each of [a, b]) await backUpSafely(each);
+    expect([await waiting(a), await waiting(b)]).toEqual([{ ...NONE, surveys: 1 }, NONE]);
+
+    await addFixes(a.db, [aFix(5)]);
+    await b.open(await a.backUp());
+    const [parked] = await loadDrafts(b.db, 'survey');
+    await saveDraft(b.db, { ...parked, values: { ...parked.values, notes: 'more' } });
+    expect(await waiting(b)).toEqual({ ...NONE, surveys: 2 });
   });
 });
 
@@ -207,8 +340,8 @@ describe('merging', () => {
     await saveProject(a.db, 'project', parted(30), T0);
     await saveProject(b.db, 'project', parted(60), T0);
     expect((await exchange(a, b)).disputes.map(({ conflict }) => conflict.field)).toEqual([
-      'position',
       'bands',
+      'position',
     ]);
     expect(await loadObservation(a.db, 'kite')).toMatchObject({ lat: 57, lon: -3.5 });
     expect((await loadProject(b.db, 'project')).bands).toEqual(parted(30).bands);
@@ -239,6 +372,7 @@ describe('merging', () => {
     await edit(b, { notes: 'ringed' });
     await exchange(a, b);
     expect((await loadObservation(a.db, 'kite')).notes).toBe('ringed');
+    expect((await history(a)).sort()).toEqual(['A: Deleted', 'A: Recorded', 'B: Notes: blank → ringed']);
     const [dispute] = await loadDisputes(b.db, 'project');
     expect(dispute.conflict.deletion.author).toBe('A');
     await deleteDisputed(b.db, dispute);
@@ -246,7 +380,7 @@ describe('merging', () => {
     expect([await loadObservation(a.db, 'kite'), await loadDisputes(a.db, 'project')]).toEqual([null, []]);
   });
 
-  test('an unseen flight revives its deleted watch, and that its vantage point', async () => {
+  test('an unseen flight revives its deleted watch whole, and that its vantage point', async () => {
     const [a, b] = await team();
     await deleteSurvey(a.db, 'watch');
     await deleteVantagePoint(a.db, 'vp');
@@ -255,16 +389,95 @@ describe('merging', () => {
       'surveys',
       'vantage_points',
     ]);
-    expect((await loadFlights(a.db, 'watch')).map(({ id }) => id)).toEqual(['late']);
+    expect((await loadFlights(a.db, 'watch')).map(({ id }) => id)).toEqual(['flight', 'late']);
   });
 
   test('a colleague’s delete does not stop the transect that is being walked', async () => {
     const [a, b] = await team();
-    await startTransect(a.db, { id: 'walk', projectId: 'project', now: { at: T0, offsetMin: 120 } });
+    await walk(a);
+    await addObservation(a.db, anObservation({ id: 'seen', surveyId: 'walk' }));
     await b.open(await a.backUp());
     await deleteSurvey(b.db, 'walk');
     await a.open(await b.backUp());
     expect(await isRecording(a.db)).toBe(true);
+    expect(await loadObservations(a.db, 'walk')).toHaveLength(1);
+  });
+
+  test('a survey that is kept against a delete keeps its birds, apart from those deleted one by one', async () => {
+    const [a, b] = await team();
+    await addObservation(a.db, anObservation({ id: 'slip' }));
+    await b.open(await a.backUp());
+    await deleteObservation(a.db, anObservation({ id: 'slip' }), T0);
+    await deleteSurvey(a.db, 'survey');
+    await saveSurveyDetails(b.db, 'survey', { name: 'Renamed' }, T0);
+    expect((await exchange(a, b)).disputes).toMatchObject([{ recordId: 'survey' }]);
+    expect(await loadObservations(a.db, 'survey')).toMatchObject([{ id: 'kite' }]);
+    expect(await history(a)).toEqual(['A: Deleted with its survey', 'A: Recorded']);
+  });
+
+  test('a survey that was kept for a record goes with it, in whichever order the files come', async () => {
+    for (const order of [
+      [0, 1],
+      [1, 0],
+    ]) {
+      const [a, b] = await team();
+      await deleteSurvey(a.db, 'survey');
+      await addObservation(b.db, anObservation({ id: 'late' }));
+      const files = [await b.backUp()];
+      await deleteObservation(b.db, anObservation({ id: 'late' }), T0);
+      files.push(await b.backUp());
+      for (const index of order) await a.open(files[index]);
+      expect(await loadSurvey(a.db, 'survey')).toBeNull();
+    }
+  });
+
+  test('the preview names what a file deletes, and that can be kept', async () => {
+    const [a, b] = await team();
+    await deleteSurvey(b.db, 'survey');
+    const { lost } = await previewProjectFile(a.db, a.files, await b.backUp());
+    expect(lost).toEqual([{ id: 'survey', title: 'Transect 1, 12 May 2027', isHere: true }]);
+    await applyProjectFile(a.db, a.files, ['survey']);
+    expect(await exchange(b, a)).toMatchObject({
+      added: { surveys: 1, records: 1 },
+      addedFixes: 3,
+      addedDrafts: 1,
+      disputes: [],
+    });
+  });
+
+  test('a discarded sighting does not come back, and one that the deleter never had keeps its survey', async () => {
+    const [a, b] = await team();
+    const [parked] = await loadDrafts(b.db, 'survey');
+    await discardDraft(a.db, 'parked');
+    expect(await exchange(a, b)).toMatchObject({ addedDrafts: 0 });
+    expect(await loadDrafts(b.db, 'survey')).toEqual([parked]);
+
+    await saveDraft(b.db, { ...parked, id: 'unseen' });
+    await deleteSurvey(a.db, 'survey');
+    await b.open(await a.backUp());
+    await exchange(a, b);
+    expect(await loadDrafts(a.db, 'survey')).toMatchObject([{ id: 'unseen' }]);
+  });
+
+  test('a survey that was moved and then deleted leaves both projects fit to back up', async () => {
+    const [a, b] = await team();
+    await saveProject(a.db, 'lead', aProject({ id: 'lead' }), T0);
+    await moveSurveys(a.db, { surveyId: 'watch' }, 'lead');
+    await deleteSurvey(a.db, 'watch');
+    await b.open(await a.backUp({ projectIds: ['lead'] }));
+    expect(await loadSurvey(b.db, 'watch')).toBeNull();
+    for (const id of ['project', 'lead'])
+      expect(await a.open(await b.backUp({ projectIds: [id] }))).toMatchObject({ addedChanges: 0 });
+  });
+
+  test('a watch that is moved back finds its own vantage point, and its history names the places', async () => {
+    const [a] = await team();
+    await saveProject(a.db, 'lead', aProject({ id: 'lead', name: 'Lead' }), T0);
+    for (const id of ['lead', 'project']) await moveSurveys(a.db, { surveyId: 'watch' }, id);
+    expect((await loadSite(a.db, 'project')).vantagePoints).toMatchObject([{ id: 'vp' }]);
+    expect(historyOf(await loadLog(a.db, 'watch'), await loadNames(a.db))[0].lines).toEqual([
+      'Project or vantage point: Lead, VP1 → Carn Ridge, VP1',
+    ]);
   });
 
   test('Undo brings the history back, and does not overrule a colleague’s edit', async () => {
@@ -342,6 +555,12 @@ describe('a file that cannot be trusted is refused, and nothing changes', () => 
       altered("update changes set record_id = '../x' where record_id = 'kite'"),
       /recordId is not valid/,
     ],
+    [
+      'with a change filed under another survey',
+      altered("update changes set survey_id = 'watch' where record_id = 'kite'"),
+      /wrong record/,
+    ],
+    ['with words for a fix', altered("update fixes set accuracy_m = 'good'"), /not made of numbers/],
     ['with a record of no survey', inLog('kite', '$.surveyId', "'gone'"), /breaks a rule/],
   ])('%s', async (_how, spoil, cause) => {
     const [a, folder] = [await device('A'), newFolder()];

@@ -1,12 +1,12 @@
 import type { FileStore, PickedFile } from '../domain/platform';
-import { partOf, type Progress } from '../domain/progress';
+import { partOf, pass, type Progress } from '../domain/progress';
 import type { Moment } from '../domain/time';
 import { fileName } from '../formats/fileName';
 import { readSqliteHeader, SQLITE_HEADER_BYTES } from '../formats/sqliteHeader';
-import type { Database, WriteOptions } from '../store/database';
+import type { Database } from '../store/database';
 import { migrate, MIGRATIONS } from '../store/migrate';
 import { checkFile, damaged, schemaOf } from '../store/projectFile/check';
-import { blameFile, mergeFile, type Merged } from '../store/projectFile/merge';
+import { mergeFile, previewFile, type Merged } from '../store/projectFile/merge';
 import { fillFile, type Contents } from '../store/projectFile/write';
 import { piecesOf, refuseAbove, withSqlFile } from './incoming';
 import { writeFile } from './writeFile';
@@ -18,14 +18,11 @@ export const OUTGOING = 'outgoing';
 export const INCOMING = 'incoming';
 const OPENED = `${INCOMING}/project`;
 
-function attaching(files: FileStore, path: string, save: boolean): WriteOptions {
-  return {
-    unlogged: true,
-    async attach(connection) {
-      const detach = await files.attachSql(connection, path);
-      return () => detach({ save });
-    },
-  };
+function attached<T>(db: Database, files: FileStore, path: string, work: () => Promise<T>): Promise<T> {
+  return db.withFile(async (connection) => {
+    const detach = await files.attachSql(connection, path);
+    return (succeeded) => detach({ save: succeeded && path !== OPENED });
+  }, work);
 }
 
 export interface Backup {
@@ -53,9 +50,8 @@ export async function writeProjectFile(
       },
       { save: true },
     );
-    const { counts, freshChangeIds } = await db.write(
-      (tx) => fillFile(tx, request, partOf(request, 0, 0.4)),
-      attaching(files, path, true),
+    const { counts, freshChangeIds } = await attached(db, files, path, () =>
+      fillFile(db, request, files.limits.sqlBytes, partOf(request, 0, 0.4)),
     );
     await withSqlFile(files, path, async (file) => {
       await checkFile(file, schema, partOf(request, 0.4, 1));
@@ -64,6 +60,7 @@ export async function writeProjectFile(
           throw new Error('The file did not read back whole.');
       }
     });
+    pass(request, 1);
     return { path, freshChangeIds: request.setUpOnly ? [] : freshChangeIds };
   } catch (error) {
     await files.remove(OUTGOING);
@@ -90,9 +87,7 @@ async function takeIn(files: FileStore, picked: PickedFile, progress: Progress):
   });
 }
 
-class TakeBack extends Error {}
-
-/** Checks the file, and says what opening it would do by doing it and taking it back. Close it afterwards. */
+/** Checks the file, and says what opening it would do. Close it afterwards. */
 export async function previewProjectFile(
   db: Database,
   files: FileStore,
@@ -100,32 +95,23 @@ export async function previewProjectFile(
   progress: Progress = {},
 ): Promise<Merged> {
   await closeProjectFile(files);
-  let preview: Merged | undefined;
   try {
     await takeIn(files, picked, partOf(progress, 0, 0.5));
-    return await db
-      .write<never>(
-        async (tx) => {
-          preview = await mergeFile(tx, [], partOf(progress, 0.5, 1));
-          throw new TakeBack();
-        },
-        attaching(files, OPENED, false),
-      )
-      .catch((error: Error) => (error instanceof TakeBack && preview ? preview : blameFile(error)));
+    return await attached(db, files, OPENED, () => previewFile(db, partOf(progress, 0.5, 1)));
   } catch (error) {
     await closeProjectFile(files);
     throw error;
   }
 }
 
-/** Merges the file that was previewed: all of it, or none. `restore` names deleted records to bring back. */
+/** Merges the file that was previewed: all of it, or none. `restore` names records that are not to be deleted. */
 export function applyProjectFile(
   db: Database,
   files: FileStore,
   restore: string[] = [],
   progress: Progress = {},
 ): Promise<Merged> {
-  return db.write((tx) => mergeFile(tx, restore, progress), attaching(files, OPENED, false)).catch(blameFile);
+  return attached(db, files, OPENED, () => mergeFile(db, restore, progress));
 }
 
 export const closeProjectFile = (files: FileStore): Promise<void> => files.remove(INCOMING);

@@ -18,9 +18,9 @@ export interface Change {
   offsetMin: number;
   /** The larger of `at` and the record's highest stamp + 1, so an edit outranks all that it saw. */
   stamp: number;
-  /** Those that it set. Null, as when a record is made, is all of them. */
+  /** Those that a save set; null, as when a record is made, is all. A delete has `['surveyId']` if its survey went too. */
   fields: string[] | null;
-  /** The whole record after it. Null in a delete, and once a delete has erased it. */
+  /** The whole record after it. Null in a delete, and erased while the record is deleted. */
   record: Values | null;
   /** The ids of every change to the record that its device had. */
   saw: string[];
@@ -33,37 +33,52 @@ const originalId = (id: string): string => id.split('+')[0] ?? id;
 
 export const byStamp = (a: Change, b: Change): number =>
   a.stamp - b.stamp || (a.id < b.id ? -1 : Number(a.id > b.id));
-export const sets = ({ fields }: Change, field: string): boolean => fields?.includes(field) ?? true;
-export const sawBefore = (later: Change, earlier: Change): boolean =>
-  later.saw.some((id) => originalId(id) === originalId(earlier.id));
+const sets = ({ fields }: Change, field: string): boolean => fields?.includes(field) ?? true;
 
-export function seenByDeletes(changes: readonly Change[]): Set<string> {
-  return new Set(changes.flatMap(({ kind, saw }) => (kind === 'delete' ? saw : [])));
+export const isDelete = ({ kind }: Change): boolean => kind === 'delete';
+/** Aimed at the record itself, and not at its survey. */
+export const isOwnDelete = (change: Change): boolean => isDelete(change) && change.fields === null;
+
+/** The saves, erased or not, that none of these deletes saw. */
+export function unseenBy(deletes: (change: Change) => boolean, log: readonly Change[]): Change[] {
+  const seen = new Set(log.filter(deletes).flatMap(({ saw }) => saw));
+  return log.filter(({ id, kind }) => kind === 'save' && !seen.has(id));
 }
 
-/** The saves that no delete saw, oldest first. A record lives while it has one. */
-export function liveSaves(changes: readonly Change[]): Save[] {
-  const dead = seenByDeletes(changes);
-  const live = changes
-    .filter((change): change is Save => change.record !== null && !dead.has(change.id))
-    .sort(byStamp);
-  return [...new Map(live.map((save) => [originalId(save.id), save])).values()];
+/** Those that are not erased, each once, oldest first. */
+export function savesIn(log: readonly Change[]): Save[] {
+  const saves = log.filter((change): change is Save => change.record !== null);
+  if (saves.length < 2) return saves;
+  return [...new Map(saves.sort(byStamp).map((save) => [originalId(save.id), save])).values()];
+}
+
+/**
+ * The saves that give a record its values: those that no delete saw. A record that lives on only for the sake of
+ * another has none such, and is as it was before the delete.
+ */
+export function liveSaves(log: readonly Change[]): Save[] {
+  const unseen = log.some(isDelete) ? savesIn(unseenBy(isDelete, log)) : [];
+  return unseen.length > 0 ? unseen : savesIn(log);
 }
 
 export function valueOf({ tableName, record }: Pick<Save, 'tableName' | 'record'>, field: string): Values {
   return Object.fromEntries((fieldsOf(tableName)[field] ?? []).map((column) => [column, record[column]]));
 }
 
-/** Each field takes the highest-stamped save that set it, or else the newest save's copy. */
-export function combine(saves: readonly Save[]): Values | null {
-  const record = saves.at(-1)?.record;
-  if (!record || saves.length === 1) return record ?? null;
-  const combined = { ...record };
+/** Each field takes the highest-stamped live save that set it, or else the newest one's copy. */
+export function recordOf(log: readonly Change[]): Values | null {
+  if (log.length === 1) return log[0]?.record ?? null;
+  const saves = liveSaves(log);
+  const newest = saves.at(-1);
+  if (!newest) return null;
+  const record = { ...newest.record };
   for (const save of saves) {
-    if (save.fields === null) Object.assign(combined, save.record);
-    else for (const field of save.fields) Object.assign(combined, valueOf(save, field));
+    if (save.fields === null) Object.assign(record, save.record);
+    else for (const field of save.fields) Object.assign(record, valueOf(save, field));
   }
-  return combined;
+  // A survey stays where it was last put, even by its deleter, since the place that it left may be gone.
+  const moves = newest.tableName === 'surveys' ? savesIn(log).filter((save) => sets(save, 'home')) : [];
+  return Object.assign(record, ...moves.slice(-1).map((move) => valueOf(move, 'home'))) as Values;
 }
 
 export type Conflict =
@@ -72,38 +87,38 @@ export type Conflict =
   /** Deleted by someone who had not seen all the work on it, and so kept. */
   | { deletion: Change };
 
-/** Whatever nobody has yet decided. */
-export function conflictsIn(changes: readonly Change[]): Conflict[] {
-  const saves = changes.length > 1 ? liveSaves(changes) : [];
-  if (!saves[0]) return [];
-  const conflicts: Conflict[] = [];
-  const deletion = changes.find(
-    (change) => change.kind === 'delete' && !saves.some(({ saw }) => saw.includes(change.id)),
-  );
-  if (deletion) conflicts.push({ deletion });
-  for (const field of new Set(saves.flatMap(({ fields }) => fields ?? []))) {
-    const setters = saves.filter((save) => sets(save, field));
-    const standing = setters.filter(
-      (save) => !setters.some((other) => other.stamp > save.stamp && sawBefore(other, save)),
-    );
-    const distinct = new Map<string, Save>();
-    for (const save of standing.reverse()) {
-      const value = JSON.stringify(valueOf(save, field));
-      if (!distinct.has(value)) distinct.set(value, save);
-    }
-    if (distinct.size > 1) conflicts.push({ field, rivals: [...distinct.values()] });
+/** The different values that nobody has written over, newest first. */
+function rivalsFor(field: string, saves: readonly Save[]): Save[] {
+  const overruled = new Set<string>();
+  const rivals = new Map<string, Save>();
+  for (const save of saves.filter((each) => sets(each, field)).reverse()) {
+    if (overruled.has(originalId(save.id))) continue;
+    for (const id of save.saw) overruled.add(originalId(id));
+    const value = JSON.stringify(valueOf(save, field));
+    if (!rivals.has(value)) rivals.set(value, save);
   }
-  return conflicts;
+  return [...rivals.values()];
 }
 
-/** Copies of a deleted record's saves that no delete has seen. Any device that makes them makes the same ids. */
-export function revived(contents: readonly Change[], known: readonly Change[]): Change[] {
-  const lastDelete = known
-    .filter(({ kind }) => kind === 'delete')
+/** Whatever nobody has yet decided. A record that was deleted with its survey is decided with its survey. */
+export function conflictsIn(log: readonly Change[]): Conflict[] {
+  const saves = log.length > 1 ? liveSaves(log) : [];
+  if (!saves[0]) return [];
+  const deletion = log
+    .filter((change) => isOwnDelete(change) && !saves.some(({ saw }) => saw.includes(change.id)))
     .sort(byStamp)
     .at(-1);
-  const copies = contents
-    .filter(({ record }) => record)
-    .map((save) => ({ ...save, id: `${originalId(save.id)}+${lastDelete?.id}` }));
-  return [...new Map(copies.map((copy) => [copy.id, copy])).values()];
+  const all = Object.keys(fieldsOf(saves[0].tableName));
+  const contested = [...new Set(saves.slice(1).flatMap(({ fields }) => fields ?? all))]
+    .map((field) => ({ field, rivals: rivalsFor(field, saves) }))
+    .filter(({ rivals }) => rivals.length > 1);
+  return deletion ? [{ deletion }, ...contested] : contested;
+}
+
+/** Copies of the saves that were live in `before`, which no delete has seen. Any device makes the same ids. */
+export function revived(before: readonly Change[], log: readonly Change[]): Change[] {
+  const lastDelete = log.filter(isDelete).sort(byStamp).at(-1);
+  if (!lastDelete) return [];
+  const { id, projectId } = lastDelete;
+  return liveSaves(before).map((save) => ({ ...save, id: `${originalId(save.id)}+${id}`, projectId }));
 }

@@ -1,4 +1,4 @@
-import { formatRange } from '../bands';
+import { formatRange, type HeightBand } from '../bands';
 import { formatBandTimes, type Flight } from '../flight';
 import { formatPosition, type Position } from '../geo';
 import { describeBird, describeScenario } from '../modelInputs';
@@ -11,9 +11,10 @@ import { formatClock, formatDay, MONTHS, type Moment } from '../time';
 import { describeViewshed, type VantagePoint } from '../vantagePoint';
 import {
   byStamp,
-  combine,
-  liveSaves,
-  sawBefore,
+  isDelete,
+  isOwnDelete,
+  recordOf,
+  savesIn,
   valueOf,
   type Change,
   type Save,
@@ -25,15 +26,19 @@ type Any = Project & Omit<Survey, 'kind'> & Observation & Flight & VantagePoint 
 
 const when = (moment: Moment): string => `${formatDay(moment)} ${formatClock(moment, { seconds: true })}`;
 const parts = (...some: unknown[]): string => some.filter(Boolean).join(', ');
+const describeBand = (band: HeightBand): string => [...new Set([band.label, formatRange(band)])].join(' ');
+
+/** Of projects, vantage points and layers, by id. */
+export type Names = Record<string, string>;
 
 /** A field's name, and how to put its value where plain text will not do. */
-const FIELDS: Record<string, [label: string, describe?: (values: Any) => string]> = {
+const FIELDS: Record<string, [label: string, describe?: (values: Any, names: Names) => string]> = {
   turbine: [
     'Turbine',
     ({ hubHeightM, rotorDiameterM }) =>
       parts(hubHeightM && `hub ${hubHeightM} m`, rotorDiameterM && `rotor ${rotorDiameterM} m`),
   ],
-  bands: ['Height bands', ({ bands }) => parts(...bands.map((band) => !band.retired && formatRange(band)))],
+  bands: ['Height bands', ({ bands }) => parts(...bands.map((band) => !band.retired && describeBand(band)))],
   targetSpecies: ['Target species', ({ targetSpecies }) => parts(...targetSpecies.map(speciesName))],
   sensitiveSpecies: [
     'Sensitive species',
@@ -57,13 +62,15 @@ const FIELDS: Record<string, [label: string, describe?: (values: Any) => string]
   gridEpsg: ['Grid (EPSG)'],
   analysisArea: [
     'Analysis area',
-    ({ analysisArea: area }) => (area ? ('bufferM' in area ? `${area.bufferM} m buffer` : 'a layer') : ''),
+    ({ analysisArea: area }, names) =>
+      area ? ('bufferM' in area ? `${area.bufferM} m buffer` : (names[area.layerId] ?? 'a layer')) : '',
   ],
   viewshed: ['Viewshed', ({ viewshed }) => describeViewshed(viewshed)],
   position: ['Position', formatPosition],
   home: [
     'Project or vantage point',
-    ({ projectId, vantagePointId }) => `id ${(vantagePointId ?? projectId).slice(0, 8)}`,
+    ({ projectId, vantagePointId: pointId }, names) =>
+      parts(names[projectId] ?? 'another project', pointId && (names[pointId] ?? 'a former vantage point')),
   ],
   times: [
     'Times',
@@ -103,11 +110,11 @@ export function labelOf(field: string): string {
   );
 }
 
-export function describeValue(save: Pick<Save, 'tableName' | 'record'>, field: string): string {
+export function describeValue(save: Pick<Save, 'tableName' | 'record'>, field: string, names: Names): string {
   const values = valueOf(save, field);
   const plain = values[field] ?? '';
   return (
-    (FIELDS[field]?.[1]?.(values as unknown as Any) ??
+    (FIELDS[field]?.[1]?.(values as unknown as Any, names) ??
       (typeof plain === 'object' ? JSON.stringify(plain) : String(plain))) ||
     'blank'
   );
@@ -133,12 +140,19 @@ export function titleOfRecord(table: SharedTable, values: Values): string {
 
 export const signatureOf = (change: Change): string => `${change.author || 'Name not set'}, ${when(change)}`;
 
-function linesOf(save: Save, saves: readonly Save[]): string[] {
+function linesOf(change: Change, log: readonly Change[], names: Names): string[] {
+  if (isDelete(change)) {
+    if (!isOwnDelete(change)) return ['Deleted with its survey'];
+    return [change.saw.length > 0 ? 'Deleted' : 'Discarded while unfinished'];
+  }
+  const save = change as Save;
   if (save.fields === null) return ['Recorded'];
   if (save.fields.length === 0) return ['Kept after a delete'];
-  const record = combine(saves.filter((earlier) => earlier.stamp < save.stamp && sawBefore(save, earlier)));
+  const saw = new Set(save.saw);
+  const record = recordOf(log.filter(({ id }) => saw.has(id)));
   return save.fields.flatMap((field) => {
-    const [before, after] = [record && describeValue({ ...save, record }, field), describeValue(save, field)];
+    const before = record && describeValue({ ...save, record }, field, names);
+    const after = describeValue(save, field, names);
     // A tap on a height button shows in the flight's timing once that ends.
     if (before === after && after.endsWith('being timed')) return [];
     return `${labelOf(field)}: ${before === null || before === after ? 'set to' : `${before} →`} ${after}`;
@@ -146,14 +160,12 @@ function linesOf(save: Save, saves: readonly Save[]): string[] {
 }
 
 /** Who changed which field, when, and from what; newest first. */
-export function historyOf(changes: readonly Change[]): { id: string; signature: string; lines: string[] }[] {
-  const saves = liveSaves(changes);
-  return [...saves, ...changes.filter(({ kind }) => kind === 'delete')]
+export function historyOf(
+  log: readonly Change[],
+  names: Names = {},
+): { id: string; signature: string; lines: string[] }[] {
+  return [...savesIn(log), ...log.filter(isDelete)]
     .sort((a, b) => byStamp(b, a))
-    .map((change) => ({
-      id: change.id,
-      signature: signatureOf(change),
-      lines: change.record ? linesOf(change as Save, saves) : ['Deleted'],
-    }))
+    .map((change) => ({ id: change.id, signature: signatureOf(change), lines: linesOf(change, log, names) }))
     .filter(({ lines }) => lines.length > 0);
 }

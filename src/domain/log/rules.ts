@@ -1,4 +1,4 @@
-// The rules that data from another device must keep, beyond the schema's own CHECKs.
+// The rules of the data, beyond the schema's own CHECKs. Both a write here and a file from elsewhere must keep them.
 import { z } from 'zod';
 
 import { durationS } from '../flight';
@@ -7,6 +7,7 @@ import { BEHAVIOURS, MAX_COUNT, MAX_HEIGHT_M } from '../observation';
 import { clearsGround } from '../projectForm';
 import { LAYER_KINDS } from '../site';
 import { TRAVEL_MODES, type Period } from '../survey';
+import { DAY_MS } from '../time';
 import { RAINS, WINDS } from '../weather';
 import { SHARED_TABLES, type SharedTable } from './shared';
 
@@ -16,7 +17,8 @@ const size = z.number().min(0);
 /** Ids end up in paths and addresses. */
 const id = text.regex(/^[\w~-]{1,200}$/);
 const changeId = text.regex(/^[\w.+~-]{1,400}$/);
-const time = between(0, 2e14).int();
+/** From the first local midnight of 1970, which is where a clock that has been reset starts. */
+const time = between(-DAY_MS, 2e14).int();
 const offsetMin = between(-1080, 1080).int();
 const position = { lat: between(-90, 90), lon: between(-180, 180) };
 const line = z.array(z.object(position));
@@ -276,3 +278,10 @@ export const ROW_RULES = {
     }),
   }),
 };
+
+/** Such as `in flights, line.0.lon is not valid`. Null if the row keeps the rule. */
+export function breachOf(rule: z.ZodType, row: unknown, table: string): string | null {
+  const issue = z.validate(rule, row) ? undefined : rule.safeParse(row).error?.issues[0];
+  if (!issue) return null;
+  return `in ${table}, ${issue.code === 'custom' ? issue.message : `${issue.path.join('.')} is not valid`}`;
+}

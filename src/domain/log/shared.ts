@@ -61,3 +61,4 @@ export const SET_UP_TABLES: readonly SharedTable[] = ['projects', 'turbines', 'l
 export const fieldsOf = (table: SharedTable): Record<string, string[]> => SHARED[table];
 export const columnsOf = (table: SharedTable): string[] => ['id', ...Object.values(fieldsOf(table)).flat()];
 export const isOfSurvey = (table: SharedTable): boolean => 'surveyId' in SHARED[table];
+export const RECORD_TABLES = SHARED_TABLES.filter(isOfSurvey);

@@ -1,61 +1,82 @@
 import { useState, type ReactElement } from 'react';
 
+import type { Task } from '../../data/useTask';
 import { labelOf } from '../../domain/log/history';
 import { countOf } from '../../domain/numbers';
 import type { Merged } from '../../store/projectFile/merge';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { layout } from '../../ui/layout';
-import { SwitchRow } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { TaskNotice } from '../../ui/TaskNotice';
 import { Hint, Text } from '../../ui/Text';
-import { describeCounts } from './useBackup';
-import type { Opener } from './useOpenFile';
+import { LostList } from './LostList';
+import { describeCounts } from './notBackedUp';
 
-const LISTED = 20;
+const DISPUTES_LISTED = 5;
+
+function DisputeList({ disputes }: Pick<Merged, 'disputes'>): ReactElement {
+  return (
+    <>
+      <Text variant="heading" role="heading" aria-level={2}>
+        To decide after merging
+      </Text>
+      <Hint>Both sides are kept until you do.</Hint>
+      {disputes.slice(0, DISPUTES_LISTED).map(({ title, conflict }, index) => (
+        <Text
+          variant="small"
+          key={index}
+        >{`${title}: ${'field' in conflict ? labelOf(conflict.field) : 'deleted on one side'}`}</Text>
+      ))}
+      {disputes.length > DISPUTES_LISTED && <Hint>{`and ${disputes.length - DISPUTES_LISTED} more`}</Hint>}
+    </>
+  );
+}
+
+interface Props {
+  preview: Merged;
+  task: Task;
+  onApply: (restore: string[]) => void;
+  onClose: () => void;
+}
 
 /** What opening a file would do. */
-export function OpenSheet({
-  preview,
-  opener: { task, apply, close },
-}: {
-  preview: Merged;
-  opener: Opener;
-}): ReactElement {
-  const { projects, added, changed, deleted, disputes, lost, addedFixes, addedDrafts } = preview;
+export function OpenSheet({ preview, task, onApply, onClose }: Props): ReactElement {
+  const { projects, added, changed, deleted, disputes, lost, addedChanges, addedFixes, addedDrafts } =
+    preview;
   const [restore, setRestore] = useState<string[]>([]);
-  const [listed, setListed] = useState(LISTED);
   const news = [
     describeCounts(added),
-    addedFixes && countOf(addedFixes, 'fix', 'fixes'),
+    addedFixes && countOf(addedFixes, 'GPS fix', 'GPS fixes'),
     addedDrafts && countOf(addedDrafts, 'parked sighting'),
   ]
     .filter(Boolean)
     .join(', ');
   const restores = projects.every(({ isNew }) => isNew);
-  const idle = !news && !describeCounts(changed) && !describeCounts(deleted) && restore.length === 0;
+  const idle =
+    !news && !describeCounts(changed) && !describeCounts(deleted) && addedChanges + restore.length === 0;
 
   return (
     <Sheet
-      title={projects.map(({ name }) => name).join(', ')}
-      onClose={close}
+      title={projects.length > 1 ? countOf(projects.length, 'project') : (projects[0]?.name ?? '')}
+      onClose={onClose}
       footer={
         task.percent === null ? (
           <Button
             large
             label={idle ? 'Done' : restores ? 'Restore' : 'Merge'}
-            onPress={() => (idle ? close() : apply(restore))}
+            onPress={() => (idle ? onClose() : onApply(restore))}
             style={layout.fill}
           />
         ) : (
-          <TaskNotice doing="Merging" task={task} />
+          <TaskNotice doing={restores ? 'Restoring' : 'Merging'} task={task} />
         )
       }
     >
+      {projects.length > 1 && <Text>{projects.map(({ name }) => name).join(', ')}</Text>}
       <Hint>
         {idle
-          ? 'This device has everything in the file already.'
+          ? 'The file has nothing new for this device.'
           : restores
             ? 'Not on this device yet.'
             : 'The file will be merged with what is here.'}
@@ -68,27 +89,21 @@ export function OpenSheet({
           ['In conflict', disputes.length > 0 ? String(disputes.length) : 'none'],
         ]}
       />
-      {disputes.slice(0, LISTED).map(({ title, conflict }, index) => (
-        <Hint
-          key={index}
-        >{`${title}: ${'field' in conflict ? labelOf(conflict.field) : 'deleted on one side, and kept'}`}</Hint>
-      ))}
-      {disputes.length > 0 && (
-        <Text variant="small">Nothing is lost. You can decide these after merging.</Text>
-      )}
-      {lost.length > 0 && <Text variant="heading">Deleted since this file was made</Text>}
-      {lost.slice(0, listed).map(({ id, title }) => (
-        <SwitchRow
-          key={id}
-          label={title}
-          detail="Bring it back"
-          value={restore.includes(id)}
-          onChange={(on) => setRestore(on ? [...restore, id] : restore.filter((other) => other !== id))}
-        />
-      ))}
-      {lost.length > listed && (
-        <Button kind="plain" label={`Show more of ${lost.length}`} onPress={() => setListed(listed * 3)} />
-      )}
+      {disputes.length > 0 && <DisputeList disputes={disputes} />}
+      <LostList
+        title="Deleted in this file"
+        hint="Switch on any that you want to keep."
+        lost={lost.filter(({ isHere }) => isHere)}
+        chosenIds={restore}
+        onChange={setRestore}
+      />
+      <LostList
+        title="Deleted here, but still in this file"
+        hint="Switch on any that you want back."
+        lost={lost.filter(({ isHere }) => !isHere)}
+        chosenIds={restore}
+        onChange={setRestore}
+      />
     </Sheet>
   );
 }

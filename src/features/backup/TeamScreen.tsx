@@ -1,39 +1,36 @@
-import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useProject } from '../../data/useProject';
-import { useStoreQuery } from '../../data/useStoreQuery';
+import { useSettings } from '../../data/useSettings';
 import { countOf } from '../../domain/numbers';
-import { loadDisputes, type Dispute } from '../../store/log/conflicts';
-import { changes } from '../../store/schema';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
 import { Missing } from '../../ui/Missing';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { TaskNotice } from '../../ui/TaskNotice';
 import { Hint, Text } from '../../ui/Text';
+import { AuthorSheet } from '../settings';
+import { BackupStatus } from './BackupStatus';
 import { DisputeCard } from './DisputeCard';
+import { HistoryRow } from './HistoryRow';
 import { MoveSheet } from './MoveSheet';
-import { describeCounts, useBackup, useNotBackedUp } from './useBackup';
+import { describeCounts, useNotBackedUp } from './notBackedUp';
+import { useBackup } from './useBackup';
+import { useDisputes } from './useDisputes';
+import { useOpenFile } from './useOpenFile';
 
 const AT_A_TIME = 30;
-
-export function useDisputes(projectId: string): Dispute[] {
-  return (
-    useStoreQuery(['disputes', projectId], [changes], (db) => loadDisputes(db, projectId), {
-      enabled: useIsFocused(),
-    }).data ?? []
-  );
-}
 
 export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
   const project = useProject(projectId);
   const counts = useNotBackedUp(projectId);
   const disputes = useDisputes(projectId);
-  const { task, backUp } = useBackup();
-  const [moving, setMoving] = useState(false);
+  const backUp = useBackup();
+  const opener = useOpenFile(projectId);
+  const { author } = useSettings();
+  const [sheet, setSheet] = useState<'move' | 'author' | null>(null);
   if (!project) return <Missing what="project" loading={project === undefined} />;
   const waiting = counts && describeCounts(counts);
   const write = (setUpOnly: boolean): void => backUp(project.name, { projectIds: [projectId], setUpOnly });
@@ -44,11 +41,10 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
       subtitle={project.name}
       back={`/project/${projectId}`}
       footer={
-        task.percent === null ? (
-          <Button large label="Back up" onPress={() => write(false)} style={layout.fill} />
-        ) : (
-          <TaskNotice doing="Writing" task={task} />
-        )
+        <View style={[layout.stack, layout.fill]}>
+          <BackupStatus projectId={projectId} />
+          <Button large label="Back up" onPress={() => write(false)} />
+        </View>
       }
     >
       {disputes.length > 0 && (
@@ -67,12 +63,17 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
       {counts && (
         <Card title={waiting ? `Not in a backup yet: ${waiting}` : 'Everything is in a backup'}>
           <Hint>
-            A project file holds all but the basemaps. Keep it off this device, or send it to a colleague:
-            Open project file merges it with their work.
+            A backup is one file that holds all but the basemaps. Keep it off this device, or send it to a
+            colleague to merge with their work.
           </Hint>
         </Card>
       )}
       <Card>
+        <Row
+          label="Open project file"
+          detail="Merge a colleague’s work, or bring back what was deleted"
+          onPress={opener.choose}
+        />
         <Row
           label="Make a set-up file"
           detail="Site, bands and targets for the team, with no findings"
@@ -81,10 +82,20 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
         <Row
           label="Move all surveys"
           detail="To another project, if the team set up separately"
-          onPress={() => setMoving(true)}
+          onPress={() => setSheet('move')}
         />
       </Card>
-      {moving && <MoveSheet projectId={projectId} onClose={() => setMoving(false)} />}
+      <Card>
+        <Row
+          label="Your name"
+          detail={author || 'Not set, so your changes are unsigned'}
+          onPress={() => setSheet('author')}
+        />
+        <HistoryRow recordId={projectId} label="History of the project’s settings" />
+      </Card>
+      {sheet === 'move' && <MoveSheet projectId={projectId} onClose={() => setSheet(null)} />}
+      {sheet === 'author' && <AuthorSheet author={author} onClose={() => setSheet(null)} />}
+      {opener.sheet}
     </Screen>
   );
 }

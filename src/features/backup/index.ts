@@ -1,7 +1,9 @@
 export { BackupNotice } from './BackupNotice';
-export { describeCounts, useBackup, useNotBackedUp } from './useBackup';
+export { BackupStatus } from './BackupStatus';
 export { HistoryRow } from './HistoryRow';
 export { MoveSheet } from './MoveSheet';
-export { OpenSheet } from './OpenSheet';
-export { TeamScreen, useDisputes } from './TeamScreen';
+export { describeLoss } from './notBackedUp';
+export { TeamScreen } from './TeamScreen';
+export { useBackup } from './useBackup';
+export { useDisputes } from './useDisputes';
 export { useOpenFile } from './useOpenFile';

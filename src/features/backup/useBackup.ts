@@ -1,58 +1,50 @@
-import { useIsFocused } from 'expo-router';
+import { create } from 'zustand';
 
-import { useStoreQuery } from '../../data/useStoreQuery';
-import { useTask, type Task } from '../../data/useTask';
-import { countOf } from '../../domain/numbers';
+import { useDatabase } from '../../data/DataProvider';
+import type { Moment } from '../../domain/time';
 import { now } from '../../platform/device';
 import { files } from '../../platform/files';
 import { sharing } from '../../platform/sharing';
-import { countNotBackedUp, markBackedUp, type Contents, type Counts } from '../../store/projectFile/write';
-import { changes } from '../../store/schema';
+import type { Database } from '../../store/database';
+import type { Contents } from '../../store/projectFile/write';
 import { writeProjectFile } from '../../transfer/projectFiles';
-import { confirm } from '../../ui/overlays';
+import { hideToast, showBanner } from '../../ui/overlays';
 
-/** `2 surveys, 20 records`; empty if there are none. */
-export function describeCounts({ surveys, records, setUp }: Counts): string {
-  return [
-    surveys && countOf(surveys, 'survey'),
-    records && countOf(records, 'record'),
-    setUp && countOf(setUp, 'set-up item'),
-  ]
-    .filter(Boolean)
-    .join(', ');
+interface BackupState {
+  running: { percent: number; cancel: () => void } | null;
+  /** The last backup, until the user says that it is safe. A share sheet or a download can be dismissed unseen. */
+  unconfirmed: { projectIds: string[]; made: Moment; changeIds: string[] } | null;
 }
 
-export function useNotBackedUp(projectId: string): Counts | undefined {
-  return useStoreQuery(['not-backed-up', projectId], [changes], (db) => countNotBackedUp(db, projectId), {
-    enabled: useIsFocused(),
-  }).data;
+/** A backup belongs to no screen: one is made at a time, and it carries on wherever the user goes. */
+export const useBackupState = create<BackupState>(() => ({ running: null, unconfirmed: null }));
+
+async function backUp(db: Database, title: string, contents: Contents): Promise<void> {
+  if (useBackupState.getState().running) return;
+  const [stop, made] = [new AbortController(), now()];
+  const cancel = (): void => stop.abort();
+  function onProgress(share: number): void {
+    const percent = Math.floor(share * 100);
+    if (percent !== useBackupState.getState().running?.percent)
+      useBackupState.setState({ running: { percent, cancel } });
+  }
+
+  showBanner(null);
+  hideToast();
+  onProgress(0);
+  try {
+    const request = { ...contents, title, now: made, signal: stop.signal, onProgress };
+    const { path, freshChangeIds: changeIds } = await writeProjectFile(db, files, request);
+    await sharing.share(path);
+    if (changeIds.length > 0) useBackupState.setState({ unconfirmed: { ...contents, made, changeIds } });
+  } catch (error) {
+    if (!stop.signal.aborted) showBanner(`No file was made. ${(error as Error).message}`);
+  } finally {
+    useBackupState.setState({ running: null });
+  }
 }
 
-/** A share sheet does not say whether it was used or dismissed, and a file left on the phone is no backup. */
-async function hasLeft(): Promise<boolean> {
-  if (sharing.verb === 'Download') return true;
-  return confirm({
-    title: 'Did you save or send it?',
-    message: 'It is a backup only once it is off this phone.',
-    label: 'Yes',
-    cancelLabel: 'Not yet',
-  });
-}
-
-export function useBackup(): { task: Task; backUp: (title: string, contents: Contents) => void } {
-  const task = useTask();
-  return {
-    task,
-    backUp: (title, contents) =>
-      task.run('No file was made.', async (db, progress) => {
-        const { path, freshChangeIds } = await writeProjectFile(db, files, {
-          ...contents,
-          ...progress,
-          title,
-          now: now(),
-        });
-        await sharing.share(path);
-        if (freshChangeIds.length > 0 && (await hasLeft())) await markBackedUp(db, freshChangeIds);
-      }),
-  };
+export function useBackup(): (title: string, contents: Contents) => void {
+  const db = useDatabase();
+  return (title, contents) => void backUp(db, title, contents);
 }

@@ -9,7 +9,6 @@ import { countOf } from '../../domain/numbers';
 import { formatClock, formatDay } from '../../domain/time';
 import { now } from '../../platform/device';
 import { files } from '../../platform/files';
-import { countNotBackedUp } from '../../store/projectFile/write';
 import { loadProjects, type ProjectSummary } from '../../store/projects';
 import { projects, surveys } from '../../store/schema';
 import { deleteProjectAndFiles } from '../../transfer/exportFiles';
@@ -21,52 +20,48 @@ import { layout } from '../../ui/layout';
 import { confirmDelete } from '../../ui/overlays';
 import { Screen } from '../../ui/Screen';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
-import { TaskNotice } from '../../ui/TaskNotice';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { describeCounts, OpenSheet, useBackup, useOpenFile } from '../backup';
+import { BackupStatus, describeLoss, useBackup, useOpenFile } from '../backup';
 import { ExampleButton } from './ExampleButton';
 
 export function ProjectsScreen(): ReactElement {
   const summaries = useStoreQuery(['projects'], [projects, surveys], loadProjects).data;
   const opener = useOpenFile();
-  const { task, backUp } = useBackup();
+  const backUp = useBackup();
   return (
     <Screen
       title="Projects"
       layout="column"
       actions={<IconButton icon="settings" label="Settings" onPress={() => router.push('/settings')} />}
       footer={
-        opener.task.percent !== null && !opener.preview ? (
-          <TaskNotice doing="Checking the file" task={opener.task} />
-        ) : task.percent !== null ? (
-          <TaskNotice doing="Backing up" task={task} />
-        ) : (
-          <>
-            <Button large kind="outline" label="Open project file" onPress={opener.choose} />
-            <Button
-              large
-              icon="plus"
-              label="Create"
-              onPress={() => router.push('/project/new')}
-              style={layout.fill}
-            />
-          </>
-        )
+        <>
+          <Button large kind="outline" label="Open project file" onPress={opener.choose} />
+          <Button
+            large
+            icon="plus"
+            label="Create"
+            onPress={() => router.push('/project/new')}
+            style={layout.fill}
+          />
+        </>
       }
     >
-      {opener.preview && <OpenSheet preview={opener.preview} opener={opener} />}
+      {opener.sheet}
       <FlatList
         data={summaries}
         contentContainerStyle={layout.list}
         renderItem={({ item }) => <ProjectCard project={item} />}
         ListFooterComponent={
           summaries?.length ? (
-            <Button
-              kind="plain"
-              label="Back up all projects"
-              onPress={() => backUp('All projects', { projectIds: summaries.map(({ id }) => id) })}
-            />
+            <View style={layout.stack}>
+              <Button
+                kind="plain"
+                label="Back up all projects"
+                onPress={() => backUp('All projects', { projectIds: summaries.map(({ id }) => id) })}
+              />
+              <BackupStatus />
+            </View>
           ) : null
         }
         ListEmptyComponent={
@@ -97,10 +92,7 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   ].join(', ');
 
   async function askToDelete(): Promise<void> {
-    const waiting = describeCounts(await countNotBackedUp(db, project.id));
-    const loss = waiting
-      ? `In no backup, and so lost for good: ${waiting}.`
-      : 'All of its data is in a backup, which can bring it back.';
+    const loss = await describeLoss(db, project.id);
     if (
       await confirmDelete(
         `“${project.name}”`,

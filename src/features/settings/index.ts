@@ -1,1 +1,2 @@
+export { AuthorSheet } from './AuthorSheet';
 export { SettingsScreen } from './SettingsScreen';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import { groupBy } from '../../domain/findings';
-import { combine, liveSaves, revived, type Change, type Values } from '../../domain/log/changes';
+import { liveSaves, recordOf, revived, type Change, type Values } from '../../domain/log/changes';
 import { columnsOf, type SharedTable } from '../../domain/log/shared';
 import type { Flight } from '../../domain/flight';
 import type { Queries } from '../database';
@@ -21,8 +21,8 @@ export async function readChanges(
   );
 }
 
-export async function readLog(q: Queries, recordId: string, schema?: 'file'): Promise<Change[]> {
-  return (await readChanges(q, [recordId], schema)).get(recordId) ?? [];
+export async function readLog(q: Queries, recordId: string): Promise<Change[]> {
+  return (await readChanges(q, [recordId])).get(recordId) ?? [];
 }
 
 /** Logs a decision: these fields are to have these values. With no fields, that the record is to be kept. */
@@ -32,8 +32,8 @@ export async function appendDecision(
   fields: string[],
   values: Values = {},
 ): Promise<void> {
-  const saves = liveSaves(await readLog(tx, recordId));
-  const { projectId, surveyId, tableName } = saves.at(-1) ?? {};
+  const log = await readLog(tx, recordId);
+  const { projectId, surveyId, tableName } = liveSaves(log).at(-1) ?? {};
   if (!tableName) throw new Error('The record has been deleted.');
   const given = {
     projectId,
@@ -42,7 +42,7 @@ export async function appendDecision(
     recordId,
     kind: 'save',
     fields,
-    record: { ...combine(saves), ...values },
+    record: { ...recordOf(log), ...values },
   };
   const fromGiven = Object.fromEntries(
     Object.keys(given).map((key) => [key, `(select json ->> '${key}' from given)`]),
@@ -52,9 +52,20 @@ export async function appendDecision(
   await tx.run(sql`with given (json) as (select ${JSON.stringify(given)}) ${sql.raw(insert)}`);
 }
 
-/** Gives a deleted record's saves new life, from `contents`, which no delete had erased. */
-export async function revive(tx: Queries, recordId: string, contents: readonly Change[]): Promise<void> {
-  for (const copy of revived(contents, await readLog(tx, recordId)))
+/** Puts back what was erased of these changes. */
+export async function refill(tx: Queries, whole: readonly Change[]): Promise<void> {
+  const cells = whole.flatMap(({ id, author, fields, record }) =>
+    record ? [[id, author, fields, record]] : [],
+  );
+  if (cells.length === 0) return;
+  await tx.run(sql`update changes set author = value ->> 1, fields = value ->> 2, record = value ->> 3, backed_up = 0
+    from json_each(${JSON.stringify(cells)}) where changes.id = value ->> 0 and kind = 'save' and record is null`);
+}
+
+/** Gives a deleted record new life. `before` is its log from before it was erased. */
+export async function revive(tx: Queries, recordId: string, before: readonly Change[]): Promise<void> {
+  await refill(tx, before);
+  for (const copy of revived(before, await readLog(tx, recordId)))
     await tx
       .insert(changes)
       .values({ ...copy, backedUp: false })
@@ -85,9 +96,8 @@ export async function writeRecords(
   logs: readonly Change[][],
 ): Promise<void> {
   const rows = logs.map((log) => {
-    const saves = liveSaves(log);
-    const record = combine(saves) ?? {};
-    return Object.assign({}, record, localColumns(table, record, saves.at(-1)?.at ?? 0));
+    const record = recordOf(log) ?? {};
+    return Object.assign({}, record, localColumns(table, record, liveSaves(log).at(-1)?.at ?? 0));
   });
   if (!rows[0]) return;
   const keys = [...new Set([...columnsOf(table), ...Object.keys(localColumns(table, rows[0], 0))])];
@@ -97,16 +107,21 @@ export async function writeRecords(
     return `${name} = ${table === 'surveys' && RUNNING.includes(key) ? `iif(status = 'active', ${name}, excluded.${name})` : `excluded.${name}`}`;
   });
   const cells = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
+  // Materialized, or each row's text would be built and parsed again for every column.
   await tx.run(sql`insert into ${sql.raw(table)} (${sql.raw(keys.map(sqlName).join())})
-    select ${sql.raw(keys.map((_, index) => `value ->> ${index}`).join())} from json_each(${cells}) where true
+    with given (value) as materialized (select jsonb(value) from json_each(${cells}))
+    select ${sql.raw(keys.map((_, index) => `value ->> ${index}`).join())} from given where true
     on conflict (id) do update set ${sql.raw(updates.join())}`);
 }
 
-/** A survey's log, and its records', follow it to the project that it is in. */
-export async function rehome(tx: Queries): Promise<void> {
-  await tx.run(
-    sql`update changes set project_id = surveys.project_id from surveys where surveys.id = survey_id and surveys.project_id <> changes.project_id`,
-  );
+/** A survey's log, and its records', follow it to the project that it is in, or was deleted from. */
+export async function rehome(tx: Queries, surveyIds: Iterable<string>): Promise<void> {
+  await tx.run(sql`update changes set project_id = home from (
+      select value as survey, coalesce(
+        (select project_id from surveys where surveys.id = value),
+        (select project_id from changes where record_id = value order by stamp desc, id desc)) as home
+      from ${listOf(surveyIds)} group by value)
+    where survey_id = survey and project_id <> home`);
   await tx.run(
     sql`update disputes set project_id = (select project_id from changes where changes.record_id = disputes.record_id)`,
   );

@@ -1,10 +1,11 @@
 import { getTableName, sql } from 'drizzle-orm';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { RECORD_RULES, ROW_RULES } from '../../domain/log/rules';
-import { SHARED_TABLES } from '../../domain/log/shared';
+import type { Change } from '../../domain/log/changes';
+import { breachOf, RECORD_RULES, ROW_RULES } from '../../domain/log/rules';
+import { isOfSurvey, SET_UP_TABLES, SHARED_TABLES } from '../../domain/log/shared';
 import type { SqlConnection } from '../../domain/platform';
-import { reach, type Progress } from '../../domain/progress';
+import { partOf, pass, type Progress } from '../../domain/progress';
 import { queriesOn, type Queries } from '../database';
 import { explainFailure } from '../errors';
 import { migrate } from '../migrate';
@@ -26,12 +27,25 @@ export async function schemaOf(connection: SqlConnection): Promise<string> {
   return JSON.stringify(rows);
 }
 
+const compiled = new Map<z.ZodType, z.ZodType>();
+
+/** Compiling a rule takes a moment, which pays only over the many rows of a file. */
 function obey(rule: z.ZodType, row: unknown, table: string): void {
-  const [issue] = rule.safeParse(row).error?.issues ?? [];
-  if (issue)
-    throw breaksRule(
-      `in ${table}, ${issue.code === 'custom' ? issue.message : `${issue.path.join('.')} is not valid`}`,
+  if (!compiled.has(rule)) compiled.set(rule, z.compile(rule));
+  const breach = breachOf(compiled.get(rule) ?? rule, row, table);
+  if (breach) throw breaksRule(breach);
+}
+
+function isFiledRightly({ tableName, recordId, surveyId, projectId, record }: Change): boolean {
+  if (record && record.id !== recordId) return false;
+  if (!SET_UP_TABLES.includes(tableName))
+    return (
+      surveyId !== null && surveyId === (isOfSurvey(tableName) ? (record?.surveyId ?? surveyId) : recordId)
     );
+  return (
+    surveyId === null &&
+    projectId === (tableName === 'projects' ? recordId : (record?.projectId ?? projectId))
+  );
 }
 
 async function checkEngineRules(file: SqlConnection): Promise<void> {
@@ -48,11 +62,10 @@ async function checkRows(q: Queries, progress: Progress): Promise<void> {
   for await (const batch of streamRows(q, changes, sql`true`)) {
     for (const change of batch) {
       obey(ROW_RULES.changes, change, 'changes');
-      if (change.record === null) continue;
-      obey(RECORD_RULES[change.tableName], change.record, change.tableName);
-      if (change.record.id !== change.recordId) throw breaksRule('a change names the wrong record');
+      if (change.record !== null) obey(RECORD_RULES[change.tableName], change.record, change.tableName);
+      if (!isFiledRightly(change)) throw breaksRule('a change names the wrong record');
     }
-    await reach(progress, (done += batch.length) / total);
+    pass(progress, (done += batch.length) / total);
   }
   for (const [table, rule] of [
     [drafts, ROW_RULES.drafts],
@@ -65,25 +78,23 @@ async function checkRows(q: Queries, progress: Progress): Promise<void> {
   }
 }
 
-const unlogged = SHARED_TABLES.map(
-  (table) =>
-    `select 1 from ${table} where id not in (select record_id from changes where table_name = '${table}' and record is not null)`,
-);
+const rowCounts = SHARED_TABLES.map((table) => `(select count(*) from ${table})`);
 const rowless = SHARED_TABLES.map(
   (table) => `(table_name = '${table}' and record_id not in (select id from ${table}))`,
 );
 
 /** Each finds rows that break the rule. */
-const CROSS_RULES = {
+const CROSS_RULES = Object.entries({
   'it holds no project': 'select 1 where not exists (select 1 from projects)',
-  'a record has no history': unlogged.join(' union all '),
   'a record is missing, though never deleted': `select 1 from changes where record is not null and (${rowless.join(' or ')})`,
+  // Given the rule above, any row more than the log has records is one that it does not know.
+  'a record has no history': `select 1 where ${rowCounts.join(' + ')} <> (select count(distinct record_id || ' ' || table_name) from changes where record is not null)`,
   'a change is blank, though never deleted':
-    "select 1 from changes where kind = 'save' and record is null and id not in (select value from changes, json_each(saw) where kind = 'delete')",
+    "select 1 from changes where kind = 'save' and record is null and record_id || ' ' || id not in (select record_id || ' ' || value from changes, json_each(saw) where kind = 'delete')",
   'a project is marked as deleted': "select 1 from changes where kind = 'delete' and table_name = 'projects'",
   'a fix is not made of numbers':
-    "select 1 from fixes where typeof(at) <> 'integer' or typeof(period) <> 'integer' or typeof(accuracy_m) <> 'real' or accuracy_m < 0",
-};
+    'select 1 from fixes where not (at between -864e5 and 2e14 and at = at | 0 and period = period | 0 and accuracy_m between 0 and 1e300)',
+});
 
 /**
  * Trusts nothing. `ownSchema` is that of the file's version: only tables and indexes, so a file that matches it has
@@ -91,13 +102,16 @@ const CROSS_RULES = {
  */
 export async function checkFile(file: SqlConnection, ownSchema: string, progress: Progress): Promise<void> {
   try {
-    await file.exec('pragma trusted_schema = off; pragma cell_size_check = on');
+    await file.exec(
+      'pragma trusted_schema = off; pragma cell_size_check = on; pragma temp_store = memory; pragma cache_size = -32000',
+    );
     if ((await schemaOf(file)) !== ownSchema)
       throw new BadFileError('The project file has been altered: its tables are not the app’s own.');
     await checkEngineRules(file);
     await migrate(file);
-    await checkRows(queriesOn(file), progress);
-    for (const [rule, select] of Object.entries(CROSS_RULES)) {
+    await checkRows(queriesOn(file), partOf(progress, 0.2, 0.85));
+    for (const [index, [rule, select]] of CROSS_RULES.entries()) {
+      pass(partOf(progress, 0.85, 1), index / CROSS_RULES.length);
       if ((await file.query(`${select} limit 1`, [])).length > 0) throw breaksRule(rule);
     }
   } catch (error) {

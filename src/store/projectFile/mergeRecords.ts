@@ -1,166 +1,187 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import { combine, liveSaves, seenByDeletes, type Change } from '../../domain/log/changes';
+import { isDelete, isOwnDelete, recordOf, unseenBy, type Change } from '../../domain/log/changes';
 import { titleOfRecord } from '../../domain/log/history';
 import { isOfSurvey, SHARED_TABLES, type SharedTable } from '../../domain/log/shared';
+import { sumOf } from '../../domain/numbers';
+import { pass, type Progress } from '../../domain/progress';
 import type { Queries } from '../database';
-import { appendDecision, readChanges, readLog, revive, writeRecords } from '../log/changes';
+import { refill, writeRecords } from '../log/changes';
 import { disputesIn, type Dispute } from '../log/conflicts';
 import { ERASE } from '../log/triggers';
-import { disputes } from '../schema';
 import { column, inBatches, listOf } from '../wholeRows';
+import { groupOf, noCounts, type Counts } from './backedUp';
 import { breaksRule } from './check';
-import type { Counts } from './write';
+import { NEW_CHANGES, readFullLogs } from './mergeLogs';
+
+/** A record that is deleted once the file is merged, but whose contents one side still has. */
+export interface Lost {
+  id: string;
+  title: string;
+  /** It is the file that deletes it. Otherwise it was deleted here already. */
+  isHere: boolean;
+}
 
 export interface Outcome {
   added: Counts;
   changed: Counts;
   deleted: Counts;
   disputes: Dispute[];
+  /** A survey stands for its records too. */
+  lost: Lost[];
 }
 
-const RECORD_TABLES = SHARED_TABLES.filter(isOfSurvey);
-const groupOf = (table: SharedTable): keyof Counts =>
-  table === 'surveys' ? table : isOfSurvey(table) ? 'records' : 'setUp';
+/** Surveys decide the fate of their records, and then of vantage points. */
+const ORDER: SharedTable[] = [
+  ...SHARED_TABLES.filter((table) => table !== 'vantage_points'),
+  'vantage_points',
+];
 
-/** The ids that something else depends on. Such a record outlives a delete, so that nobody's work goes with it. */
-const NEEDED: Partial<Record<SharedTable, SQL>> = {
-  surveys: sql.raw(
-    `${RECORD_TABLES.map((table) => `select survey_id from main.${table}`).join(' union ')}
-      union select survey_id from main.drafts where not editing union select id from main.surveys where status = 'active'`,
-  ),
-  vantage_points: sql`select distinct vantage_point_id from main.surveys where vantage_point_id is not null`,
+/** The ids that outlive a delete because a record, parked sighting or watch that it never saw depends on them. */
+const NEEDED: Partial<Record<SharedTable, (ids: SQL) => SQL>> = {
+  surveys: (
+    ids,
+  ) => sql`select survey_id from main.changes as save where survey_id in ${ids} and record is not null
+    and not exists (select 1 from main.changes, json_each(saw) where record_id = save.record_id and kind = 'delete' and value = save.id)
+    union select survey_id from (select id, survey_id from main.drafts union select id, survey_id from file.drafts)
+      where id not in (select record_id from main.changes)`,
+  vantage_points: (ids) => sql`select vantage_point_id from main.surveys where vantage_point_id in ${ids}`,
 };
 
-/** Adds the file's changes to the log, and gives the records that they touch, by table. */
-export async function uniteLogs(tx: Queries): Promise<Map<SharedTable, string[]>> {
-  const unknown = sql`from file.changes where id not in (select id from main.changes)`;
-  const touched = new Map<SharedTable, string[]>();
-  for (const [table, ids] of await tx.values<[SharedTable, string]>(
-    sql`select table_name, json_group_array(distinct record_id) ${unknown} group by table_name`,
-  ))
-    touched.set(table, JSON.parse(ids) as string[]);
-  await tx.run(
-    sql`insert into changes select id, project_id, survey_id, table_name, record_id, kind, author, at, offset_min, stamp, 1, fields, saw, record ${unknown}`,
+/**
+ * Which of these records, all of whose saves a delete saw, live on. A survey that is kept keeps the records that went
+ * only with it, or it would count as effort that found no birds.
+ */
+async function findSpared(tx: Queries, table: SharedTable, logs: Change[][]): Promise<Set<string>> {
+  const candidates = logs.flatMap((log) =>
+    (isOfSurvey(table) ? unseenBy(isOwnDelete, log) : log).slice(0, 1),
   );
-  // A sighting that was parked here has been completed elsewhere.
-  await tx.run(sql`delete from drafts where not editing and id in (select record_id from main.changes)`);
-  return touched;
+  const ids = listOf(candidates.map(({ recordId }) => recordId));
+  const select = isOfSurvey(table)
+    ? sql`select record_id from main.changes where record_id in ${ids} and +survey_id in (select id from main.surveys)`
+    : NEEDED[table]?.(ids);
+  return new Set(select && candidates.length > 0 ? await column<string>(tx, select) : []);
 }
 
-export interface Lost {
-  id: string;
-  tableName: SharedTable;
-  title: string;
+/** The records of one table that must be looked at. */
+interface Work {
+  table: SharedTable;
+  ids: string[];
+  /** Those with changes that are new here. */
+  news: Set<string>;
+  /** Those that had a row before the merge. */
+  present: Set<string>;
 }
 
-const inFileButNotHere = (table: SharedTable): string =>
-  `select id from file.${table} where id not in (select id from main.${table})`;
-
-/** What the file still holds, though it has been deleted. A survey stands for its records too. */
-export async function findLost(tx: Queries): Promise<Lost[]> {
-  const selects = SHARED_TABLES.map(
-    (table) =>
-      inFileButNotHere(table) + (isOfSurvey(table) ? ' and survey_id in (select id from main.surveys)' : ''),
+async function idsByTable(tx: Queries, from: SQL): Promise<Map<string, string[]>> {
+  const rows = await tx.values<[string, string]>(
+    sql`select table_name, json_group_array(distinct record_id) from ${from} group by table_name`,
   );
-  const logs = await readChanges(tx, await column<string>(tx, sql.raw(selects.join(' union all '))), 'file');
-  return [...logs].flatMap(([id, log]) =>
-    log.slice(0, 1).map(({ tableName }) => ({
-      id,
-      tableName,
-      title: titleOfRecord(tableName, combine(liveSaves(log)) ?? {}),
-    })),
-  );
+  return new Map(rows.map(([table, ids]) => [table, JSON.parse(ids) as string[]]));
 }
 
-/** Adds them to `touched`. */
-export async function bringBack(
-  tx: Queries,
-  ids: string[],
-  touched: Map<SharedTable, string[]>,
-): Promise<void> {
-  const asked = sql`select distinct record_id from file.changes where record is not null and (record_id in ${listOf(ids)} or survey_id in ${listOf(ids)})`;
-  for (const [id, contents] of await readChanges(
+async function findWork(tx: Queries): Promise<Work[]> {
+  const hasContents = (schema: string): SQL =>
+    sql.raw(
+      `exists (select 1 from ${schema}.changes where record_id = deletion.record_id and record is not null)`,
+    );
+  const changed = await idsByTable(tx, NEW_CHANGES);
+  // Their fate may hang on other records, so it is worked out at every merge.
+  const contested = await idsByTable(
     tx,
-    ids.length > 0 ? await column<string>(tx, asked) : [],
-    'file',
-  )) {
-    const table = contents[0]?.tableName;
-    if (!table || liveSaves(await readLog(tx, id)).length > 0) continue;
-    await revive(tx, id, contents);
-    await appendDecision(tx, id, []);
-    touched.set(table, [...(touched.get(table) ?? []), id]);
+    sql`main.changes as deletion where kind = 'delete' and (${hasContents('main')} or ${hasContents('file')})`,
+  );
+  // A guessed end is guessed again, since more may have come.
+  const guessed = await column<string>(tx, sql`select id from main.surveys where end_guessed`);
+
+  const all = [];
+  for (const table of ORDER) {
+    const news = new Set(changed.get(table));
+    const ids = [
+      ...new Set([...news, ...(contested.get(table) ?? []), ...(table === 'surveys' ? guessed : [])]),
+    ];
+    const here = sql`select id from main.${sql.raw(table)} where id in ${listOf(ids)}`;
+    if (ids.length > 0) all.push({ table, ids, news, present: new Set(await column<string>(tx, here)) });
   }
+  return all;
+}
+
+/** A record's changes are copied to a file together, so they must agree on where it belongs. */
+function requireOneOwner([first, ...rest]: Change[]): void {
+  const ownerOf = ({ tableName, surveyId, projectId }: Change): string =>
+    `${tableName} ${surveyId ?? projectId}`;
+  if (first && rest.some((change) => ownerOf(change) !== ownerOf(first)))
+    throw breaksRule('one id names two records');
 }
 
 async function settleBatch(
   tx: Queries,
-  table: SharedTable,
-  ids: string[],
-  needed: Set<string>,
+  { table, ids, news, present }: Work,
   outcome: Outcome,
-  news: Set<string>,
 ): Promise<void> {
-  const name = sql.raw(table);
-  const present = new Set(
-    await column<string>(tx, sql`select id from main.${name} where id in ${listOf(ids)}`),
+  const records = await readFullLogs(tx, ids);
+  const doomed = new Set(
+    records.map(({ log }) => log).filter((log) => log.some(isDelete) && unseenBy(isDelete, log).length === 0),
   );
-  const [living, dead, erased]: [Change[][], string[], string[]] = [[], [], []];
+  const spared = await findSpared(tx, table, [...doomed]);
+  const [living, regains, dead, disputed]: [Change[][], Change[], string[], string[]] = [[], [], [], []];
   const group = groupOf(table);
 
-  for (let [id, log] of await readChanges(tx, ids)) {
-    if (log.some(({ tableName }) => tableName !== table))
-      throw breaksRule('one id names two kinds of record');
-    const seen = seenByDeletes(log);
-    let alive = log.some((change) => change.record && !seen.has(change.id));
-    if (!alive && needed.has(id)) {
-      await revive(tx, id, [...log, ...(await readLog(tx, id, 'file'))]);
-      [log, alive] = [await readLog(tx, id), true];
+  for (const { log, regained } of records) {
+    requireOneOwner(log);
+    const id = log.find(({ record }) => record)?.recordId;
+    if (!id) continue;
+    const isHere = present.has(id);
+    if (doomed.has(log) && !spared.has(id)) {
+      dead.push(id);
+      if (isHere) outcome.deleted[group]++;
+      outcome.lost.push({ id, isHere, title: titleOfRecord(table, recordOf(log) ?? {}) });
+      continue;
     }
-    erased.push(...seen);
-    if (alive) living.push(log);
-    else dead.push(id);
-    if (alive && !present.has(id)) outcome.added[group]++;
-    else if (present.has(id) && news.has(id)) outcome[alive ? 'changed' : 'deleted'][group]++;
-
-    const found = log.length > 1 && (news.has(id) || !present.has(id)) ? disputesIn(log) : [];
+    living.push(log);
+    regains.push(...regained);
+    if (isHere && !news.has(id) && regained.length === 0) continue;
+    outcome[isHere ? 'changed' : 'added'][group]++;
+    const found = disputesIn(log);
     outcome.disputes.push(...found);
-    if (found.length > 0)
-      await tx
-        .insert(disputes)
-        .values({ recordId: id, projectId: log[0]?.projectId ?? '' })
-        .onConflictDoNothing();
+    if (found.length > 0) disputed.push(id);
   }
 
+  await refill(tx, regains);
   await writeRecords(tx, table, living);
-  await tx.run(sql`delete from ${name} where id in ${listOf(dead)}`);
+  await tx.run(
+    sql`insert or ignore into disputes select record_id, project_id from main.changes where record_id in ${listOf(disputed)}`,
+  );
+  if (dead.length === 0) return;
+  await tx.run(sql`delete from ${sql.raw(table)} where id in ${listOf(dead)}`);
   await tx.run(sql`delete from drafts where id in ${listOf(dead)}`);
-  await tx.run(sql`${sql.raw(ERASE)} and id in ${listOf(erased)}`);
+  await tx.run(sql`${sql.raw(ERASE)} and record_id in ${listOf(dead)}`);
 }
 
-/** Makes every touched row agree with the log. Children go first, since their fate decides their parents'. */
-export async function settleRecords(
-  tx: Queries,
-  touched: Map<SharedTable, string[]>,
-  onBatch: (size: number) => Promise<void>,
-): Promise<Outcome> {
-  const none = (): Counts => ({ surveys: 0, records: 0, setUp: 0 });
-  const outcome: Outcome = { added: none(), changed: none(), deleted: none(), disputes: [] };
-  for (const table of [...SHARED_TABLES].reverse()) {
-    const news = new Set(touched.get(table));
-    const needs = NEEDED[table];
-    const needed = new Set(needs && (await column<string>(tx, needs)));
-    const missing = await column<string>(
-      tx,
-      sql`select value from ${listOf(needed)} where value not in (select id from main.${sql.raw(table)})`,
-    );
-    // A guessed end is guessed again, since more may have come.
-    const guessed =
-      table === 'surveys' ? await column<string>(tx, sql`select id from main.surveys where end_guessed`) : [];
-    for (const ids of inBatches([...new Set([...news, ...missing, ...guessed])])) {
-      await settleBatch(tx, table, ids, needed, outcome, news);
-      await onBatch(ids.length);
+/** Makes every row agree with the united log. */
+export async function settleRecords(tx: Queries, progress: Progress): Promise<Outcome> {
+  const outcome: Outcome = {
+    added: noCounts(),
+    changed: noCounts(),
+    deleted: noCounts(),
+    disputes: [],
+    lost: [],
+  };
+  const all = await findWork(tx);
+  const total = sumOf(all, ({ ids }) => ids.length);
+  let done = 0;
+  for (const work of all) {
+    for (const ids of inBatches(work.ids)) {
+      await settleBatch(tx, { ...work, ids }, outcome);
+      pass(progress, (done += ids.length) / total);
     }
   }
-  return outcome;
+  const withSurvey = new Set(
+    await column<string>(
+      tx,
+      sql`select record_id from main.changes where record_id in ${listOf(outcome.lost.map(({ id }) => id))}
+        and record_id <> survey_id and survey_id not in (select id from main.surveys)`,
+    ),
+  );
+  return { ...outcome, lost: outcome.lost.filter(({ id }) => !withSurvey.has(id)) };
 }
