@@ -34,7 +34,12 @@ test('a second survey starts only as the first ends', async () => {
   const start = { id: 'second', projectId: 'project', now: after(10) };
   await expect(startTransect(db, start)).rejects.toThrow('UNIQUE');
   await startTransect(db, { ...start, after: { id, end: after(10) } });
-  expect((await loadHistory(db, aProject(), { offset: 0, limit: 25 })).map(({ survey }) => [survey.name, survey.status])).toEqual([
+  expect(
+    (await loadHistory(db, aProject(), { offset: 0, limit: 25 })).map(({ survey }) => [
+      survey.name,
+      survey.status,
+    ]),
+  ).toEqual([
     ['Transect 2', 'active'],
     ['Transect 1', 'finished'],
   ]);
