@@ -1,16 +1,13 @@
 import { expect, test } from './support/app';
 import { tourInEachLook } from './support/looks';
 
-async function fill(app, values) {
-  for (const [name, value] of Object.entries(values)) await app.field(name).fill(value);
-}
 const cellsOf = (page, name) => page.getByRole('row', { name }).getByRole('cell');
 
 test('the worked example comes out right through the screens', async ({ app, page }) => {
   test.slow();
   await app.install();
   await app.press('Create');
-  await fill(app, { Name: 'Worked example', 'Hub height (m)': '100', 'Rotor diameter (m)': '136' });
+  await app.fill({ Name: 'Worked example', 'Hub height (m)': '100', 'Rotor diameter (m)': '136' });
   await app.press('Save');
   await app.tab('Site');
   for (const [longitude, area] of [
@@ -18,9 +15,9 @@ test('the worked example comes out right through the screens', async ({ app, pag
     ['-4.05', '1.1'],
   ]) {
     await app.press('Add', 'Vantage point', 'Position');
-    await fill(app, { 'Latitude (°)': '57.5', 'Longitude (°)': longitude });
+    await app.fill({ 'Latitude (°)': '57.5', 'Longitude (°)': longitude });
     await app.press('Place here');
-    await fill(app, { 'Visible area (km²)': area });
+    await app.fill({ 'Visible area (km²)': area });
     await app.press('Save');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
@@ -35,12 +32,12 @@ test('the worked example comes out right through the screens', async ({ app, pag
     await app.radio(point).click();
     if (date.includes('Apr')) await app.switch('finer').click();
     await app.switch('From paper').click();
-    await fill(app, { Date: date, From: '0300', To: '2100' });
+    await app.fill({ Date: date, From: '0300', To: '2100' });
     await app.press('Save');
     await expect(app.button('Type in a flight')).toBeVisible();
     if (flight) {
       await app.press('Type in a flight');
-      await fill(app, { Species: 'Hen Harrier', 'Started at': '1000', ...flight });
+      await app.fill({ Species: 'Hen Harrier', 'Started at': '1000', ...flight });
       await app.press('Save');
       await expect(page.getByRole('dialog')).toBeHidden();
     }
@@ -52,7 +49,7 @@ test('the worked example comes out right through the screens', async ({ app, pag
   await expect(app.text('18 of 36')).toBeVisible();
   await app.press('Add scenario', 'Save');
   await expect(app.text('Give the mean speed')).toBeVisible();
-  await fill(app, {
+  await app.fill({
     Turbines: '9',
     'Rotor speed (rpm)': '10',
     'Widest chord (m)': '4,1',
@@ -62,7 +59,7 @@ test('the worked example comes out right through the screens', async ({ app, pag
   await app.press('Save');
   await expect(app.text('No headline figure until')).toBeVisible();
   await app.press('Confirm inputs');
-  await fill(app, { 'Avoidance (%)': '99', 'Night activity (%)': '0', Source: 'Invented' });
+  await app.fill({ 'Avoidance (%)': '99', 'Night activity (%)': '0', Source: 'Invented' });
   await app.radio('flapping').click();
   await app.press('Save');
   await expect(app.text('0.030 estimated collisions in Apr – Aug')).toBeVisible();
@@ -84,7 +81,7 @@ test('the worked example comes out right through the screens', async ({ app, pag
   await expect(cellsOf(page, 'Jun 2026').nth(2)).toHaveText('0');
 
   await app.press('Back', 'Collision estimates', 'Add scenario');
-  await fill(app, { Turbines: '27' });
+  await app.fill({ Turbines: '27' });
   await app.press('Save');
   await expect(cellsOf(page, 'Hen Harrier')).toHaveText([
     'Hen Harrier (99%, Apr – Aug only)',
@@ -93,7 +90,7 @@ test('the worked example comes out right through the screens', async ({ app, pag
   ]);
 
   await app.press('Hen Harrier', 'Type a density');
-  await fill(app, {
+  await app.fill({
     'Breeding: birds per km²': '0.0216049',
     'Scenario 1: at rotor height (%)': '30',
     'Scenario 2: at rotor height (%)': '30',
@@ -121,7 +118,7 @@ test('a project with only transects has its activity, and meets no vantage point
   await expect(page.getByRole('img', { name: 'Direction of flight. W: 1' })).toBeVisible();
   await expect.poll(app.rotorPixels).toBeGreaterThan(50);
   await app.press('Filter');
-  await fill(app, { To: '1 Jan 2020' });
+  await app.fill({ To: '1 Jan 2020' });
   await app.press('Apply');
   await expect(app.text('No records')).toBeVisible();
 });
@@ -131,6 +128,9 @@ tourInEachLook('in the example’s results', async ({ app, check }) => {
   await app.press('Open example project');
   await expect(app.text('Synthetic example')).toBeVisible();
   await check('results');
+  await app.press('Fix');
+  await check('checks');
+  await app.press('Back');
   await app.button('Show the working').first().click();
   await check('working');
   await app.press('Bird inputs');

@@ -25,6 +25,9 @@ export function surveyor(page, context, testInfo) {
     async press(...names) {
       for (const name of names) await button(name).click();
     },
+    async fill(values) {
+      for (const [name, value] of Object.entries(values)) await field(name).fill(value);
+    },
     /** The first visit, after which the signal is gone. */
     async install() {
       await page.goto('/');

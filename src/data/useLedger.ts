@@ -22,7 +22,7 @@ import { useDatabase } from './DataProvider';
 import { dependsOn } from './useStoreQuery';
 
 /** The tables that a ledger is drawn from. */
-export const FIELD_DATA = [
+const FIELD_DATA = [
   surveys,
   observations,
   flights,
@@ -36,14 +36,19 @@ export const FIELD_DATA = [
   disputes,
 ];
 
-/** All of a project's field data. It is read only while a screen that shows it is in front. */
-export function useLedger(project: Project): { ledger: Ledger | undefined; percent: number | null } {
+/** The field data of a project, or of one survey. It is read only while a screen that shows it is in front. */
+export function useLedger(
+  project: Project,
+  surveyId?: string,
+): { ledger: Ledger | undefined; percent: number | null } {
   const db = useDatabase();
   const [percent, setPercent] = useState(0);
+  // One survey's ledger serves only its checks, which need no analysis area.
+  const analysisArea = surveyId ? null : project.analysisArea;
   const { data, isFetching } = useQuery({
-    queryKey: ['ledger', project.id, project.analysisArea],
+    queryKey: ['ledger', project.id, surveyId, analysisArea],
     queryFn: ({ signal }) =>
-      loadLedger(db, project, undefined, {
+      loadLedger(db, { ...project, analysisArea }, surveyId, {
         signal,
         onProgress: (share) => setPercent(Math.floor(share * 100)),
       }),

@@ -15,7 +15,6 @@ export const HIDE_COVERED = Platform.OS === 'web';
 
 /** The app itself, or one sheet. The top layer draws the banner, toast and dialog; screen readers skip the others. */
 export function Layer({ sheetId, children }: { sheetId?: string; children: ReactNode }): ReactElement {
-  const styles = useStyles();
   const onTop = useOverlays(({ sheets }) => sheets.at(-1) === sheetId);
   const asking = useOverlays(({ question }) => question !== null);
   return (

@@ -72,7 +72,7 @@ export function Screen({
           )}
           {actions}
         </View>
-        {tabs}
+        <View style={column}>{tabs}</View>
       </View>
       <View
         role="main"

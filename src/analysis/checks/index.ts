@@ -82,8 +82,3 @@ export function allChecks(ledger: Ledger, project: Project): Check[] {
 export function findChecks(ledger: Ledger, project: Project): Check[] {
   return allChecks(ledger, project).filter(({ accepted }) => !accepted);
 }
-
-/** A line for each kind, such as `2 flights have no line`. */
-export function summariseChecks(checks: readonly Check[]): string[] {
-  return [...groupBy(checks, ({ kind }) => kind)].map(([kind, { length }]) => countChecks(kind, length));
-}

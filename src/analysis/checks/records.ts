@@ -21,7 +21,12 @@ export function* drafts({ evidence }: Ledger): Generator<Finding> {
   const surveys = byId(evidence.surveys);
   for (const draft of evidence.unsaved ?? []) {
     const survey = surveys.get(draft.surveyId);
-    if (survey) yield inSurvey('draft', survey, draft.id, `${FORMS[draft.form]} at ${formatClock(draft)}`);
+    if (!survey) continue;
+    const finding = inSurvey('draft', survey, draft.id, `${FORMS[draft.form]} at ${formatClock(draft)}`);
+    // A flight's own sheet holds its draft.
+    yield draft.form === 'flight'
+      ? finding
+      : { ...finding, remedy: { in: survey.kind, id: survey.id, draft: draft.id } };
   }
 }
 

@@ -12,6 +12,7 @@ import type { CheckKind } from './kinds';
 /** Where a check is mended. In a survey, `open` is a record's id or the name of a sheet. */
 export type Remedy =
   | { in: Survey['kind']; id: string; open: string }
+  | { in: Survey['kind']; id: string; draft: string }
   | { in: 'vantagePoint' | 'typedName' | 'birdInputs' | 'conflict'; id: string };
 
 /** What a rule reports. */

@@ -6,6 +6,6 @@ import { WatchScreen } from '../../features/watch';
 export { CrashScreen as ErrorBoundary } from '../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id, open } = useLocalSearchParams<{ id: string; open?: string }>();
-  return <WatchScreen key={id} surveyId={id} open={open} />;
+  const { id, open, draft } = useLocalSearchParams<{ id: string; open?: string; draft?: string }>();
+  return <WatchScreen key={id} surveyId={id} open={open} draft={draft} />;
 }

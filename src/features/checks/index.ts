@@ -1,1 +1,2 @@
 export { ChecksNotice } from './ChecksNotice';
+export { ChecksScreen } from './ChecksScreen';

@@ -13,7 +13,15 @@ import { SurveysTab } from './SurveysTab';
 const TABS = { Surveys: SurveysTab, Site: SiteTab, Results: ResultsTab };
 const TAB_NAMES = Object.keys(TABS) as (keyof typeof TABS)[];
 
-export function ProjectScreen({ projectId, tab: asked }: { projectId: string; tab?: string }): ReactElement {
+export function ProjectScreen({
+  projectId,
+  tab: asked,
+  open,
+}: {
+  projectId: string;
+  tab?: string;
+  open?: string;
+}): ReactElement {
   const project = useProject(projectId);
   if (!project) return <Missing what="project" loading={project === undefined} />;
 
@@ -36,5 +44,5 @@ export function ProjectScreen({ projectId, tab: asked }: { projectId: string; ta
       />
     ),
   };
-  return <Tab project={project} frame={frame} />;
+  return <Tab project={project} frame={frame} pointId={open} />;
 }

@@ -45,7 +45,7 @@ function atPosition(bird: Position, standpoint?: Position): Partial<RecordValues
 }
 
 /** Opens the record form. The first tap stores the time and place, and the form does not wait for that. */
-export function useRecorder(surveyId: string, standpoint?: Position): Recorder {
+export function useRecorder(surveyId: string, askedId?: string, standpoint?: Position): Recorder {
   const stored = useStoreQuery(['drafts', surveyId], [drafts], (db) => loadDrafts(db, surveyId), {
     gcTime: 0,
   }).data;
@@ -53,9 +53,12 @@ export function useRecorder(surveyId: string, standpoint?: Position): Recorder {
     loadLastRecord(db, surveyId),
   ).data;
   const store = useAction(saveDraft).mutate;
-  // Undefined until the user opens or closes a form; till then, one that a kill interrupted shows.
+  // Undefined until the user opens or closes a form; till then, one that a kill interrupted or a link asked for shows.
   const [chosen, setChosen] = useState<Draft | null>();
-  const open = chosen === undefined ? (stored?.find(({ parked }) => !parked) ?? null) : chosen;
+  const open =
+    chosen === undefined
+      ? (stored?.find(({ id, parked }) => (askedId ? id === askedId : !parked)) ?? null)
+      : chosen;
 
   function resume(draft: Draft): void {
     const opened = { ...draft, parked: false };

@@ -69,8 +69,10 @@ function Working({ results, frame, asked }: ResultsProps): ReactElement {
   const wide = useWide();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Working');
   const [chosenId, setChosenId] = useState<string>();
-  const [input, setInput] = useState<Input | null>(null);
   const species = results.collisions.find(({ id }) => id === asked.species);
+  const [input, setInput] = useState<Input | null>(
+    species && asked.open === 'bird' ? { of: 'bird', species: species.bird.species } : null,
+  );
   if (!species) return <Missing what="estimate" loading={false} />;
 
   const index = Math.max(

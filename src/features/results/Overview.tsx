@@ -90,6 +90,11 @@ function MoreCard({ results }: { results: Results }): ReactElement {
         />
       )}
       <Row
+        label="Checks"
+        detail="Open and accepted"
+        onPress={() => router.push(`/project/${project.id}/checks`)}
+      />
+      <Row
         label="Sensitive species"
         detail={project.sensitiveSpecies.map(speciesName).join(', ') || 'None marked'}
         onPress={() => setMarking(true)}
@@ -125,7 +130,7 @@ export function Overview({ results }: { results: Results }): ReactElement {
               action={{ label: 'Open', onPress: () => router.push(`/${running.kind}/${running.id}`) }}
             />
           )}
-          <ChecksNotice ledger={results} project={project} />
+          <ChecksNotice project={project} />
         </>
       }
       first={

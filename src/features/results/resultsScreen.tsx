@@ -9,8 +9,8 @@ import { Missing } from '../../ui/Missing';
 import { Screen, type ScreenProps } from '../../ui/Screen';
 import { useResults } from './useResults';
 
-/** A species' id and a filter, as the address gives them. */
-type Asked = Partial<Record<'species' | keyof Filter, string>>;
+/** A species' id, a filter and a sheet to open, as the address gives them. */
+type Asked = Partial<Record<'species' | 'open' | keyof Filter, string>>;
 
 export interface ResultsProps {
   results: Results;

@@ -27,14 +27,23 @@ import { VantagePointSheet } from './VantagePointSheet';
 
 const SHEETS = { turbine: TurbineSheet, vantagePoint: VantagePointSheet };
 
-export function SiteTab({ project, frame }: { project: Project; frame: ScreenProps }): ReactElement {
+interface Props {
+  project: Project;
+  frame: ScreenProps;
+  /** The vantage point to show at once. */
+  pointId?: string;
+}
+
+export function SiteTab({ project, frame, pointId }: Props): ReactElement {
   const wide = useWide();
   const site = useSite(project.id);
   const basemaps = useBasemaps(project.id);
   const scene = useScene(project);
   const copying = useTask();
   const [layerFile, setLayerFile] = useState<PickedFile | null>(null);
-  const [open, setOpen] = useState<{ kind: keyof typeof SHEETS; id: string; at?: Position } | null>(null);
+  const [open, setOpen] = useState<{ kind: keyof typeof SHEETS; id: string; at?: Position } | null>(
+    pointId ? { kind: 'vantagePoint', id: pointId } : null,
+  );
   const basemap = basemaps?.find(({ shown }) => shown);
 
   const view = useMemo(() => {

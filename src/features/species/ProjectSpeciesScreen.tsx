@@ -18,7 +18,13 @@ import { Text } from '../../ui/Text';
 import { ProjectList } from './ProjectList';
 import { SpeciesPicker } from './SpeciesPicker';
 
-export function ProjectSpeciesScreen({ projectId }: { projectId: string }): ReactElement {
+interface Props {
+  projectId: string;
+  /** The typed name to ask about at once. */
+  typedId?: string;
+}
+
+export function ProjectSpeciesScreen({ projectId, typedId }: Props): ReactElement {
   const project = useProject(projectId);
   if (!project) return <Missing what="project" loading={project === undefined} />;
 
@@ -31,16 +37,17 @@ export function ProjectSpeciesScreen({ projectId }: { projectId: string }): Reac
         </Text>
         <ProjectList project={project} list="targetSpecies" />
       </Card>
-      <TypedNames projectId={projectId} />
+      <TypedNames projectId={projectId} typedId={typedId} />
     </Screen>
   );
 }
 
-function TypedNames({ projectId }: { projectId: string }): ReactElement {
+function TypedNames({ projectId, typedId }: Props): ReactElement {
   const names = useStoreQuery(['free-text', projectId], [observations, flights, tallies], (db) =>
     loadFreeText(db, projectId),
   ).data;
-  const [open, setOpen] = useState<FreeText>();
+  const [openId, setOpen] = useState(typedId);
+  const open = names?.find(({ id }) => id === openId);
   const assign = useAction((db, [from, to]: [FreeText, SpeciesRef]) =>
     assignSpecies(db, projectId, from.id, to, now().at),
   ).mutate;
@@ -63,7 +70,7 @@ function TypedNames({ projectId }: { projectId: string }): ReactElement {
           key={typed.id}
           label={typed.name}
           detail={countOf(typed.recordCount, 'record')}
-          onPress={() => setOpen(typed)}
+          onPress={() => setOpen(typed.id)}
         />
       ))}
       {open && (

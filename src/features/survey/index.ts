@@ -6,5 +6,6 @@ export { ParkedChips } from './ParkedChips';
 export { PointList, PointRow } from './PointList';
 export { RecentValues } from './RecentValues';
 export { StretchFields } from './StretchFields';
-export { surveyScreen } from './surveyScreen';
+export { surveyScreen, type SurveyProps } from './surveyScreen';
+export { TimesSheet } from './TimesSheet';
 export { useLifecycle, useStartTransect, useStartWatch } from './useLifecycle';

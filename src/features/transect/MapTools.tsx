@@ -10,10 +10,10 @@ import { formatElapsed } from '../../domain/time';
 import { tracks } from '../../store/schema';
 import { loadTrackSummary } from '../../store/tracks';
 import { IconButton } from '../../ui/Button';
-
 import { Notice } from '../../ui/Notice';
 import { space } from '../../ui/theme';
 import { BackupNotice } from '../backup';
+import { ChecksNotice } from '../checks';
 import { LocationNotice } from '../location';
 import type { Recorder } from '../record';
 import { ParkedChips } from '../survey';
@@ -45,6 +45,7 @@ export function MapTools({
         {state === 'active' && <LocationNotice />}
         {state === 'paused' && <Notice message="Paused: no track is recorded, and the time is not effort." />}
         {state === 'finished' && <Totals survey={survey} pointCount={pointCount} />}
+        {state === 'finished' && <ChecksNotice project={project} surveyId={survey.id} />}
         {state === 'finished' && <BackupNotice project={project} />}
         <View style={styles.parked}>
           <ParkedChips recorder={recorder} />

@@ -5,42 +5,40 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSettings } from '../../data/useSettings';
 import { useStoreQuery } from '../../data/useStoreQuery';
-
-import type { Project } from '../../domain/project';
-import { formatSpan, stateOf, type Survey } from '../../domain/survey';
+import { formatSpan, stateOf } from '../../domain/survey';
 import { now } from '../../platform/device';
 import { loadMapPoints } from '../../store/mapRows';
 import { observations } from '../../store/schema';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
-
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
 import { space, target, themedStyles, useWide } from '../../ui/theme';
 import { PointSheet, RecordSheets, useRecorder } from '../record';
-import { DetailsSheet, KeepAwake, PointList, surveyScreen, useLifecycle } from '../survey';
+import {
+  DetailsSheet,
+  KeepAwake,
+  PointList,
+  surveyScreen,
+  TimesSheet,
+  useLifecycle,
+  type SurveyProps,
+} from '../survey';
 import { MapTools } from './MapTools';
-
 import { TransectHeader } from './TransectHeader';
 import { TransectMap } from './TransectMap';
 
+const SHEETS = ['list', 'details', 'times'] as const;
+
 export const TransectScreen = surveyScreen('transect', Transect);
 
-function Transect({
-  survey,
-  project,
-  open,
-}: {
-  survey: Survey;
-  project: Project;
-  open?: string;
-}): ReactElement {
+function Transect({ survey, project, open, draft }: SurveyProps): ReactElement {
   const styles = useStyles();
   const wide = useWide();
   const bottom = useSafeAreaInsets().bottom + space.md;
   const { keepAwake } = useSettings();
-  const recorder = useRecorder(survey.id);
+  const recorder = useRecorder(survey.id, draft);
   const { pause, carryOn, finish } = useLifecycle(survey);
   const points = useStoreQuery(
     ['points', survey.id, project.updatedAt],
@@ -48,8 +46,8 @@ function Transect({
     (db) => loadMapPoints(db, project, survey.id),
     { gcTime: 0 },
   ).data;
-  const [sheet, setSheet] = useState<'list' | 'details' | null>(open === 'details' ? open : null);
-  const [selectedId, setSelectedId] = useState(open ?? null);
+  const [sheet, setSheet] = useState(SHEETS.find((name) => name === open) ?? null);
+  const [selectedId, setSelectedId] = useState(sheet ? null : (open ?? null));
 
   const state = stateOf(survey);
   const finished = state === 'finished';
@@ -133,6 +131,7 @@ function Transect({
         </Sheet>
       )}
       {sheet === 'details' && <DetailsSheet survey={survey} project={project} onClose={closeSheet} />}
+      {sheet === 'times' && <TimesSheet survey={survey} onClose={closeSheet} />}
       {selectedId && (
         <PointSheet
           project={project}

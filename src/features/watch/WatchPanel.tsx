@@ -10,6 +10,7 @@ import { layout } from '../../ui/layout';
 import { Hint } from '../../ui/Text';
 import { space, themedStyles } from '../../ui/theme';
 import { BackupNotice } from '../backup';
+import { ChecksNotice } from '../checks';
 import type { Recorder } from '../record';
 import { LiveFlights } from './LiveFlights';
 import { Reminders } from './Reminders';
@@ -57,6 +58,7 @@ export function WatchPanel({
           onOpen={onOpen}
         />
       )}
+      {state === 'finished' && <ChecksNotice project={project} surveyId={survey.id} />}
       {state === 'finished' && <BackupNotice project={project} />}
       {state === 'paused' && <Hint>On a break: this time is not effort.</Hint>}
       <View style={layout.row}>

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { nameOfFlight, toMapFlight } from '../../domain/flight';
 import { zoneOfRecord } from '../../domain/observation';
-import type { Project } from '../../domain/project';
-import { formatSpan, startOf, stateOf, type Survey } from '../../domain/survey';
+import { formatSpan, startOf, stateOf } from '../../domain/survey';
 import { formatClock } from '../../domain/time';
 import { flightFeatures, pointFeatures } from '../../map/features';
 import { FittedMap } from '../../map/FittedMap';
@@ -16,7 +15,7 @@ import { Screen } from '../../ui/Screen';
 import { space, useWide } from '../../ui/theme';
 import { RecordSheets, useRecorder } from '../record';
 import { useSurveySpecies } from '../species';
-import { KeepAwake, surveyScreen, useLifecycle } from '../survey';
+import { KeepAwake, surveyScreen, useLifecycle, type SurveyProps } from '../survey';
 import { InterruptedSheet } from './InterruptedSheet';
 import { NameStrip } from './NameStrip';
 import { useFlightTimer } from './useFlightTimer';
@@ -27,22 +26,16 @@ import { WatchList } from './WatchList';
 import { WatchPanel } from './WatchPanel';
 import { WatchSheets } from './WatchSheets';
 
-interface Props {
-  survey: Survey;
-  project: Project;
-  open?: string;
-}
-
 export const WatchScreen = surveyScreen('watch', function ReadWatch(props) {
   const log = useWatchLog(props.survey.id);
   return log ? <Watch {...props} log={log} /> : <Missing what="watch" loading />;
 });
 
-function Watch({ survey, project, log, open: asked }: Props & { log: WatchLog }): ReactElement {
+function Watch({ survey, project, log, open: asked, draft }: SurveyProps & { log: WatchLog }): ReactElement {
   const wide = useWide();
   const { point, map } = useWatchMap(survey, project);
   const species = useSurveySpecies(project, survey.id);
-  const recorder = useRecorder(survey.id, point);
+  const recorder = useRecorder(survey.id, draft, point);
   const timer = useFlightTimer(survey.id, log.flights);
   const { pause, carryOn, finish } = useLifecycle(
     survey,

@@ -8,7 +8,7 @@ import { newId, now } from '../../platform/device';
 import { Sheet } from '../../ui/Sheet';
 import { PointSheet, type Recorder } from '../record';
 import type { SurveySpecies } from '../species';
-import { DetailsSheet } from '../survey';
+import { DetailsSheet, TimesSheet } from '../survey';
 import { FlightSheet } from './FlightSheet';
 import { DoneFooter, type Interruptible } from './footers';
 import { TallySheet } from './TallySheet';
@@ -50,6 +50,8 @@ export function WatchSheets({ open, log, list, recorder, ...shared }: Props): Re
       );
     case 'details':
       return <DetailsSheet {...shared} />;
+    case 'times':
+      return <TimesSheet survey={survey} onClose={onClose} />;
     case 'paper':
       return (
         <FlightSheet

@@ -6,6 +6,6 @@ import { ProjectScreen } from '../../../features/projects';
 export { CrashScreen as ErrorBoundary } from '../../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
-  return <ProjectScreen projectId={id} tab={tab} />;
+  const { id, tab, open } = useLocalSearchParams<{ id: string; tab?: string; open?: string }>();
+  return <ProjectScreen projectId={id} tab={tab} open={open} />;
 }

@@ -6,6 +6,6 @@ import { ProjectSpeciesScreen } from '../../../features/species';
 export { CrashScreen as ErrorBoundary } from '../../../features/shell';
 
 export default function Route(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <ProjectSpeciesScreen projectId={id} />;
+  const { id, open } = useLocalSearchParams<{ id: string; open?: string }>();
+  return <ProjectSpeciesScreen projectId={id} typedId={open} />;
 }
