@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { POINT_FIELDS, type Point } from '../analysis/evidence';
 import { reach, type Progress } from '../domain/progress';
 import type { Database } from './database';
 import type { Scope } from './exports';
 import { inScope } from './watchRecords';
-import { column, inBatches, listOf, sqlName } from './wholeRows';
+import { column, inBatches, listOf } from './wholeRows';
 
-const POINT = sql.raw(`json_object(${POINT_FIELDS.map((key) => `'${key}', ${sqlName(key)}`).join()})`);
+const POINT = sql.raw(`json_object(${POINT_FIELDS.map((key) => `'${key}', ${toSnakeCase(key)}`).join()})`);
 
 /** Each batch takes its own turn at the database, so a survey can be recorded meanwhile. */
 export async function loadPoints(db: Database, scope: Scope, progress: Progress): Promise<Point[]> {

@@ -1,9 +1,8 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Queries } from './database';
-
-export const sqlName = (key: string): string => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /** For `in`: any number of values as one parameter. */
 export const listOf = (values: Iterable<string | number>): SQL =>
@@ -38,7 +37,7 @@ export async function* streamRows<Table extends SQLiteTable>(
 ): AsyncGenerator<Table['$inferSelect'][]> {
   const members = Object.entries(getTableColumns(table)).map(
     ([key, { dataType }]) =>
-      `'${key}', ${dataType === 'json' ? `json("${sqlName(key)}")` : `"${sqlName(key)}"`}`,
+      `'${key}', ${dataType === 'json' ? `json("${toSnakeCase(key)}")` : `"${toSnakeCase(key)}"`}`,
   );
   const source = sql`${sql.raw(schema)}.${table}`;
   for (const batch of inBatches(await column<number>(q, sql`select rowid from ${source} where ${where}`))) {

@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -17,7 +18,6 @@ import { addLayer, saveTurbine } from '../store/site';
 import { finishSurvey } from '../store/surveys';
 import { addFixes } from '../store/tracks';
 import { addToTally, saveWeather } from '../store/watchNotes';
-import { sqlName } from '../store/wholeRows';
 import { applyProjectFile, previewProjectFile, writeProjectFile } from '../transfer/projectFiles';
 import { aFlight, anObservation, aWatch, seedSurvey, T0 } from './fixtures';
 import { nodeConnection } from './nodeDatabase';
@@ -116,7 +116,7 @@ export function sharedData(db: Database): Promise<Record<string, unknown[]>> {
     ...Object.fromEntries(
       SHARED_TABLES.map((table) => [
         table,
-        `select ${columnsOf(table).map(sqlName).join()} from ${table} order by id`,
+        `select ${columnsOf(table).map(toSnakeCase).join()} from ${table} order by id`,
       ]),
     ),
     fixes: 'select id, at, lat, lon, accuracy_m from fixes join surveys on key = survey_key order by id, at',

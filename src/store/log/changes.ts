@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { groupBy } from '../../domain/findings';
 import { liveSaves, recordOf, revived, type Change, type Values } from '../../domain/log/changes';
@@ -6,7 +7,7 @@ import { columnsOf, type SharedTable } from '../../domain/log/shared';
 import type { Flight } from '../../domain/flight';
 import type { Queries } from '../database';
 import { changes } from '../schema';
-import { listOf, sqlName, wholeRows } from '../wholeRows';
+import { listOf, wholeRows } from '../wholeRows';
 import { appendSql } from './triggers';
 
 /** By record. */
@@ -102,13 +103,13 @@ export async function writeRecords(
   if (!rows[0]) return;
   const keys = [...new Set([...columnsOf(table), ...Object.keys(localColumns(table, rows[0], 0))])];
   const updates = keys.slice(1).map((key) => {
-    const name = sqlName(key);
+    const name = toSnakeCase(key);
     if (key === 'aliveAt') return `${name} = max(${name}, excluded.${name})`;
     return `${name} = ${table === 'surveys' && RUNNING.includes(key) ? `iif(status = 'active', ${name}, excluded.${name})` : `excluded.${name}`}`;
   });
   const cells = JSON.stringify(rows.map((row) => keys.map((key) => row[key])));
   // Materialized, or each row's text would be built and parsed again for every column.
-  await tx.run(sql`insert into ${sql.raw(table)} (${sql.raw(keys.map(sqlName).join())})
+  await tx.run(sql`insert into ${sql.raw(table)} (${sql.raw(keys.map(toSnakeCase).join())})
     with given (value) as materialized (select jsonb(value) from json_each(${cells}))
     select ${sql.raw(keys.map((_, index) => `value ->> ${index}`).join())} from given where true
     on conflict (id) do update set ${sql.raw(updates.join())}`);

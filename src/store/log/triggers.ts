@@ -1,9 +1,9 @@
 import { getTableColumns, getTableName, type Column } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { columnsOf, fieldsOf, isOfSurvey, SHARED_TABLES, type SharedTable } from '../../domain/log/shared';
 import type { Moment } from '../../domain/time';
 import * as schema from '../schema';
-import { sqlName } from '../wholeRows';
 
 const COLUMNS = new Map<string, Record<string, Column>>(
   Object.values(schema).map((table) => [getTableName(table), getTableColumns(table)]),
@@ -12,7 +12,7 @@ const COLUMNS = new Map<string, Record<string, Column>>(
 /** `json_object` alone would round a real number to 15 digits. */
 function recordJson(table: SharedTable): string {
   const members = columnsOf(table).map((key) => {
-    const value = `new.${sqlName(key)}`;
+    const value = `new.${toSnakeCase(key)}`;
     const { dataType, columnType } = COLUMNS.get(table)?.[key] ?? {};
     return `'${key}', ${dataType === 'json' ? `json(${value})` : columnType === 'SQLiteReal' ? `json(lower(quote(${value})))` : value}`;
   });
@@ -21,7 +21,7 @@ function recordJson(table: SharedTable): string {
 
 const differs = (columns: string[]): string =>
   columns
-    .map(sqlName)
+    .map(toSnakeCase)
     .map((name) => `old.${name} is not new.${name}`)
     .join(' or ');
 
@@ -39,7 +39,7 @@ export function appendSql(
   const earlier = `from changes where record_id = ${change.recordId}`;
   return [
     'update writer set serial = serial + 1',
-    `insert into changes (id, author, at, offset_min, stamp, saw, ${Object.keys(change).map(sqlName).join(', ')})
+    `insert into changes (id, author, at, offset_min, stamp, saw, ${Object.keys(change).map(toSnakeCase).join(', ')})
       select session || '.' || serial, coalesce((select value ->> '$' from settings where name = 'author'), ''), at, offset_min,
         max(at, coalesce((select max(stamp) + 1 ${earlier}), 0)), (select json_group_array(id) ${earlier}), ${Object.values(change).join(', ')}
       from writer`,

@@ -1,9 +1,10 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { isOfSurvey, type SharedTable } from '../../domain/log/shared';
 import type { Database } from '../database';
 import { changes } from '../schema';
-import { inBatches, listOf, sqlName } from '../wholeRows';
+import { inBatches, listOf } from '../wholeRows';
 
 export type Counts = Record<'surveys' | 'records' | 'setUp', number>;
 
@@ -15,7 +16,7 @@ export const groupOf = (table: SharedTable): keyof Counts =>
 export function changeColumns(backedUp: SQL): SQL {
   const columns = Object.keys(getTableColumns(changes));
   return sql.join(
-    columns.map((key) => (key === 'backedUp' ? backedUp : sql.raw(sqlName(key)))),
+    columns.map((key) => (key === 'backedUp' ? backedUp : sql.raw(toSnakeCase(key)))),
     sql`, `,
   );
 }

@@ -12,7 +12,7 @@ import { migrate } from '../migrate';
 import { changes, drafts, flightDrafts, species, tracks } from '../schema';
 import { column, streamRows } from '../wholeRows';
 
-export class BadFileError extends Error {}
+class BadFileError extends Error {}
 
 export const damaged = (cause?: unknown): Error =>
   new BadFileError('The project file is cut short or damaged. Ask for a new copy.', { cause });
