@@ -65,7 +65,9 @@ test('twins are combined, and a foggy hour is excluded, from the checks', async 
   await follow(page, 'Visibility at 10:00 was 300 m');
   await app.press('Exclude from analysis');
   await expect(app.field('From')).toHaveValue(/10:?00/);
-  await app.press('Exclude', 'Close', 'Back');
+  await app.press('Exclude');
+  await expect(app.button('Excluded: 10:00 – 11:00')).toBeVisible();
+  await app.press('Close', 'Back');
   await expect(app.text('Nothing to check')).toBeVisible();
   await app.press('Back', 'Back');
 

@@ -12,7 +12,7 @@ export interface Flying {
 }
 
 /** What one vantage point's watches found of a species. */
-export interface ViewSample {
+interface ViewSample {
   view: View;
   watchCount: number;
   seconds: number;
@@ -27,7 +27,7 @@ export interface Sample extends Flying {
   perKm2: number;
 }
 
-export interface SeasonSample extends SurveySeason {
+interface SeasonSample extends SurveySeason {
   /** Null is not surveyed. */
   sample: Sample | null;
   byMonth: (Sample | null)[];

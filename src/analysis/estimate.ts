@@ -14,7 +14,7 @@ import type { Ledger } from './ledger';
 import { stepOf, typedStep, yearOf, type Step, type Transits } from './transits';
 
 /** Months are twelve times the year, plus the month from 0; those of a typed density have no year. */
-export interface PeriodEstimate {
+interface PeriodEstimate {
   name: string;
   months: number[];
   /** Null is not surveyed. */
@@ -26,7 +26,7 @@ export interface SeasonEstimate extends PeriodEstimate {
   byMonth: PeriodEstimate[];
 }
 
-export interface Total {
+interface Total {
   /** The months that it covers, from 0 for January. */
   months: number[];
   transits: Transits | null;

@@ -30,7 +30,7 @@ export interface Conduct {
 }
 
 /** Stands in place of what the watches found. */
-export interface TypedDensity {
+interface TypedDensity {
   /** Flying birds, by season id. A season that is left out is not surveyed. */
   perKm2: Record<string, number>;
   /** The share at rotor height, by scenario id. */
@@ -64,7 +64,9 @@ export function describeScenario(scenario: Scenario): string {
     `pitch ${scenario.pitchDeg}°`,
     `${scenario.operatingPercent}% operating`,
     ...(scenario.latitudeDeg === null ? [] : [`latitude ${scenario.latitudeDeg}°`]),
-  ].join(' · ');
+  ]
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join(' · ');
 }
 
 export function describeBird(bird: BirdInputs): string {

@@ -1,5 +1,6 @@
+import { bufferOf } from './buffer';
 import { distanceM, type Position } from './geo';
-import { boundsOf, sector, unionOf, type Area, type Shape } from './shapes';
+import { boundsOf, unionOf, type Area, type Shape } from './shapes';
 import type { VantagePoint } from './vantagePoint';
 
 export interface SiteTurbine extends Position {
@@ -42,7 +43,7 @@ export function analysisAreaOf(
   { turbines, layers }: Omit<Site, 'vantagePoints'>,
 ): Area | null {
   if (!choice) return null;
-  if ('bufferM' in choice) return unionOf(turbines.map((turbine) => sector(turbine, 0, 360, choice.bufferM)));
+  if ('bufferM' in choice) return bufferOf(turbines, choice.bufferM);
   return unionOf(layers.find(({ id }) => id === choice.layerId)?.features.map(({ shape }) => shape) ?? []);
 }
 

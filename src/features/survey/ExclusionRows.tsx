@@ -7,6 +7,7 @@ import { ExclusionSheet } from './ExclusionSheet';
 /** What is excluded of a finished survey, and the way to exclude more. */
 export function ExclusionRows({ survey, proposed }: { survey: Survey; proposed?: Exclusion }): ReactElement {
   const [open, setOpen] = useState<{ stored?: Exclusion } | null>(null);
+  const isDone = survey.exclusions.some(({ span }) => span && span[0] === proposed?.span?.[0]);
   return (
     <>
       {survey.exclusions.map((stored, index) => (
@@ -17,7 +18,7 @@ export function ExclusionRows({ survey, proposed }: { survey: Survey; proposed?:
           onPress={() => setOpen({ stored })}
         />
       ))}
-      {exclusionMark(survey) !== 'excluded' && (
+      {!isDone && exclusionMark(survey) !== 'excluded' && (
         <Row
           label="Exclude from analysis"
           detail={
