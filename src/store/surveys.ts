@@ -40,9 +40,10 @@ export async function changeSurvey(tx: Queries, id: string, changes: Partial<Sur
 
 async function finish(tx: Queries, { id, end, flightIds = [] }: Ending): Promise<void> {
   const { key, periods, updatedAt } = await readSurvey(tx, id);
-  await changeFlights(tx, inArray(flights.id, flightIds), (flight) =>
-    ended(stillFollowed(flight, end.at), end.at),
-  );
+  if (flightIds.length > 0)
+    await changeFlights(tx, inArray(flights.id, flightIds), (flight) =>
+      ended(stillFollowed(flight, end.at), end.at),
+    );
   await changeSurvey(tx, id, {
     ...finishedTiming(closed(periods, end)),
     status: 'finished',

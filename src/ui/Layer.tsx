@@ -31,7 +31,8 @@ export function Layer({ sheetId, children }: { sheetId?: string; children: React
 function Messages(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { banner, toast } = useOverlays();
+  const banner = useOverlays((overlays) => overlays.banner);
+  const toast = useOverlays((overlays) => overlays.toast);
   return (
     <>
       {banner !== null && (

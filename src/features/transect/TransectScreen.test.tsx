@@ -7,14 +7,11 @@ import { loadObservations } from '../../store/observations';
 import { loadTrack } from '../../store/tracks';
 import { aSurvey, seedSurvey } from '../../testing/fixtures';
 import { fillDisk, testDatabase } from '../../testing/nodeDatabase';
-import { renderApp } from '../../testing/renderApp';
+import { PATIENT, press, renderApp } from '../../testing/renderApp';
 import '../location/receiveFixes';
 import * as header from './TransectHeader';
 
 const [[, backgroundTask]] = defineTask.mock.calls;
-const PATIENT = { timeout: 10_000 };
-const press = async (role, name) =>
-  fireEvent.press((await screen.findAllByRole(role, { name }, PATIENT)).at(-1));
 const deliverFix = () =>
   backgroundTask({
     data: {
@@ -33,7 +30,7 @@ beforeEach(async () => {
 });
 
 async function describeKite() {
-  renderApp('/transect/survey');
+  await renderApp('/transect/survey');
   await screen.findByText('Add point', {}, PATIENT);
   await act(deliverFix);
   await press('button', 'Add point');
@@ -47,7 +44,7 @@ test('R1: the background task stores fixes with no screen mounted', async () => 
 });
 
 test('R3: a launch resumes tracking under a notice, and Finish stops it', async () => {
-  renderApp('/transect/survey');
+  await renderApp('/transect/survey');
   await waitFor(() => expect(Location.startLocationUpdatesAsync).toHaveBeenCalled());
   expect(Location.startLocationUpdatesAsync.mock.calls[0][1]).toMatchObject({
     pausesUpdatesAutomatically: false,
@@ -97,7 +94,7 @@ test.each([
 ])('explains: %s', async (title, enabled, permission) => {
   Location.hasServicesEnabledAsync.mockResolvedValue(enabled);
   Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
-  renderApp('/permissions');
+  await renderApp('/permissions');
   expect(await screen.findByText(title)).toBeOnTheScreen();
 });
 
@@ -106,7 +103,7 @@ test('a crash in the screen does not stop the track', async () => {
   const crash = jest.spyOn(header, 'TransectHeader').mockImplementation(() => {
     throw new Error('Broken header');
   });
-  renderApp('/transect/survey');
+  await renderApp('/transect/survey');
   await screen.findByText('This screen stopped working', {}, PATIENT);
   await act(deliverFix);
   expect(await loadTrack(db, 1)).toHaveLength(1);
