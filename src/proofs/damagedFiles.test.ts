@@ -1,7 +1,8 @@
 import { gzipSync } from 'node:zlib';
 
+import { breachOf, RECORD_RULES } from '../domain/log/rules';
 import { seeded } from '../domain/random';
-import { readSiteLayer } from '../formats/siteLayer';
+import { unionOf } from '../domain/shapes';
 import { readSpeciesList } from '../formats/speciesList';
 import { aDevice, everything, seedEverything } from '../testing/devices';
 import { aFile, scratchFolders } from '../testing/nodeFiles';
@@ -10,11 +11,14 @@ import {
   aPmtiles,
   aShapefile,
   BOUNDARY,
+  converted,
+  LAYOUT,
   LAYOUT_CSV,
   layoutAs,
   zipped,
 } from '../testing/siteFiles';
 import { deleteBasemap, importBasemap } from '../transfer/basemaps';
+import { layerReader } from '../transfer/layerReader';
 import { previewProjectFile } from '../transfer/projectFiles';
 
 const newFolder = scratchFolders();
@@ -59,25 +63,42 @@ async function expectResultOrClearError(read, spoil) {
 
 const only = (files) => Object.values(files)[0];
 
+/** As the Site tab does, for a layer or a viewshed. What it offers to import must be fit to store. */
+async function importLayer(name, bytes) {
+  const { plan, fault } = await layerReader(aFile(name, bytes))({ epsg: 27700 }, LAYOUT[0]);
+  if (fault) throw new Error(fault);
+  const layer = { id: 'layer', projectId: 'project', name, kind: 'other', features: plan.features };
+  expect(breachOf(RECORD_RULES.layers, layer, 'layers')).toBeNull();
+  unionOf(plan.features.map(({ shape }) => shape));
+}
+
 test.each([
-  ['a.csv', () => LAYOUT_CSV],
-  ['a.kml', () => only(layoutAs('a.kml', '-f', 'KML'))],
-  ['a.kmz', () => zipped({ 'doc.kml': only(layoutAs('a.kml', '-f', 'KML')) })],
-  ['a.gpx', () => only(layoutAs('a.gpx'))],
-  ['a.geojson', () => BOUNDARY],
-  ['a.zip', () => zipped(aShapefile())],
+  ['points.csv', () => LAYOUT_CSV],
+  ['grid.tsv', () => 'Turbine\tEasting\tNorthing\nT1\t307000\t707700\nT2\t307350,5\t707900\n'],
+  ['points.kml', () => only(layoutAs('a.kml', '-f', 'KML'))],
+  ['polygon.kml', () => only(converted(BOUNDARY, 'a.kml', '-f', 'KML'))],
+  ['points.kmz', () => zipped({ 'doc.kml': only(layoutAs('a.kml', '-f', 'KML')) })],
+  ['points.gpx', () => only(layoutAs('a.gpx'))],
+  ['track.gpx', () => only(converted(BOUNDARY, 'a.gpx', '-nlt', 'MULTILINESTRING'))],
+  ['polygon.geojson', () => BOUNDARY],
+  ['grid.geojson', () => only(layoutAs('a.geojson', '-t_srs', 'EPSG:32630'))],
+  ['points.zip', () => zipped(aShapefile())],
 ])('the layer reader, on %s', async (name, make) => {
   const original = make();
+  await importLayer(name, original);
   await expectResultOrClearError(
-    (bytes) => readSiteLayer(name, bytes),
+    (bytes) => importLayer(name, bytes),
     (random) => damage(original, random),
   );
 });
 
-test('the layer reader, on a sound zip of a damaged shapefile', async () => {
-  const parts = aShapefile();
+test.each([
+  ['points', aShapefile],
+  ['a polygon', () => converted(BOUNDARY, 'layout.shp', '-lco', 'ENCODING=UTF-8')],
+])('the layer reader, on a sound zip of a damaged shapefile of %s', async (_kind, make) => {
+  const parts = make();
   await expectResultOrClearError(
-    (bytes) => readSiteLayer('a.zip', bytes),
+    (bytes) => importLayer('a.zip', bytes),
     (random) => {
       const name = random.pick(['layout.shp', 'layout.dbf', 'layout.prj', 'layout.cpg']);
       return zipped({ ...parts, [name]: damage(parts[name], random) });
@@ -85,10 +106,13 @@ test('the layer reader, on a sound zip of a damaged shapefile', async () => {
   );
 });
 
-test('the species list reader', async () => {
-  const original =
-    'Common name;Scientific name;Code\r\n"Mäusebussard";Buteo buteo;BZ\r\nRed Kite;Milvus milvus;KT\r\n';
-  await expectResultOrClearError(readSpeciesList, (random) => damage(original, random));
+test.each(['utf-8', 'utf-16le'])('the species list reader, on %s', async (encoding) => {
+  const text =
+    '\ufeffCommon name;Scientific name;Code\r\n"Mäusebussard";Buteo buteo;BZ\r\nRed Kite;Milvus milvus;KT\r\n';
+  const original = Buffer.from(text, encoding);
+  const read = (bytes) => readSpeciesList(bytes, { encoding });
+  expect((await read(original)).species).toHaveLength(2);
+  await expectResultOrClearError(read, (random) => damage(original, random));
 });
 
 test.each([

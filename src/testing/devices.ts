@@ -27,6 +27,8 @@ import { aFix } from './tracks';
 export interface TestDevice {
   db: Database;
   files: FileStore;
+  /** Where `files` are kept. */
+  folder: string;
   backUp(contents?: Partial<Contents>): Promise<PickedFile>;
   open(file: PickedFile, restore?: string[]): Promise<Merged>;
 }
@@ -47,6 +49,7 @@ export async function aDevice(
   return {
     db,
     files,
+    folder,
     async backUp(contents) {
       const { path } = await writeProjectFile(db, files, {
         projectIds: ['project'],

@@ -5,8 +5,9 @@ import { randomUUID } from 'node:crypto';
 import type { Device, SqlFile } from '../domain/platform';
 import { openDatabase, type Database } from '../store/database';
 
-export function nodeConnection(path = ':memory:'): SqlFile {
-  const handle = new Sqlite(path);
+/** `source` is a path, or the bytes of a database to hold in memory. */
+export function nodeConnection(source: string | Buffer = ':memory:'): SqlFile {
+  const handle = new Sqlite(source);
   // The driver's errors come from outside Jest's sandbox, where they would not be an `Error`.
   const run = <T>(work: () => T): Promise<T> =>
     new Promise<T>((resolve) => resolve(work())).catch((error: Error) => {

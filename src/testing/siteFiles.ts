@@ -34,14 +34,19 @@ export const BOUNDARY = JSON.stringify({
 
 /** The layout as GDAL writes it, by file name. */
 export function layoutAs(name: string, ...options: string[]): Record<string, Buffer> {
-  const folder = mkdtempSync(join(tmpdir(), 'layout-'));
-  const source = join(folder, 'source.geojson');
   const features = LAYOUT.map(({ name: label, lat, lon }) => ({
     type: 'Feature',
     properties: { name: label },
     geometry: { type: 'Point', coordinates: [lon, lat] },
   }));
-  writeFileSync(source, JSON.stringify({ type: 'FeatureCollection', features }));
+  return converted(JSON.stringify({ type: 'FeatureCollection', features }), name, ...options);
+}
+
+/** The same for any GeoJSON. */
+export function converted(geoJson: string, name: string, ...options: string[]): Record<string, Buffer> {
+  const folder = mkdtempSync(join(tmpdir(), 'layout-'));
+  const source = join(folder, 'source.geojson');
+  writeFileSync(source, geoJson);
   execFileSync('ogr2ogr', [...options, join(folder, name), source], { stdio: 'pipe' });
   rmSync(source);
   const written = Object.fromEntries(

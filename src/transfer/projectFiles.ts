@@ -44,8 +44,8 @@ export async function writeProjectFile(
       files,
       path,
       async (file) => {
+        await file.exec(`pragma synchronous = off; pragma application_id = ${APPLICATION_ID}`);
         await migrate(file);
-        await file.exec(`pragma application_id = ${APPLICATION_ID}`);
         return schemaOf(file);
       },
       { save: true },
@@ -68,6 +68,16 @@ export async function writeProjectFile(
   }
 }
 
+const schemas: string[] = [];
+
+/** As the engine states it, which takes building a blank database. */
+async function schemaAt(files: FileStore, version: number): Promise<string> {
+  return (schemas[version] ??= await withSqlFile(files, `${INCOMING}/blank`, async (blank) => {
+    await migrate(blank, MIGRATIONS.slice(0, version));
+    return schemaOf(blank);
+  }));
+}
+
 async function takeIn(files: FileStore, picked: PickedFile, progress: Progress): Promise<void> {
   refuseAbove(files.limits.sqlBytes, picked);
   const header = readSqliteHeader(await picked.read(0, SQLITE_HEADER_BYTES), picked.sizeBytes);
@@ -77,10 +87,7 @@ async function takeIn(files: FileStore, picked: PickedFile, progress: Progress):
   if (header.userVersion > MIGRATIONS.length)
     throw new Error('The project file is from a newer version of the app. Update the app to open it.');
 
-  const ownSchema = await withSqlFile(files, `${INCOMING}/blank`, async (blank) => {
-    await migrate(blank, MIGRATIONS.slice(0, header.userVersion));
-    return schemaOf(blank);
-  });
+  const ownSchema = await schemaAt(files, header.userVersion);
   await writeFile(files, OPENED, piecesOf(picked, partOf(progress, 0, 0.2)));
   await withSqlFile(files, OPENED, (file) => checkFile(file, ownSchema, partOf(progress, 0.2, 1)), {
     save: header.userVersion < MIGRATIONS.length,
