@@ -27,9 +27,10 @@ test('two browsers survey, correct the same record, merge and decide', async ({ 
   await expect(app.text('Not in a backup yet: 1 survey, 1 record')).toBeVisible();
   const first = await download(app, page, 'Back up');
   await expect(app.text(/backup saved or sent/)).toBeVisible();
-  await expect(app.button('Back up')).toBeVisible();
+  await app.press('No');
+  await download(app, page, 'Back up');
   await app.press('Yes');
-  await expect(app.button('Back up')).toBeHidden();
+  await expect(app.text(/backup/)).toBeHidden();
   await app.press('Back');
 
   const other = await colleague();

@@ -39,9 +39,17 @@ export function addExample(db: Database, project: Project, site: Site, all: Whol
       await rebuildSummary(tx, surveyKey);
     }
     // Every device gets the same log, so in a merge one's fresh copy cannot outrank another's edits or deletes.
+    // It can be made again, so it needs no backup.
     await tx
       .update(schema.changes)
-      .set({ id: sql`record_id`, author: 'Example', at: project.updatedAt, offsetMin: 0, stamp: 0 })
+      .set({
+        id: sql`record_id`,
+        author: 'Example',
+        at: project.updatedAt,
+        offsetMin: 0,
+        stamp: 0,
+        backedUp: true,
+      })
       .where(eq(schema.changes.projectId, project.id));
   });
 }

@@ -6,7 +6,7 @@ import { speciesId, type SpeciesRef } from '../domain/species/ref';
 import type { Database, Queries } from './database';
 import { projects, surveys } from './schema';
 
-export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'site'> {
+export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'site' | 'exampleSeed'> {
   transectCount: number;
   watchCount: number;
   active: boolean;
@@ -23,6 +23,7 @@ export function loadProjects(db: Database): Promise<ProjectSummary[]> {
         id: projects.id,
         name: projects.name,
         site: projects.site,
+        exampleSeed: projects.exampleSeed,
         transectCount: sql<number>`count(${surveys.key}) - count(${surveys.vantagePointId})`,
         watchCount: count(surveys.vantagePointId),
         active,

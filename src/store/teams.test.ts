@@ -1,6 +1,6 @@
 import { historyOf } from '../domain/log/history';
 import { loadLog, loadNames } from './log/conflicts';
-import { deleteProject, loadProjects, saveProject } from './projects';
+import { changeProject, deleteProject, loadProject, loadProjects, saveProject } from './projects';
 import { loadSite } from './site';
 import { deleteSurvey, loadSurvey } from './surveys';
 import { combineVantagePoints, moveSurveys } from './teams';
@@ -46,4 +46,15 @@ test('a team that set up separately is joined, and later edits follow the moved 
   expect(await loadProjects(c.db)).toMatchObject([{ id: 'lead', transectCount: 1, watchCount: 2 }]);
   expect((await loadSite(c.db, 'lead')).vantagePoints).toHaveLength(1);
   expect(await history(c)).toEqual(['B: Notes: blank → ringed', 'A: Recorded']);
+});
+
+test('moved records stay sensitive, and the example’s never join a real project', async () => {
+  const [{ db }] = await team();
+  const [kite, owl] = [1, 2].map((key) => ({ key, scientificName: '', commonName: `Bird ${key}` }));
+  await changeProject(db, 'project', { sensitiveSpecies: [kite, owl], updatedAt: T0 });
+  await saveProject(db, 'lead', aProject({ id: 'lead', sensitiveSpecies: [owl] }), T0);
+  await saveProject(db, 'example', aProject({ id: 'example', exampleSeed: 1 }), T0);
+  await expect(moveSurveys(db, { projectId: 'project' }, 'example')).rejects.toThrow(/example and a real/);
+  await moveSurveys(db, { projectId: 'project' }, 'lead');
+  expect((await loadProject(db, 'lead')).sensitiveSpecies).toEqual([owl, kite]);
 });

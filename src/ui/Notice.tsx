@@ -14,10 +14,12 @@ interface Props {
   message: string;
   kind?: 'warning' | 'error' | 'info';
   action?: Action;
+  /** The other answer, where the message is a question. */
+  refusal?: Action;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Notice({ message, kind = 'warning', action, style }: Props): ReactElement {
+export function Notice({ message, kind = 'warning', action, refusal, style }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View
@@ -28,6 +30,7 @@ export function Notice({ message, kind = 'warning', action, style }: Props): Rea
       <Text variant="small" style={styles.message}>
         {message}
       </Text>
+      {refusal && <Button kind="plain" {...refusal} />}
       {action && <Button kind="plain" {...action} />}
     </View>
   );

@@ -1,144 +1,19 @@
-import { formatRange, type HeightBand } from '../bands';
-import { formatBandTimes, type Flight } from '../flight';
-import { formatPosition, type Position } from '../geo';
-import { describeBird, describeScenario } from '../modelInputs';
-import { countOf } from '../numbers';
-import { titleOf, type Observation } from '../observation';
-import type { Project } from '../project';
-import { speciesName } from '../species/ref';
-import { formatExcluded, formatSpan, startOf, type Survey } from '../survey';
-import { formatClock, formatDay, MONTHS, type Moment } from '../time';
-import { describeViewshed, type VantagePoint } from '../vantagePoint';
-import {
-  byStamp,
-  isDelete,
-  isOwnDelete,
-  recordOf,
-  savesIn,
-  valueOf,
-  type Change,
-  type Save,
-  type Values,
-} from './changes';
-import type { SharedTable } from './shared';
-
-type Any = Project & Omit<Survey, 'kind'> & Observation & Flight & VantagePoint & Moment & Position;
-
-const when = (moment: Moment): string => `${formatDay(moment)} ${formatClock(moment, { seconds: true })}`;
-const parts = (...some: unknown[]): string => some.filter(Boolean).join(', ');
-const describeBand = (band: HeightBand): string => [...new Set([band.label, formatRange(band)])].join(' ');
-
-/** Of projects, vantage points and layers, by id. */
-export type Names = Record<string, string>;
-
-/** A field's name, and how to put its value where plain text will not do. */
-const FIELDS: Record<string, [label: string, describe?: (values: Any, names: Names) => string]> = {
-  turbine: [
-    'Turbine',
-    ({ hubHeightM, rotorDiameterM }) =>
-      parts(hubHeightM && `hub ${hubHeightM} m`, rotorDiameterM && `rotor ${rotorDiameterM} m`),
-  ],
-  bands: ['Height bands', ({ bands }) => parts(...bands.map((band) => !band.retired && describeBand(band)))],
-  targetSpecies: ['Target species', ({ targetSpecies }) => parts(...targetSpecies.map(speciesName))],
-  sensitiveSpecies: [
-    'Sensitive species',
-    ({ sensitiveSpecies }) => parts(...sensitiveSpecies.map(speciesName)),
-  ],
-  seasons: [
-    'Seasons',
-    ({ seasons }) => parts(...seasons.map(({ name, firstMonth }) => `${name} from ${MONTHS[firstMonth]}`)),
-  ],
-  scenarios: [
-    'Turbine scenarios',
-    ({ scenarios }) => scenarios.map((each) => `${each.name} (${describeScenario(each)})`).join('; '),
-  ],
-  birds: ['Bird inputs', ({ birds }) => birds.map(describeBird).join('; ')],
-  exclusions: [
-    'Excluded from analysis',
-    (survey) => survey.exclusions.map((each) => `${formatExcluded(each, survey)}: ${each.reason}`).join('; '),
-  ],
-  acceptedChecks: ['Checks accepted', ({ acceptedChecks }) => String(acceptedChecks.length)],
-  typedLengthM: ['Typed length (m)'],
-  gridEpsg: ['Grid (EPSG)'],
-  analysisArea: [
-    'Analysis area',
-    ({ analysisArea: area }, names) =>
-      area ? ('bufferM' in area ? `${area.bufferM} m buffer` : (names[area.layerId] ?? 'a layer')) : '',
-  ],
-  viewshed: ['Viewshed', ({ viewshed }) => describeViewshed(viewshed)],
-  position: ['Position', formatPosition],
-  home: [
-    'Project or vantage point',
-    ({ projectId, vantagePointId: pointId }, names) =>
-      parts(names[projectId] ?? 'another project', pointId && (names[pointId] ?? 'a former vantage point')),
-  ],
-  times: [
-    'Times',
-    (survey) =>
-      parts(formatSpan(survey), survey.periods.length > 1 && countOf(survey.periods.length - 1, 'break')),
-  ],
-  time: ['Time', ({ at, observedAt, offsetMin }) => when({ at: at ?? observedAt, offsetMin })],
-  timing: [
-    'Timing',
-    (flight) => `${when(startOf(flight))}, ${formatBandTimes(flight.bandTimes) || 'being timed'}`,
-  ],
-  line: [
-    'Line',
-    ({ line }) => (line[0] ? `${countOf(line.length, 'point')} from ${formatPosition(line[0])}` : ''),
-  ],
-  species: ['Species', speciesName],
-  height: ['Height', ({ bandLabel, heightM }) => parts(bandLabel, heightM !== null && `${heightM} m`)],
-  directionDeg: ['Direction (°)'],
-  distanceM: ['Distance (m)'],
-  rotorDiameterM: ['Rotor diameter (m)'],
-  ageSex: ['Age/sex'],
-  windDirDeg: ['Wind from (°)'],
-  windSpeedMs: ['Wind speed (m/s)'],
-  plannedMin: ['Planned length (min)'],
-  windBeaufort: ['Wind force'],
-  cloudOktas: ['Cloud (eighths)'],
-  visibilityKm: ['Visibility (km)'],
-  temperatureC: ['Temperature (°C)'],
-};
-
-export function labelOf(field: string): string {
-  return (
-    FIELDS[field]?.[0] ??
-    field
-      .replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`)
-      .replace(/^./, (letter) => letter.toUpperCase())
-  );
-}
-
-export function describeValue(save: Pick<Save, 'tableName' | 'record'>, field: string, names: Names): string {
-  const values = valueOf(save, field);
-  const plain = values[field] ?? '';
-  return (
-    (FIELDS[field]?.[1]?.(values as unknown as Any, names) ??
-      (typeof plain === 'object' ? JSON.stringify(plain) : String(plain))) ||
-    'blank'
-  );
-}
-
-export function titleOfRecord(table: SharedTable, values: Values): string {
-  const record = values as unknown as Any;
-  const moment = { at: record.observedAt ?? record.startedAt ?? record.at, offsetMin: record.offsetMin };
-  const bird = (): string => (speciesName(record) ? titleOf(record) : 'no species');
-  const titles: Record<SharedTable, () => string> = {
-    projects: () => `Project ${record.name}`,
-    turbines: () => `Turbine ${record.name}`,
-    layers: () => `Layer ${record.name}`,
-    vantage_points: () => `Vantage point ${record.name}`,
-    surveys: () => `${record.name}, ${formatDay(moment)}`,
-    observations: () => `${bird()}, ${when(moment)}`,
-    flights: () => `Flight, ${bird()}, ${when(moment)}`,
-    tallies: () => `Tally, ${bird()}, ${when(moment)}`,
-    weather: () => `Weather, ${when(moment)}`,
-  };
-  return titles[table]();
-}
+import { byStamp, isDelete, isOwnDelete, recordOf, savesIn, type Change, type Save } from './changes';
+import { describeValue, labelOf, when, type Names } from './describe';
+import { withoutCommon } from './lists';
 
 export const signatureOf = (change: Change): string => `${change.author || 'Name not set'}, ${when(change)}`;
+
+/** Of a list, only the items that changed are given. Null if there is nothing to tell. */
+function describeEdit(field: string, from: Save, to: Save, names: Names): string | null {
+  const listed = withoutCommon(field, [from, to]);
+  const [before, after] = (listed?.saves ?? [from, to]).map((save) => describeValue(save, field, names));
+  if (listed && !before) return after ? `added ${after}` : 'kept as it was';
+  if (listed && !after) return `removed ${before}`;
+  if (before !== after) return `${before || 'blank'} → ${after || 'blank'}`;
+  // A tap on a height button shows in the flight's timing once that ends.
+  return after?.endsWith('being timed') ? null : `set to ${after || 'blank'}`;
+}
 
 function linesOf(change: Change, log: readonly Change[], names: Names): string[] {
   if (isDelete(change)) {
@@ -149,13 +24,10 @@ function linesOf(change: Change, log: readonly Change[], names: Names): string[]
   if (save.fields === null) return ['Recorded'];
   if (save.fields.length === 0) return ['Kept after a delete'];
   const saw = new Set(save.saw);
-  const record = recordOf(log.filter(({ id }) => saw.has(id)));
+  const before = { ...save, record: recordOf(log.filter(({ id }) => saw.has(id))) ?? save.record };
   return save.fields.flatMap((field) => {
-    const before = record && describeValue({ ...save, record }, field, names);
-    const after = describeValue(save, field, names);
-    // A tap on a height button shows in the flight's timing once that ends.
-    if (before === after && after.endsWith('being timed')) return [];
-    return `${labelOf(field)}: ${before === null || before === after ? 'set to' : `${before} →`} ${after}`;
+    const edit = describeEdit(field, before, save, names);
+    return edit ? `${labelOf(field)}: ${edit}` : [];
   });
 }
 

@@ -11,10 +11,12 @@ export function BackupNotice({ project }: { project: Project }): ReactElement {
   const counts = useNotBackedUp(project.id);
   const backUp = useBackup();
   const idle = useBackupState(({ running }) => !running);
-  const waiting = counts && describeCounts({ ...counts, setUp: 0 });
+  const covered = useBackupState(({ unconfirmed }) => unconfirmed?.covers[project.id]);
+  // The question about the last backup stands in for the reminder, until there is more than that holds.
+  const [waiting, asked] = [counts, covered].map((each) => each && describeCounts({ ...each, setUp: 0 }));
   return (
     <>
-      {idle && waiting ? (
+      {idle && waiting && waiting !== asked ? (
         <Notice
           message={`Not in a backup yet: ${waiting}`}
           action={{ label: 'Back up', onPress: () => backUp(project.name, { projectIds: [project.id] }) }}

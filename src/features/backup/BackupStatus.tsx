@@ -15,12 +15,12 @@ export function BackupStatus({ projectId }: { projectId?: string }): ReactElemen
     useBackupState.setState({ unconfirmed: null });
   });
   if (running) return <TaskNotice doing="Making the file" task={running} />;
-  if (!unconfirmed || confirm.isPending || (projectId && !unconfirmed.projectIds.includes(projectId)))
-    return null;
+  if (!unconfirmed || confirm.isPending || (projectId && !unconfirmed.covers[projectId])) return null;
   return (
     <Notice
       kind="info"
       message={`Is the ${formatClock(unconfirmed.made)} backup saved or sent somewhere safe?`}
+      refusal={{ label: 'No', onPress: () => useBackupState.setState({ unconfirmed: null }) }}
       action={{ label: 'Yes', onPress: () => confirm.mutate(unconfirmed.changeIds) }}
     />
   );

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import type { Save } from '../../domain/log/changes';
-import { describeValue, labelOf, signatureOf } from '../../domain/log/history';
+import { describeValue, labelOf } from '../../domain/log/describe';
+import { signatureOf } from '../../domain/log/history';
+import { withoutCommon } from '../../domain/log/lists';
+import { countOf } from '../../domain/numbers';
 import { deleteDisputed, settleDispute, type Dispute } from '../../store/log/conflicts';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -13,7 +16,7 @@ import { Hint, Text } from '../../ui/Text';
 import { useNames } from './useNames';
 
 export function DisputeCard({ dispute }: { dispute: Dispute }): ReactElement {
-  const { title, conflict } = dispute;
+  const { title, conflict, united } = dispute;
   const names = useNames();
   const settle = useAction((db, chosen: Save | undefined) => settleDispute(db, dispute, chosen)).mutate;
   const remove = useAction((db) => deleteDisputed(db, dispute)).mutate;
@@ -21,7 +24,8 @@ export function DisputeCard({ dispute }: { dispute: Dispute }): ReactElement {
   if ('deletion' in conflict) {
     return (
       <Card title={title}>
-        <Hint>{`Deleted (${signatureOf(conflict.deletion)}) without sight of someone else’s work on it, so it has been kept.`}</Hint>
+        <Text>It was deleted on one device and worked on with another, so it is still here.</Text>
+        <Hint>{`Deleted: ${signatureOf(conflict.deletion)}`}</Hint>
         <View style={layout.row}>
           <Button
             kind="danger"
@@ -39,22 +43,40 @@ export function DisputeCard({ dispute }: { dispute: Dispute }): ReactElement {
       </Card>
     );
   }
+
+  const { field, rivals } = conflict;
+  const listed = withoutCommon(field, rivals);
   return (
     <Card title={title}>
-      {conflict.rivals.map((rival, index) => (
-        <View key={rival.id} style={layout.centredRow}>
-          <View style={layout.fill}>
-            <Text>{`${labelOf(conflict.field)}: ${describeValue(rival, conflict.field, names)}`}</Text>
-            <Hint>{`${index === 0 ? 'In use · ' : ''}${signatureOf(rival)}`}</Hint>
+      {(listed?.saves ?? rivals).map((rival, index) => {
+        const nothing = listed ? (listed.commonCount > 0 ? 'no others' : 'none') : 'blank';
+        const value = `${labelOf(field)}: ${describeValue(rival, field, names) || nothing}`;
+        return (
+          <View key={rival.id} style={layout.centredRow}>
+            <View style={layout.fill}>
+              <Text>{index === 0 ? `${value} (in use)` : value}</Text>
+              <Hint>{signatureOf(rival)}</Hint>
+            </View>
+            <Button
+              kind="outline"
+              label={index === 0 ? 'Keep' : 'Use this'}
+              accessibilityHint={value}
+              onPress={() => settle(rivals[index])}
+              style={{ minWidth: 96 }}
+            />
           </View>
-          <Button
-            kind="outline"
-            label={index === 0 ? 'Keep' : 'Use this'}
-            onPress={() => settle(rival)}
-            style={{ minWidth: 96 }}
-          />
-        </View>
-      ))}
+        );
+      })}
+      {listed && listed.commonCount > 0 && (
+        <Hint>{`The lists agree on ${countOf(listed.commonCount, 'other')}.`}</Hint>
+      )}
+      {united && (
+        <Button
+          kind="outline"
+          label={rivals.length > 2 ? 'Use all the changes' : 'Use both changes'}
+          onPress={() => settle(united)}
+        />
+      )}
     </Card>
   );
 }

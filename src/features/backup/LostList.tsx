@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import type { Lost } from '../../store/projectFile/mergeRecords';
 import { Button } from '../../ui/Button';
 import { SwitchRow } from '../../ui/Row';
-import { Hint, Text } from '../../ui/Text';
+import { Section } from './Section';
 
 const AT_FIRST = 20;
 
@@ -19,23 +19,34 @@ interface Props {
 export function LostList({ title, hint, lost, chosenIds, onChange }: Props): ReactElement | null {
   const [listed, setListed] = useState(AT_FIRST);
   if (lost.length === 0) return null;
+  const chosen = new Set(chosenIds);
+
+  function choose(ids: string[], on: boolean): void {
+    const next = new Set(chosenIds);
+    for (const id of ids) next[on ? 'add' : 'delete'](id);
+    onChange([...next]);
+  }
+
   return (
-    <>
-      <Text variant="heading" role="heading" aria-level={2}>
-        {title}
-      </Text>
-      <Hint>{hint}</Hint>
-      {lost.slice(0, listed).map(({ id, title: label }) => (
+    <Section title={title} hint={hint}>
+      {lost.length > 2 && (
         <SwitchRow
-          key={id}
-          label={label}
-          value={chosenIds.includes(id)}
-          onChange={(on) => onChange(on ? [...chosenIds, id] : chosenIds.filter((other) => other !== id))}
+          label={`All ${lost.length}`}
+          value={lost.every(({ id }) => chosen.has(id))}
+          onChange={(on) =>
+            choose(
+              lost.map(({ id }) => id),
+              on,
+            )
+          }
         />
+      )}
+      {lost.slice(0, listed).map(({ id, title: label }) => (
+        <SwitchRow key={id} label={label} value={chosen.has(id)} onChange={(on) => choose([id], on)} />
       ))}
       {lost.length > listed && (
         <Button kind="plain" label={`Show more of ${lost.length}`} onPress={() => setListed(listed * 3)} />
       )}
-    </>
+    </Section>
   );
 }

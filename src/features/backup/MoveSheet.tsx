@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
 import { useStoreQuery } from '../../data/useStoreQuery';
+import { countOf } from '../../domain/numbers';
 import { loadProjects, type ProjectSummary } from '../../store/projects';
 import { projects, surveys } from '../../store/schema';
 import { moveSurveys } from '../../store/teams';
@@ -19,9 +20,9 @@ export function MoveSheet({
   surveyId?: string;
   onClose: () => void;
 }): ReactElement {
-  const others = useStoreQuery(['projects'], [projects, surveys], loadProjects).data?.filter(
-    ({ id }) => id !== from.projectId,
-  );
+  const all = useStoreQuery(['projects'], [projects, surveys], loadProjects).data;
+  const own = all?.find(({ id }) => id === from.projectId);
+  const others = all?.filter((project) => project !== own && project.exampleSeed === own?.exampleSeed);
   const move = useAction(async (db, { id, name }: ProjectSummary) => {
     await moveSurveys(db, from, id);
     onClose();
@@ -32,15 +33,19 @@ export function MoveSheet({
   return (
     <Sheet title={`Move ${what} to`} onClose={onClose}>
       <Hint>
-        {others?.length === 0
-          ? 'There is no other project on this device.'
-          : 'Records, tracks and history go along, and each watch takes a copy of its vantage point.'}
+        {others?.length !== 0
+          ? 'Records, tracks, history and the list of sensitive species go along. Each watch takes a copy of its vantage point.'
+          : own?.exampleSeed === null
+            ? 'There is no other real project on this device.'
+            : 'The example’s surveys are synthetic, so they cannot join a real project.'}
       </Hint>
       {others?.map((project) => (
         <Row
           key={project.id}
           label={project.name}
-          detail={project.site}
+          detail={[project.site, countOf(project.transectCount + project.watchCount, 'survey')]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={async () =>
             (await confirm({ title: `Move ${what} to “${project.name}”?`, label: 'Move' })) && move(project)
           }

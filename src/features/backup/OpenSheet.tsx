@@ -1,27 +1,27 @@
 import { useState, type ReactElement } from 'react';
 
+import { useSettings } from '../../data/useSettings';
 import type { Task } from '../../data/useTask';
-import { labelOf } from '../../domain/log/history';
+import { labelOf } from '../../domain/log/describe';
 import { countOf } from '../../domain/numbers';
 import type { Merged } from '../../store/projectFile/merge';
 import { Button } from '../../ui/Button';
 import { Facts } from '../../ui/Facts';
 import { layout } from '../../ui/layout';
+import { Notice } from '../../ui/Notice';
 import { Sheet } from '../../ui/Sheet';
 import { TaskNotice } from '../../ui/TaskNotice';
 import { Hint, Text } from '../../ui/Text';
+import { AuthorRow } from './AuthorRow';
 import { LostList } from './LostList';
 import { describeCounts } from './notBackedUp';
+import { Section } from './Section';
 
 const DISPUTES_LISTED = 5;
 
 function DisputeList({ disputes }: Pick<Merged, 'disputes'>): ReactElement {
   return (
-    <>
-      <Text variant="heading" role="heading" aria-level={2}>
-        To decide after merging
-      </Text>
-      <Hint>Both sides are kept until you do.</Hint>
+    <Section title="To decide after merging" hint="Both sides are kept until you do.">
       {disputes.slice(0, DISPUTES_LISTED).map(({ title, conflict }, index) => (
         <Text
           variant="small"
@@ -29,7 +29,7 @@ function DisputeList({ disputes }: Pick<Merged, 'disputes'>): ReactElement {
         >{`${title}: ${'field' in conflict ? labelOf(conflict.field) : 'deleted on one side'}`}</Text>
       ))}
       {disputes.length > DISPUTES_LISTED && <Hint>{`and ${disputes.length - DISPUTES_LISTED} more`}</Hint>}
-    </>
+    </Section>
   );
 }
 
@@ -45,6 +45,9 @@ export function OpenSheet({ preview, task, onApply, onClose }: Props): ReactElem
   const { projects, added, changed, deleted, disputes, lost, addedChanges, addedFixes, addedDrafts } =
     preview;
   const [restore, setRestore] = useState<string[]>([]);
+  // Whoever joins a team is asked for a name. The row stays once they have given it.
+  const [unsigned] = useState(!useSettings().author);
+  const twin = projects.find(({ isNew, hasNamesake }) => isNew && hasNamesake);
   const news = [
     describeCounts(added),
     addedFixes && countOf(addedFixes, 'GPS fix', 'GPS fixes'),
@@ -81,6 +84,11 @@ export function OpenSheet({ preview, task, onApply, onClose }: Props): ReactElem
             ? 'Not on this device yet.'
             : 'The file will be merged with what is here.'}
       </Hint>
+      {twin && (
+        <Notice
+          message={`This “${twin.name}” was set up separately from the one here, so there will be two. To join them, use Move all surveys, under Backup and team.`}
+        />
+      )}
       <Facts
         facts={[
           ['New', news || 'none'],
@@ -104,6 +112,7 @@ export function OpenSheet({ preview, task, onApply, onClose }: Props): ReactElem
         chosenIds={restore}
         onChange={setRestore}
       />
+      {unsigned && !idle && task.percent === null && <AuthorRow />}
     </Sheet>
   );
 }

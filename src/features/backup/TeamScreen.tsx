@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useProject } from '../../data/useProject';
-import { useSettings } from '../../data/useSettings';
 import { countOf } from '../../domain/numbers';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -11,7 +10,7 @@ import { Missing } from '../../ui/Missing';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Hint, Text } from '../../ui/Text';
-import { AuthorSheet } from '../settings';
+import { AuthorRow } from './AuthorRow';
 import { BackupStatus } from './BackupStatus';
 import { DisputeCard } from './DisputeCard';
 import { HistoryRow } from './HistoryRow';
@@ -29,8 +28,7 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
   const disputes = useDisputes(projectId);
   const backUp = useBackup();
   const opener = useOpenFile(projectId);
-  const { author } = useSettings();
-  const [sheet, setSheet] = useState<'move' | 'author' | null>(null);
+  const [moving, setMoving] = useState(false);
   if (!project) return <Missing what="project" loading={project === undefined} />;
   const waiting = counts && describeCounts(counts);
   const write = (setUpOnly: boolean): void => backUp(project.name, { projectIds: [projectId], setUpOnly });
@@ -60,6 +58,9 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
           dispute={dispute}
         />
       ))}
+      {disputes.length > AT_A_TIME && (
+        <Hint>{`${disputes.length - AT_A_TIME} more follow as you decide these.`}</Hint>
+      )}
       {counts && (
         <Card title={waiting ? `Not in a backup yet: ${waiting}` : 'Everything is in a backup'}>
           <Hint>
@@ -82,19 +83,14 @@ export function TeamScreen({ projectId }: { projectId: string }): ReactElement {
         <Row
           label="Move all surveys"
           detail="To another project, if the team set up separately"
-          onPress={() => setSheet('move')}
+          onPress={() => setMoving(true)}
         />
       </Card>
       <Card>
-        <Row
-          label="Your name"
-          detail={author || 'Not set, so your changes are unsigned'}
-          onPress={() => setSheet('author')}
-        />
+        <AuthorRow />
         <HistoryRow recordId={projectId} label="History of the project’s settings" />
       </Card>
-      {sheet === 'move' && <MoveSheet projectId={projectId} onClose={() => setSheet(null)} />}
-      {sheet === 'author' && <AuthorSheet author={author} onClose={() => setSheet(null)} />}
+      {moving && <MoveSheet projectId={projectId} onClose={() => setMoving(false)} />}
       {opener.sheet}
     </Screen>
   );

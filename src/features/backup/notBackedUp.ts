@@ -4,6 +4,7 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
 import type { Database } from '../../store/database';
 import { countNotBackedUp, type Counts } from '../../store/projectFile/backedUp';
+import type { ProjectSummary } from '../../store/projects';
 import { changes } from '../../store/schema';
 
 /** `2 surveys, 20 records`; empty if there are none. */
@@ -26,9 +27,10 @@ export function useNotBackedUp(projectId: string): Counts | undefined {
 }
 
 /** What deleting the project would cost. */
-export async function describeLoss(db: Database, projectId: string): Promise<string> {
-  const waiting = describeCounts(await countNotBackedUp(db, projectId));
-  return waiting
-    ? `In no backup, and so lost for good: ${waiting}.`
-    : 'All of its data is in a backup. Make sure that you still have that file: it is the only way back.';
+export async function describeLoss(db: Database, { id, exampleSeed }: ProjectSummary): Promise<string> {
+  const waiting = describeCounts(await countNotBackedUp(db, id));
+  if (waiting) return `In no backup, and so lost for good: ${waiting}.`;
+  return exampleSeed === null
+    ? 'All of its data is in a backup. Make sure that you still have that file: it is the only way back.'
+    : 'It is the synthetic example, and holds no work that needs a backup.';
 }

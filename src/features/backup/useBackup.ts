@@ -6,6 +6,7 @@ import { now } from '../../platform/device';
 import { files } from '../../platform/files';
 import { sharing } from '../../platform/sharing';
 import type { Database } from '../../store/database';
+import { countNotBackedUp, type Counts } from '../../store/projectFile/backedUp';
 import type { Contents } from '../../store/projectFile/write';
 import { writeProjectFile } from '../../transfer/projectFiles';
 import { hideToast, showBanner } from '../../ui/overlays';
@@ -13,7 +14,12 @@ import { hideToast, showBanner } from '../../ui/overlays';
 interface BackupState {
   running: { percent: number; cancel: () => void } | null;
   /** The last backup, until the user says that it is safe. A share sheet or a download can be dismissed unseen. */
-  unconfirmed: { projectIds: string[]; made: Moment; changeIds: string[] } | null;
+  unconfirmed: {
+    made: Moment;
+    changeIds: string[];
+    /** For each of its projects, what was in no backup before. */
+    covers: Record<string, Counts>;
+  } | null;
 }
 
 /** A backup belongs to no screen: one is made at a time, and it carries on wherever the user goes. */
@@ -33,10 +39,12 @@ async function backUp(db: Database, title: string, contents: Contents): Promise<
   hideToast();
   onProgress(0);
   try {
+    const covers: Record<string, Counts> = {};
+    for (const id of contents.projectIds) covers[id] = await countNotBackedUp(db, id);
     const request = { ...contents, title, now: made, signal: stop.signal, onProgress };
     const { path, freshChangeIds: changeIds } = await writeProjectFile(db, files, request);
     await sharing.share(path);
-    if (changeIds.length > 0) useBackupState.setState({ unconfirmed: { ...contents, made, changeIds } });
+    if (changeIds.length > 0) useBackupState.setState({ unconfirmed: { made, changeIds, covers } });
   } catch (error) {
     if (!stop.signal.aborted) showBanner(`No file was made. ${(error as Error).message}`);
   } finally {

@@ -1,5 +1,5 @@
 import { useStoreQuery } from '../../data/useStoreQuery';
-import type { Names } from '../../domain/log/history';
+import type { Names } from '../../domain/log/describe';
 import { loadNames } from '../../store/log/conflicts';
 import { layers, projects, vantagePoints } from '../../store/schema';
 

@@ -92,7 +92,7 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
   ].join(', ');
 
   async function askToDelete(): Promise<void> {
-    const loss = await describeLoss(db, project.id);
+    const loss = await describeLoss(db, project);
     if (
       await confirmDelete(
         `“${project.name}”`,

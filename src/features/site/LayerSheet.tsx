@@ -10,6 +10,7 @@ import { FormSheet } from '../../ui/FormSheet';
 import { confirmDelete } from '../../ui/overlays';
 import { TextField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
+import { HistoryRow } from '../backup';
 import { KIND_NAMES } from './kinds';
 
 interface Props {
@@ -50,6 +51,7 @@ export function LayerSheet({
         value={form.values.kind}
         onChange={(each) => form.change({ kind: each })}
       />
+      <HistoryRow recordId={id} />
     </FormSheet>
   );
 }

@@ -11,6 +11,7 @@ import { FormSheet } from '../../ui/FormSheet';
 import { confirmDelete } from '../../ui/overlays';
 import { NumberField } from '../../ui/TextField';
 import { useSchemaForm } from '../../ui/useSchemaForm';
+import { HistoryRow } from '../backup';
 import { LandmarkFields } from './LandmarkFields';
 
 export interface LandmarkProps {
@@ -54,6 +55,7 @@ export function TurbineSheet({ id, at, project, site, onClose }: LandmarkProps):
         containerStyle={null}
         {...form.field('rotorDiameterM')}
       />
+      <HistoryRow recordId={id} />
     </FormSheet>
   );
 }

@@ -18,6 +18,7 @@ import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Hint, Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
+import { HistoryRow } from '../backup';
 import { SpeciesPicker } from '../species';
 import { DoneFooter, type Interruptible } from './footers';
 
@@ -105,6 +106,10 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
           add(ref, step);
         }}
       />
+      {survey.status === 'finished' &&
+        inBlock.map((tally) => (
+          <HistoryRow key={tally.id} recordId={tally.id} label={`History of ${speciesName(tally)}`} />
+        ))}
     </Sheet>
   );
 }

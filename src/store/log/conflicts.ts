@@ -8,7 +8,8 @@ import {
   type Conflict,
   type Save,
 } from '../../domain/log/changes';
-import { titleOfRecord, type Names } from '../../domain/log/history';
+import { titleOfRecord, type Names } from '../../domain/log/describe';
+import { unitedList } from '../../domain/log/lists';
 import type { SharedTable } from '../../domain/log/shared';
 import type { Database, Queries } from '../database';
 import { disputes, drafts, projects, surveys, vantagePoints } from '../schema';
@@ -22,6 +23,8 @@ export interface Dispute {
   tableName: SharedTable;
   title: string;
   conflict: Conflict;
+  /** One more choice, for a list whose rivals changed different items. */
+  united: Save | null;
 }
 
 export function disputesIn(log: readonly Change[]): Dispute[] {
@@ -30,6 +33,7 @@ export function disputesIn(log: readonly Change[]): Dispute[] {
     recordId,
     tableName,
     conflict,
+    united: 'field' in conflict ? unitedList(conflict.field, conflict.rivals, log) : null,
     title: titleOfRecord(tableName, recordOf(log) ?? {}),
   }));
 }
@@ -69,7 +73,7 @@ async function applyLog(tx: Queries, table: SharedTable, recordId: string): Prom
   await rehome(tx, [recordId]);
 }
 
-/** `chosen` is the rival whose value is to stand. With none, a record that someone deleted is kept. */
+/** `chosen` is the save whose value is to stand. With none, a record that someone deleted is kept. */
 export function settleDispute(
   db: Database,
   { recordId, tableName, conflict }: Dispute,

@@ -43,6 +43,11 @@ describe('a file that cannot be trusted is refused, and nothing changes', () => 
       altered("update changes set survey_id = 'watch' where record_id = 'kite'"),
       /wrong record/,
     ],
+    [
+      'with an edit to another table’s field',
+      altered(`update changes set fields = '["bands"]' where record_id = 'kite'`),
+      /names a field/,
+    ],
     ['with words for a fix', altered("update fixes set accuracy_m = 'good'"), /not made of numbers/],
     ['with a record of no survey', inLog('kite', '$.surveyId', "'gone'"), /breaks a rule/],
   ])('%s', async (_how, spoil, cause) => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Change } from '../../domain/log/changes';
 import { breachOf, RECORD_RULES, ROW_RULES } from '../../domain/log/rules';
-import { isOfSurvey, SET_UP_TABLES, SHARED_TABLES } from '../../domain/log/shared';
+import { fieldsOf, isOfSurvey, SET_UP_TABLES, SHARED_TABLES } from '../../domain/log/shared';
 import type { SqlConnection } from '../../domain/platform';
 import { partOf, pass, type Progress } from '../../domain/progress';
 import { queriesOn, type Queries } from '../database';
@@ -64,6 +64,8 @@ async function checkRows(q: Queries, progress: Progress): Promise<void> {
       obey(ROW_RULES.changes, change, 'changes');
       if (change.record !== null) obey(RECORD_RULES[change.tableName], change.record, change.tableName);
       if (!isFiledRightly(change)) throw breaksRule('a change names the wrong record');
+      if (change.fields?.some((field) => !Object.hasOwn(fieldsOf(change.tableName), field)))
+        throw breaksRule('a change names a field that its record does not have');
     }
     pass(progress, (done += batch.length) / total);
   }

@@ -13,7 +13,8 @@ import { settleRecords, type Outcome } from './mergeRecords';
 import { countNewFixes, mergeTracks } from './mergeTracks';
 
 export interface Merged extends Outcome {
-  projects: { id: string; name: string; isNew: boolean }[];
+  /** A namesake is another project here, such as one that was set up separately for the same site. */
+  projects: { id: string; name: string; isNew: boolean; hasNamesake: boolean }[];
   /** Entries of the log. There can be some where nothing else differs, as for a record made and deleted elsewhere. */
   addedChanges: number;
   addedFixes: number;
@@ -52,10 +53,16 @@ async function beginMerge(
   restore: string[],
   progress: Progress,
 ): Promise<[Merged, finish: (progress: Progress) => Promise<void>]> {
-  const rows = await tx.values<[string, string, number]>(
-    sql`select id, name, id not in (select id from main.projects) from file.projects order by name`,
+  const rows = await tx.values<[string, string, number, number]>(
+    sql`select id, name, id not in (select id from main.projects),
+      lower(name) in (select lower(name) from main.projects where id <> theirs.id) from file.projects as theirs order by name`,
   );
-  const projects = rows.map(([id, name, isNew]) => ({ id, name, isNew: !!isNew }));
+  const projects = rows.map(([id, name, isNew, named]) => ({
+    id,
+    name,
+    isNew: !!isNew,
+    hasNamesake: !!named,
+  }));
   const restoredIds = projects.filter(({ isNew }) => isNew).map(({ id }) => id);
 
   await tx.run(sql`pragma defer_foreign_keys = on`);

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import { isDelete, isOwnDelete, recordOf, unseenBy, type Change } from '../../domain/log/changes';
-import { titleOfRecord } from '../../domain/log/history';
+import { titleOfRecord } from '../../domain/log/describe';
 import { isOfSurvey, SHARED_TABLES, type SharedTable } from '../../domain/log/shared';
 import { sumOf } from '../../domain/numbers';
 import { pass, type Progress } from '../../domain/progress';
