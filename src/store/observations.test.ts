@@ -1,7 +1,7 @@
 import { draftToEdit } from '../domain/recordForm';
 import { anObservation, aProject, seedSurvey, T0 } from '../testing/fixtures';
 import { fillDisk, testDatabase } from '../testing/nodeDatabase';
-import { loadDrafts, saveDraft } from './drafts';
+import { draftSaver, loadDrafts, saveDraft } from './drafts';
 import { StorageFullError } from './errors';
 import { addObservation, correctObservation, loadObservations } from './observations';
 import { deleteProject, saveProject } from './projects';
@@ -20,6 +20,29 @@ test('R8: two saves store one bird, and a late keystroke brings no draft back', 
   await Promise.all([addObservation(db, kite), addObservation(db, kite), saveDraft(db, draft)]);
   expect(await loadObservations(db, 'survey')).toEqual([kite]);
   expect(await loadDrafts(db, 'survey')).toEqual([]);
+});
+
+test('a burst of typing is one write, and no later change is left out', async () => {
+  const save = draftSaver(db);
+  const type = (notes) => save({ ...draft, values: { ...draft.values, notes } });
+  const stored = async () => (await loadDrafts(db, 'survey'))[0].values.notes;
+  const onWrite = jest.fn();
+  db.subscribe(onWrite);
+  await Promise.all(['l', 'lo', 'low'].map(type));
+  expect([await stored(), onWrite.mock.calls.length]).toEqual(['low', 1]);
+
+  for (let ticks = 0; ticks < 60; ticks++) {
+    const first = type('first');
+    for (let tick = 0; tick < ticks; tick++) await null;
+    await Promise.all([first, type(`after ${ticks}`)]);
+    expect(await stored()).toBe(`after ${ticks}`);
+  }
+
+  const freeSpace = await fillDisk(db);
+  await expect(type('x'.repeat(50_000))).rejects.toThrow(StorageFullError);
+  await freeSpace();
+  await type('high');
+  expect(await stored()).toBe('high');
 });
 
 test('a draft left behind by another is parked, not hidden', async () => {

@@ -1,7 +1,8 @@
 import { useForm, useStore } from '@tanstack/react-form';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
-import { useAction } from '../../data/useAction';
+import { useDatabase } from '../../data/DataProvider';
+import { inBackground, useAction } from '../../data/useAction';
 import type { Draft, RecordValues } from '../../domain/draft';
 import { titleOf } from '../../domain/observation';
 import { recordErrors, toObservation, type RecordErrors } from '../../domain/recordForm';
@@ -9,7 +10,7 @@ import type { SpeciesRef } from '../../domain/species/ref';
 import { now } from '../../platform/device';
 import { confirmByTouch } from '../../platform/haptics';
 import type { Database } from '../../store/database';
-import { discardDraft, saveDraft } from '../../store/drafts';
+import { discardDraft, draftSaver, saveDraft } from '../../store/drafts';
 import { addObservation, correctObservation } from '../../store/observations';
 import { choose, showToast } from '../../ui/overlays';
 import type { Recorder } from './useRecorder';
@@ -38,7 +39,8 @@ export function useRecordForm(
   recorder: Recorder,
   resolve: (text: string) => SpeciesRef,
 ): RecordForm {
-  const keep = useAction(saveDraft).mutate;
+  const database = useDatabase();
+  const [keep] = useState(() => draftSaver(database));
   const ending = useAction((db, write: Write) => write(db));
   const closing = useRef(false);
 
@@ -86,7 +88,7 @@ export function useRecordForm(
       if (closing.current) return;
       for (const [name, value] of Object.entries(changes))
         form.setFieldValue(name as keyof RecordValues, value);
-      keep({ ...draft, values: form.state.values });
+      inBackground(keep({ ...draft, values: form.state.values }));
     },
     save() {
       void form.handleSubmit();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import { useAction } from '../../data/useAction';
+import { useDatabase } from '../../data/DataProvider';
+import { inBackground } from '../../data/useAction';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Draft, RecordValues } from '../../domain/draft';
 import type { Position } from '../../domain/geo';
@@ -46,15 +47,17 @@ function atPosition(bird: Position, standpoint?: Position): Partial<RecordValues
 
 /** Opens the record form. The first tap stores the time and place, and the form does not wait for that. */
 export function useRecorder(surveyId: string, askedId?: string, standpoint?: Position): Recorder {
+  const database = useDatabase();
+  // Undefined until the user opens or closes a form; till then, one that a kill interrupted or a link asked for shows.
+  const [chosen, setChosen] = useState<Draft | null>();
   const stored = useStoreQuery(['drafts', surveyId], [drafts], (db) => loadDrafts(db, surveyId), {
     gcTime: 0,
+    // Without the open form's own draft, or each keystroke would render the screen behind it.
+    select: (all) => (chosen === undefined ? all : all.filter(({ parked }) => parked)),
   }).data;
   const last = useStoreQuery(['last-record', surveyId], [observations, projects], (db) =>
     loadLastRecord(db, surveyId),
   ).data;
-  const store = useAction(saveDraft).mutate;
-  // Undefined until the user opens or closes a form; till then, one that a kill interrupted or a link asked for shows.
-  const [chosen, setChosen] = useState<Draft | null>();
   const open =
     chosen === undefined
       ? (stored?.find(({ id, parked }) => (askedId ? id === askedId : !parked)) ?? null)
@@ -64,7 +67,7 @@ export function useRecorder(surveyId: string, askedId?: string, standpoint?: Pos
     const opened = { ...draft, parked: false };
     hideToast();
     setChosen(opened);
-    store(opened);
+    inBackground(saveDraft(database, opened));
   }
 
   function begin(values: Partial<RecordValues>): void {

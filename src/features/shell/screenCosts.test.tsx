@@ -1,13 +1,14 @@
 import { sql } from 'drizzle-orm';
 import * as Location from 'expo-location';
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 
 import { HOUR_MS } from '../../domain/time';
 import * as canvas from '../../map/MapCanvas';
 import { SOURCE_IDS } from '../../map/styling';
 import { database } from '../../platform/database';
+import { loadDrafts } from '../../store/drafts';
 import { insertRows } from '../../store/insertRows';
 import { flights, observations, surveys } from '../../store/schema';
 import { rebuildSummary } from '../../store/tracks';
@@ -136,4 +137,13 @@ test.each([
   expect(mapRenders).toHaveBeenCalledTimes(2);
   expect(work).toMatchObject({ statements: 7, scans: [] });
   expect(work.characters).toBeLessThan(8000);
+});
+
+test('a keystroke in the record form is stored, and renders nothing behind it', async () => {
+  await costOf(() => renderApp('/transect/survey'));
+  await costOf(() => press('button', 'Add point'));
+  for (const renders of [screenRenders, mapRenders]) renders.mockClear();
+  await costOf(() => act(async () => fireEvent.changeText(screen.getByLabelText('Notes'), 'low')));
+  expect(await loadDrafts(db, 'survey')).toMatchObject([{ values: { notes: 'low' } }]);
+  for (const renders of [screenRenders, mapRenders]) expect(renders).not.toHaveBeenCalled();
 });
