@@ -3,13 +3,14 @@ import { useMemo } from 'react';
 import type { Basemap } from '../domain/basemap';
 import type { Project } from '../domain/project';
 import { analysisAreaOf, type Site } from '../domain/site';
+import type { VantagePoint } from '../domain/vantagePoint';
 import { backdropOf } from '../map/backdrop';
 import { drawSite } from '../map/siteFeatures';
 import type { Scene } from '../map/types';
 import { loadBasemaps } from '../store/basemaps';
 import { basemaps, layers, settings, turbines, vantagePoints } from '../store/schema';
 import { loadSettings } from '../store/settings';
-import { loadSite } from '../store/site';
+import { loadSite, loadVantagePoints } from '../store/site';
 import { useStoreQuery } from './useStoreQuery';
 
 export function useSite(projectId: string): Site | undefined {
@@ -18,6 +19,13 @@ export function useSite(projectId: string): Site | undefined {
     [turbines, layers, vantagePoints],
     (db) => loadSite(db, projectId),
     { structuralSharing: false },
+  ).data;
+}
+
+/** For a screen with no map, which need not wait for megabytes of layers. */
+export function useVantagePoints(projectId: string): VantagePoint[] | undefined {
+  return useStoreQuery(['vantage-points', projectId], [vantagePoints], (db) =>
+    loadVantagePoints(db, projectId),
   ).data;
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Position } from '../domain/geo';
@@ -23,10 +23,13 @@ const NO_DATA = {};
 export function FittedMap({ focus, minZoom = 0, data = NO_DATA, children, ...frame }: Props): ReactElement {
   const [size, setSize] = useState<{ width: number; height: number }>();
   const [view, setView] = useState<{ of: string; camera: Camera }>();
-  const fitted = (size && fit(focus, size.width - MARGIN_PX, size.height - MARGIN_PX)) ?? OVERVIEW;
+  const fitted = useMemo(
+    () => (size && fit(focus, size.width - MARGIN_PX, size.height - MARGIN_PX)) ?? OVERVIEW,
+    [focus, size],
+  );
   const camera = { ...fitted, zoom: Math.max(fitted.zoom, minZoom) };
   // By value, so that reading the same site again does not undo the user's panning.
-  const subject = JSON.stringify([fit(focus, 1), minZoom]);
+  const subject = useMemo(() => JSON.stringify([fit(focus, 1), minZoom]), [focus, minZoom]);
   if (size && view?.of !== subject) setView({ of: subject, camera });
 
   return (

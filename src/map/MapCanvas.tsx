@@ -19,7 +19,7 @@ import { toLonLat } from '../domain/geo';
 import { NOTHING } from './features';
 import { MAP_IMAGES } from './images';
 import { MapLabel } from './MapLabel';
-import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS } from './styling';
+import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS, TILE_BUFFER_PX } from './styling';
 import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 
 // OpenStreetMap's tile policy asks each app to name itself.
@@ -85,7 +85,7 @@ export function MapCanvas({
       />
       <Images images={MAP_IMAGES} />
       {SOURCE_IDS.map((id) => (
-        <GeoJSONSource key={id} id={id} data={data[id] ?? NOTHING} />
+        <GeoJSONSource key={id} id={id} buffer={TILE_BUFFER_PX} data={data[id] ?? NOTHING} />
       ))}
       {layers.map((layer) => (
         <Layer key={layer.id} {...(layer as LayerProps)} />

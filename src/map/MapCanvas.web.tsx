@@ -19,7 +19,7 @@ import { MAP_IMAGES } from './images';
 
 import { listenForLongPress } from './longPress';
 import { MapLabel } from './MapLabel';
-import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS } from './styling';
+import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS, TILE_BUFFER_PX } from './styling';
 import { LABEL_DROP_PX, REACH_PX, type CanvasProps } from './types';
 
 setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
@@ -68,6 +68,8 @@ export function MapCanvas({
       dragRotate: false,
       attributionControl: false,
       fadeDuration: 0,
+      // A test does that, and here it would be repeated for each layer.
+      validateStyle: false,
       locale: { 'Map.Title': 'Map' },
     });
     let removed = false;
@@ -96,7 +98,8 @@ export function MapCanvas({
     });
     listenForLongPress(created.getCanvas(), (x, y) => held(...created.unproject([x, y]).toArray()));
     created.on('style.load', () => {
-      for (const id of SOURCE_IDS) created.addSource(id, { type: 'geojson', data: NOTHING });
+      for (const id of SOURCE_IDS)
+        created.addSource(id, { type: 'geojson', data: NOTHING, buffer: TILE_BUFFER_PX });
       void Promise.allSettled(images.map(([, image]) => image.decode())).then(() => {
         if (removed) return;
         for (const [name, image] of images) if (image.naturalWidth > 0) created.addImage(name, image);

@@ -9,6 +9,8 @@ import { inkOf, markLayer, TRUE_RADIUS, type MapLayer, type SourceId } from './s
 const POSITION_BLUE = '#1a73e8';
 const SKETCH_GREY = '#76827b';
 const ROUNDED = { 'line-cap': 'round', 'line-join': 'round' } as const;
+/** Takes a fraction of the triangles, and looks the same on a thin line. */
+const PLAIN = { 'line-cap': 'butt', 'line-join': 'miter' } as const;
 const RING = { 'circle-stroke-color': '#ffffff', 'circle-stroke-width': 2 };
 const BY_ZONE: DataDrivenPropertyValueSpecification<string> = [
   'match',
@@ -58,7 +60,12 @@ function flightLayers(source: SourceId, crowded: boolean): MapLayer[] {
   );
   return [
     detail({ ...line, id: `${source}-edge`, paint: { 'line-color': '#ffffff', 'line-width': 5 } }, crowded),
-    { ...line, id: source, paint: { 'line-color': BY_ZONE, 'line-width': size(3, 0.75, crowded) } },
+    {
+      ...line,
+      id: source,
+      layout: crowded ? PLAIN : ROUNDED,
+      paint: { 'line-color': BY_ZONE, 'line-width': size(3, 0.75, crowded) },
+    },
     detail(heads, crowded),
   ];
 }

@@ -22,6 +22,9 @@ export const SOURCE_IDS = [
 ] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
 
+/** How far a source's tiles overlap. With the default of 128, each would hold over twice its own ground. */
+export const TILE_BUFFER_PX = 16;
+
 export const PRESSABLE_LAYERS = ['points', 'flights', 'landmarks'];
 export const MAX_ZOOM = 20;
 

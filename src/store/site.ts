@@ -11,19 +11,25 @@ import {
   type SiteTurbine,
 } from '../domain/site';
 import type { VantagePoint } from '../domain/vantagePoint';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import { readProject } from './projects';
 import { layers, projects, surveys, turbines, vantagePoints } from './schema';
 
 const INSERT_ROWS = 100;
 
+async function readVantagePoints(q: Queries, projectId: string): Promise<VantagePoint[]> {
+  return (await q.select().from(vantagePoints).where(eq(vantagePoints.projectId, projectId))).sort(byName);
+}
+
+export function loadVantagePoints(db: Database, projectId: string): Promise<VantagePoint[]> {
+  return db.read((q) => readVantagePoints(q, projectId));
+}
+
 export function loadSite(db: Database, projectId: string): Promise<Site> {
   return db.read(async (q) => ({
     turbines: (await q.select().from(turbines).where(eq(turbines.projectId, projectId))).sort(byName),
     layers: (await q.select().from(layers).where(eq(layers.projectId, projectId))).sort(byName),
-    vantagePoints: (await q.select().from(vantagePoints).where(eq(vantagePoints.projectId, projectId))).sort(
-      byName,
-    ),
+    vantagePoints: await readVantagePoints(q, projectId),
   }));
 }
 

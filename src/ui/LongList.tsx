@@ -6,9 +6,9 @@ export function LongList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       initialNumToRender={8}
-      maxToRenderPerBatch={4}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={10}
-      windowSize={7}
+      windowSize={5}
       {...props}
     />
   );

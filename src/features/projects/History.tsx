@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { usePagedQuery } from '../../data/usePagedQuery';
-import { useSite } from '../../data/useSite';
+import { useVantagePoints } from '../../data/useSite';
 import { formatLength } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
@@ -25,7 +25,7 @@ import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
 export function History({ project, header }: { project: Project; header: ReactElement }): ReactElement {
-  const vantagePoints = useSite(project.id)?.vantagePoints;
+  const vantagePoints = useVantagePoints(project.id);
   const history = usePagedQuery(
     ['history', project.id, project.updatedAt],
     [projects, surveys, flightsTable, observations, tracks],
@@ -35,6 +35,7 @@ export function History({ project, header }: { project: Project; header: ReactEl
   return (
     <LongList
       {...history}
+      initialNumToRender={4}
       keyExtractor={({ survey }) => survey.id}
       renderItem={({ item }) => (
         <SurveyCard {...item} point={vantagePoints?.find(({ id }) => id === item.survey.vantagePointId)} />

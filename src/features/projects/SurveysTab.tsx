@@ -2,7 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useSite } from '../../data/useSite';
+import { useVantagePoints } from '../../data/useSite';
 import { formatRange } from '../../domain/bands';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
@@ -23,7 +23,7 @@ import { ProjectMap } from './ProjectMap';
 
 export function SurveysTab({ project, frame }: { project: Project; frame: ScreenProps }): ReactElement {
   const start = useStartTransect(project.id);
-  const vantagePoints = useSite(project.id)?.vantagePoints ?? [];
+  const vantagePoints = useVantagePoints(project.id) ?? [];
   const [planning, setPlanning] = useState(false);
   const wide = useWide();
   const focused = useIsFocused();

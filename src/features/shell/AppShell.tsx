@@ -15,7 +15,8 @@ import { TrackingController } from '../location';
 import { DatabaseTrouble } from './Trouble';
 import { useReturnToForm } from './useReturnToForm';
 
-const AFTER_LAUNCH_MS = 2000;
+/** By then the first screen, which has no map, has been drawn, and the user is still reading it. */
+const AFTER_LAUNCH_MS = 250;
 
 export function AppShell(): ReactElement {
   return (
@@ -32,9 +33,8 @@ function App(): ReactElement {
   useEffect(() => {
     prepareForOffline();
     database().then(setOpened, setOpened);
-    // The first screen has no map. But on a first visit the signal may be gone by the time one opens.
-    const timer = setTimeout(() => prepareMap(), worksOffline() ? AFTER_LAUNCH_MS : 0);
-    return () => clearTimeout(timer);
+    // On a first visit the signal may be gone a moment later.
+    if (!worksOffline()) prepareMap();
   }, []);
 
   return (
@@ -56,7 +56,12 @@ function App(): ReactElement {
 
 function Screens(): ReactElement {
   const styles = useStyles();
-  useReturnToForm();
+  const launched = useReturnToForm();
+  useEffect(() => {
+    if (!launched) return;
+    const timer = setTimeout(() => prepareMap(), AFTER_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, [launched]);
   return (
     <Layer>
       <Stack screenOptions={{ headerShown: false, contentStyle: styles.ground }} />

@@ -5,8 +5,8 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Survey } from '../../domain/survey';
 import { loadInterruptedSurvey } from '../../store/drafts';
 
-/** At launch, goes back to a record form or a timed flight that a kill interrupted. */
-export function useReturnToForm(): void {
+/** At launch, goes back to a record form or a timed flight that a kill interrupted. True once it has looked. */
+export function useReturnToForm(): boolean {
   const pathname = usePathname();
   const survey = useStoreQuery(['interrupted-survey'], [], loadInterruptedSurvey).data;
   const returnTo = useEffectEvent(({ id, kind, projectId }: Survey) => {
@@ -17,4 +17,5 @@ export function useReturnToForm(): void {
   useEffect(() => {
     if (survey) returnTo(survey);
   }, [survey]);
+  return survey !== undefined;
 }

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
 
 import { useSaveSettings, useSettings } from '../../data/useSettings';
 import { useStoreQuery } from '../../data/useStoreQuery';
@@ -16,6 +15,7 @@ import { Card } from '../../ui/Card';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
+import { LongList } from '../../ui/LongList';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
@@ -64,7 +64,7 @@ export function SpeciesScreen(): ReactElement {
         </>
       }
     >
-      <FlatList
+      <LongList
         data={shown}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.list}

@@ -55,6 +55,7 @@ export function PointList({
     <LongList
       {...records}
       initialNumToRender={10}
+      maxToRenderPerBatch={4}
       contentContainerStyle={styles.list}
       ListEmptyComponent={
         records.data && (
