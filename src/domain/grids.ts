@@ -219,9 +219,12 @@ export function gridsNear(coordinates: readonly number[], place: Position, reach
 /** Null for a .prj that cannot be read, or whose datum cannot be shifted. */
 export function fromWkt(wkt: string): Unproject | null {
   const name = /(?:DATUM|ENSEMBLE)\s*\[\s*"([^"]*)"/i.exec(wkt)?.[1] ?? '';
-  const datum = Object.values(DATUMS).find(({ names }) =>
-    names.test(name.toLowerCase().replaceAll(' ', '_')),
-  );
+  // GDAL names a datum of the user's own after its shift “towgs84”, which does not make it WGS84.
+  const words = name
+    .toLowerCase()
+    .replaceAll(' ', '_')
+    .replace(/to_?wgs.*/, '');
+  const datum = Object.values(DATUMS).find(({ names }) => names.test(words));
   if (!datum && !/TOWGS84\s*\[[^\]]*[1-9]/i.test(wkt)) return null;
   try {
     const projection = new proj4.Proj(wkt.trim());

@@ -8,6 +8,8 @@ export const MAX_ROWS = 100_000;
 /** The rows in which a title and a header are looked for. */
 export const LEAD_ROWS = 20;
 const SAMPLE_CHARACTERS = 20_000;
+const LINE_BREAK = /[\r\n]/;
+const TOTAL = /^((grand |sub)?totals?|sum|summe|gesamt|mean|average)(\W*$|\s*[:=]| species\b)/i;
 
 export interface Row {
   /** As a spreadsheet would number it. */
@@ -44,6 +46,19 @@ function findSeparator(sample: string): string {
   return scored.filter(({ share }) => share >= 0.5).sort((a, b) => b.share - a.share)[0]?.separator ?? '\t';
 }
 
+/** The parser would silently take the rows after it for part of one cell. */
+function refuseOpenQuote(text: string, separator: string): void {
+  const quoted = new RegExp(
+    `(?:^|[${separator}\r\n])"([^"]*(?:""[^"]*)*)("(?= *(?:[${separator}\r\n]|$)))?`,
+    'g',
+  );
+  for (const { index, 1: cell = '', 2: closing } of text.matchAll(quoted)) {
+    if (closing || !LINE_BREAK.test(cell.trim())) continue;
+    const number = dsvFormat(separator).parseRows(text.slice(0, index + 2)).length;
+    throw new Error(`Row ${number} has a quotation mark that is not closed.`);
+  }
+}
+
 /** The rows that are not empty. */
 export function readTable(bytes: Uint8Array, encoding: string): Row[] {
   refuseIfTooLarge(bytes.length);
@@ -52,5 +67,13 @@ export function readTable(bytes: Uint8Array, encoding: string): Row[] {
     throw new EncodingError(
       `The file is not ${encoding.toUpperCase()} text. Save a workbook as CSV first, or choose the UTF-16 encoding.`,
     );
-  return parse(text, findSeparator(text.slice(0, SAMPLE_CHARACTERS)));
+  const separator = findSeparator(text.slice(0, SAMPLE_CHARACTERS));
+  const rows = parse(text, separator);
+  if (rows.some(({ cells }) => cells.some((cell) => LINE_BREAK.test(cell)))) refuseOpenQuote(text, separator);
+  return rows;
+}
+
+/** A total, or the header again at the top of another page. */
+export function isFurniture({ cells }: Row, header: readonly string[]): boolean {
+  return TOTAL.test(cells.find(Boolean) ?? '') || cells.every((cell, column) => cell === header[column]);
 }

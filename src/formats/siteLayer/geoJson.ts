@@ -16,13 +16,17 @@ function frameNamed(crs: unknown): RawLayer['frame'] {
 
 export function readGeoJson(bytes: Uint8Array, encoding: string): RawLayer {
   const text = decode(bytes, encoding);
-  const json = orDamaged('GeoJSON', () => JSON.parse(text) as (GeoJSON & { crs?: unknown }) | null);
-  if (typeof json?.type !== 'string') throw new Error('The file is JSON, but not GeoJSON.');
+  const json = orDamaged('GeoJSON', () => JSON.parse(text) as GeoJSON | null);
+  if (typeof json?.type !== 'string' || String(json.type) === 'Topology')
+    throw new Error('The file is JSON, but not GeoJSON.');
   const features: Feature<Geometry | null>[] =
     json.type === 'FeatureCollection'
       ? json.features
       : [json.type === 'Feature' ? json : { type: 'Feature', properties: {}, geometry: json }];
   if (!Array.isArray(features)) throw new Error('The GeoJSON has no list of features.');
-  // GeoJSON that names no system is WGS84 by its standard.
-  return json.crs ? { features, frame: frameNamed(json.crs) } : inDegrees(features);
+  // PostGIS names the system on each geometry. GeoJSON that names none is WGS84 by its standard.
+  const crs = [json, features[0], features[0]?.geometry]
+    .map((each) => (each as { crs?: unknown })?.crs)
+    .find(Boolean);
+  return crs ? { features, frame: frameNamed(crs) } : inDegrees(features);
 }

@@ -22,6 +22,14 @@ describe('the same layout', () => {
       () => zipped({ 'doc.kml': only(layoutAs('a.kml', '-f', 'KML')), 'files/icon.png': Buffer.alloc(9) }),
     ],
     ['layout.gpx', () => only(layoutAs('a.gpx'))],
+    [
+      'with decimal commas.gpx',
+      () =>
+        only(layoutAs('a.gpx'))
+          .toString()
+          .replace(/((?:lat|lon)="-?\d+)\./g, '$1,'),
+    ],
+    ['not zipped.kmz', () => only(layoutAs('a.kml', '-f', 'KML'))],
     ['layout.geojson', () => only(layoutAs('a.geojson'))],
     ['with a crs.geojson', () => only(layoutAs('a.geojson', '-t_srs', 'EPSG:27700'))],
     [
@@ -74,6 +82,12 @@ describe('the same layout', () => {
     ],
     ['British grid references', 'Name,Grid ref\nT1,NO 06972 07625\nT2,NO0734907840\nTür 3,no 07646 07276'],
     ['well-known text', `EPSG:4326\n${only(layoutAs('a.csv', '-lco', 'GEOMETRY=AS_WKT', '-dim', 'XYZ'))}`],
+    [
+      'its grid in a column',
+      'Name,X,Y,EPSG\nT1,306972,707625,27700\nT2,307349,707840,27700\nTür 3,307646,707276,27700',
+    ],
+    ['a title about other columns', `OSGB36\n${LAYOUT_CSV.replace('Latitude', 'Latitude (WGS84)')}`],
+    ['a note of two lines', LAYOUT_CSV.replace(',90,', ',"a ""b"",\nc,d,e,f,g" ,').replace('\n', ',\n')],
     ['a row of totals', `${LAYOUT_CSV}Total,168.755,-10.492,270,390`],
     [
       'degrees, minutes and seconds',
@@ -108,6 +122,14 @@ test('WGS84 is never assumed', async () => {
   await expect(read('a.zip', zipped(bare))).rejects.toThrow(/no \.prj/);
   expectLayout(await read('a.zip', zipped(bare), { epsg: 4326 }));
   await expect(read('a.zip', zipped(aShapefile(31370)))).rejects.toThrow(/datum that the app cannot shift/);
+  await expect(read('a.csv', 'Datum: ED50\nLat,Lon\n40.1,-3.5')).rejects.toThrow(/ED50/);
+  await expect(read('a.csv', 'Lat,Lon,Datum\n40.1,-3.5,ED50')).rejects.toThrow(/ED50/);
+  const ownDatum = '+proj=utm +zone=30 +ellps=bessel +towgs84=598.1,73.7,418.2';
+  await expect(
+    read('a.zip', zipped(layoutAs('a.shp', '-t_srs', ownDatum, '-lco', 'ENCODING=UTF-8'))),
+  ).rejects.toThrow(/cannot shift/);
+  const geometry = { type: 'Point', crs: { properties: { name: 'EPSG:4267' } }, coordinates: [-99, 40] };
+  await expect(read('a.geojson', JSON.stringify({ type: 'Feature', geometry }))).rejects.toThrow(/4267/);
   await expect(read('a.csv', 'X,Y\n-3.5,56.2')).rejects.toThrow(/which grid/);
   await expect(read('a.csv', 'Lat (ED50),Lon (ED50)\n40.1,-3.5')).rejects.toThrow(/ED50/);
   await expect(read('a.geojson', '{"type":"Point","coordinates":[307100,707700]}')).rejects.toThrow(
@@ -214,6 +236,12 @@ test.each([
   ['a.zip', () => zipped({ ...aShapefile(), 'layout.shp': cut(aShapefile()['layout.shp']) }), /cut short/],
   ['a.zip', () => zipped({ 'photo.jpg': Buffer.alloc(9) }), /holds no/],
   ['a.kmz', () => zipped({ 'doc.kml': Buffer.alloc(25_000_001) }), /25 MB/],
+  ['a.gpx', () => '<gpx><wpt lat="56" lon="3"/><wpt lat="56" lon="x"/></gpx>', /lon is not a number: “x”/],
+  ['a.json', () => '{"type":"Topology","objects":{}}', /not GeoJSON/],
+  ['a.csv', () => 'Lat,Lon,Note\n56.1,3,a\n56.2,3,"b\n56.3,3,c', /Row 3 has a quotation mark/],
+  ['a.csv', () => 'Lat,Lon,Note\n56.1,3,"a\n56.2,3,b\n56.3,3,"c"', /Row 2 has a quotation mark/],
+  ['a.csv', () => 'Zone,X,Y\n32U,700000,5400000\n33U,290000,5400000', /UTM zones 32 and 33/],
+  ['a.csv', () => 'X,Y,EPSG\n700000,5400000,25832\n290000,5400000,25833', /EPSG 25832 and 25833/],
   ['a.csv', () => 'Name,Height\nT1,90', /No columns hold positions/],
   ['a.csv', () => 'Name,Lat,Lon\nT1,56.2,tbc', /Row 2 has “tbc” for Lon/],
   ['a.csv', () => 'Name,Lat,Lon\nT1,56,2,-3,5', /Row 2 has more cells/],

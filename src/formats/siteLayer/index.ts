@@ -7,7 +7,7 @@ export { turbineSizeOf } from './attributes';
 export { layersIn, type LayerSource } from './open';
 export { partsOf } from './parts';
 export { OffGridError, placeLayer, type PlacedLayer, type Placing } from './place';
-export { firstPair, GridNeededError, refuseIfTooLarge, type RawLayer } from './types';
+export { firstPair, refuseIfTooLarge, type RawLayer } from './types';
 
 /** Every feature of a KML, KMZ, GeoJSON, GPX, CSV or zipped shapefile, in WGS84. */
 export async function readSiteLayer(

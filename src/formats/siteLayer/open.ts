@@ -2,6 +2,7 @@ import { unzipSync } from 'fflate';
 
 import { partOf, type Progress } from '../../domain/progress';
 import { stemOf } from '../fileName';
+import { startsWith } from '../sqliteHeader';
 import { readGeoJson } from './geoJson';
 import { readPointTable } from './pointTable';
 import { readShapefile } from './shapefile';
@@ -12,8 +13,8 @@ type Reader = (bytes: Uint8Array, encoding: string, progress: Progress) => RawLa
 export type LayerSource = (options?: Progress & { encoding?: string }) => Promise<RawLayer>;
 
 const READERS = new Map<string, Reader>([
-  ['kml', readXml],
-  ['kmz', readKmz],
+  ['kml', readGoogleEarth],
+  ['kmz', readGoogleEarth],
   ['gpx', readXml],
   ['geojson', readGeoJson],
   ['json', readGeoJson],
@@ -54,6 +55,11 @@ async function readKmz(bytes: Uint8Array, encoding: string, progress: Progress):
     groups.push(features.map((feature) => ({ ...feature, folder: feature.folder || stemOf(name) })));
   }
   return inDegrees(groups.flat());
+}
+
+/** People rename one as the other, since Google Earth opens both. */
+function readGoogleEarth(bytes: Uint8Array, encoding: string, progress: Progress): Promise<RawLayer> {
+  return (startsWith(bytes, 'PK') ? readKmz : readXml)(bytes, encoding, progress);
 }
 
 /** The layers in a file, by name: one, unless it is a zip of several. Each is read only when asked for. */

@@ -7,7 +7,7 @@ import { partOf, type Progress } from '../../domain/progress';
 import { mapInSlices } from '../../domain/slices';
 import type { Shape } from '../../domain/shapes';
 import { namesOf } from './attributes';
-import { frameOf, GridNeededError, type Frame, type RawFeature, type RawLayer } from './types';
+import { frameOf, type Frame, type RawFeature, type RawLayer } from './types';
 
 export interface Placing {
   /** For a file that does not say which grid it uses. */
@@ -69,9 +69,9 @@ function shapesOf(geometry: Geometry | null | undefined, pairs: number[][]): Sha
 
 function frameFor({ frame }: RawLayer, epsg: number | undefined): Frame {
   if (typeof frame !== 'string') return frame;
-  if (epsg === undefined) throw new GridNeededError(`${frame} Choose the grid.`);
+  if (epsg === undefined) throw new Error(`${frame} Choose the grid.`);
   const grid = gridOf(epsg);
-  if (!grid) throw new GridNeededError(`EPSG:${epsg} is not a grid that the app can convert.`);
+  if (!grid) throw new Error(`EPSG:${epsg} is not a grid that the app can convert.`);
   return frameOf(grid);
 }
 

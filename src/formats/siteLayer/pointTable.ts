@@ -1,13 +1,11 @@
-import { BRITISH_GRID, gridOf } from '../../domain/grids';
 import type { Progress } from '../../domain/progress';
 import { mapInSlices } from '../../domain/slices';
-import { LEAD_ROWS, readTable, type Row } from '../table';
+import { isFurniture, LEAD_ROWS, readTable, type Row } from '../table';
 import { locatorsIn, type Locator } from './positionColumns';
-import { frameOf, inDegrees, type RawFeature, type RawLayer } from './types';
+import { statedFrame } from './statedFrame';
+import { inDegrees, type RawFeature, type RawLayer } from './types';
 
-const TOTAL = /^(total|sum|summe|mean|average)\W*$/i;
 const UNIT = /^\W*(m|met(re|er)s?|dd|deg\w*|wgs ?84|[-°][NE]?)\W*$/i;
-const OLDER_DATUM = /\bED.?50|OSGB|NAD.?27|DHDN|\bNTF\b|EPSG\W{0,2}(?!4326|4258)\d+/i;
 
 function findHeader(rows: Row[]): { at: number; locator: Locator } {
   const found = rows
@@ -25,14 +23,6 @@ function findHeader(rows: Row[]): { at: number; locator: Locator } {
   throw new Error(
     'No columns hold positions. Head two “Latitude” and “Longitude”, or “Easting” and “Northing”.',
   );
-}
-
-/** The grid is known only if the title or header gives one EPSG code. */
-function statedFrame(lead: Row[]): RawLayer['frame'] {
-  const words = lead.flatMap(({ cells }) => cells).join(' ');
-  const codes = new Set(words.match(/EPSG\W{0,2}\d{4,5}/gi)?.map((code) => Number(code.replace(/\D/g, ''))));
-  const named = codes.size === 1 ? gridOf([...codes][0]) : undefined;
-  return named ? frameOf(named) : 'The file does not say which grid its coordinates are in.';
 }
 
 export async function readPointTable(
@@ -60,15 +50,10 @@ export async function readPointTable(
     return { type: 'Feature', properties, geometry: locator.read(row) };
   }
 
-  const isEntry = ({ cells }: Row, index: number): boolean =>
-    cells.some((cell, column) => cell !== header[column]) &&
-    !TOTAL.test(cells[0] ?? '') &&
-    !(index === 0 && positionIn(cells).every((text) => UNIT.test(text)));
-  const features = await mapInSlices(rows.slice(at + 1).filter(isEntry), toFeature, progress);
-  if (locator.system === 'british') return { features, frame: frameOf(BRITISH_GRID) };
-  if (locator.system === 'unstated') return { features, frame: statedFrame(rows.slice(0, at + 1)) };
-  const older = OLDER_DATUM.exec(positionIn(header).join(' ').replaceAll('_', ' '))?.[0];
-  return older
-    ? { features, frame: `The file’s latitudes are on ${older}, not WGS84.` }
-    : inDegrees(features);
+  const isEntry = (row: Row, index: number): boolean =>
+    !isFurniture(row, header) && !(index === 0 && positionIn(row.cells).every((text) => UNIT.test(text)));
+  const body = rows.slice(at + 1).filter(isEntry);
+  const features = await mapInSlices(body, toFeature, progress);
+  const frame = statedFrame({ titles: rows.slice(0, at), header, body }, locator);
+  return frame ? { features, frame } : inDegrees(features);
 }

@@ -4,7 +4,7 @@ import type { Shape } from '../../domain/shapes';
 import type { Bounds } from '../../domain/geo';
 import { fromGrid, WGS84, type Grid, type Unproject } from '../../domain/grids';
 
-export const MAX_LAYER_BYTES = 25_000_000;
+const MAX_LAYER_BYTES = 25_000_000;
 
 export interface Frame {
   unproject: Unproject;
@@ -33,13 +33,11 @@ export function firstPair(features: readonly RawFeature[]): number[] {
 export function inDegrees(features: RawLayer['features']): RawLayer {
   const [x = 0, y = 0] = firstPair(features);
   const frame =
-    Math.max(x, y) > 1000
+    Math.hypot(x, y) > 1000
       ? 'The file’s coordinates are not degrees, and it does not say which grid they are in.'
       : frameOf(WGS84);
   return { features, frame };
 }
-
-export class GridNeededError extends Error {}
 
 export function refuseIfTooLarge(sizeBytes: number): void {
   if (sizeBytes > MAX_LAYER_BYTES)

@@ -14,6 +14,7 @@ const USUAL_PREFIXES = {
 };
 const BATCH_CHARACTERS = 5000;
 const NUMBER = String.raw`[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?`;
+const LONE_NUMBER = new RegExp(`^${NUMBER}$`, 'i');
 const TUPLE = new RegExp(`^${NUMBER}(?:,${NUMBER}){1,2},?$`, 'i');
 
 function parse(text: string, xmlns: Record<string, string> = USUAL_PREFIXES): Document {
@@ -101,12 +102,26 @@ async function readKml(text: string, progress: Progress): Promise<RawFeature[]> 
   return groups.flat();
 }
 
+function readGpx(text: string): RawFeature[] {
+  const document = parse(text);
+  for (const point of ['wpt', 'rtept', 'trkpt'].flatMap((name) => elementsOf(document, name))) {
+    for (const axis of ['lat', 'lon']) {
+      // The converter drops a point that it cannot read, and reads `56,25` as 56.
+      const written = point.getAttribute(axis) ?? '';
+      const degrees = written.trim().replace(',', '.');
+      if (!LONE_NUMBER.test(degrees))
+        throw new Error(`The GPX has a point whose ${axis} is not a number: “${written.slice(0, 40)}”.`);
+      if (degrees !== written) point.setAttribute(axis, degrees);
+    }
+  }
+  return orDamaged('file', () => gpx(document)).features;
+}
+
 export async function readXml(bytes: Uint8Array, encoding: string, progress: Progress): Promise<RawLayer> {
   const written = decode(bytes, encoding).trim();
   const [, prefix, root] = /<(\w+:)?(kml|gpx)[\s>]/.exec(written.slice(0, 5000)) ?? [];
   if (!root) throw new Error('The file holds neither KML nor GPX.');
   // The converter knows elements only by their bare names.
   const text = prefix ? written.replace(new RegExp(`(</?)${prefix}`, 'g'), '$1') : written;
-  if (root === 'kml') return inDegrees(await readKml(text, progress));
-  return inDegrees(orDamaged('file', () => gpx(parse(text))).features);
+  return inDegrees(root === 'kml' ? await readKml(text, progress) : readGpx(text));
 }

@@ -20,6 +20,7 @@ test.each([
   ['in Spanish', `Nombre común,Nombre científico\n${ROWS}`],
   ['with no header', ROWS],
   ['with a rule and a total below', `${CLEAN}-----\n2\n`],
+  ['with its header again, and a worded total', `${CLEAN}Common name,Scientific name\nTotal: 2 species\n`],
   ['with a title and no header', `Carn Ridge\n${ROWS}`],
   ['in another order', 'No.;Species;Name\n1;Milvus milvus;Red Kite\n2;Buteo buteo;Mäusebussard'],
 ])('I1: reads a list %s', async (_, text) => {
@@ -43,6 +44,11 @@ test('says which rows it skipped, and why', async () => {
   ]);
 });
 
+test('birds with no scientific name are not taken for repeats of each other', async () => {
+  const { species } = await read('Name,Latin\nGull sp.,n/a\nGoose sp.,n/a\nDuck sp.,NA\nWader sp.,-');
+  expect(species.map(({ scientificName }) => scientificName)).toEqual(['', '', '', '']);
+});
+
 test('I2: Windows-1252 is named, never garbled', async () => {
   const bytes = Buffer.from(CLEAN, 'latin1');
   await expect(readSpeciesList(bytes)).rejects.toThrow(/not UTF-8.*Windows-1252/);
@@ -55,6 +61,7 @@ test.each(
     ['100,000 rows', 'Raven\n'.repeat(100_001)],
     ['50 MB', ' '.repeat(50_000_001)],
     ['quotation mark', `Name,Latin\n"${ROWS}`],
+    ['Row 2 has a quotation mark', 'Name,Note\nRaven,"pair\nRed Kite,roost'],
     ['No column holds', '1,2\n3,4'],
   ].map(([cause, text]) => ({ cause, text })),
 )('refuses with a message about: $cause', async ({ cause, text }) => {

@@ -1,14 +1,17 @@
 import { mapInSlices } from '../../domain/slices';
 import type { SpeciesNames } from '../../domain/species/listed';
 import { findBody, guessColumns, type Columns } from './layout';
-import { MAX_ROWS, readTable, tooManyRows, type Row } from '../table';
+import { isFurniture, MAX_ROWS, readTable, tooManyRows, type Row } from '../table';
 
 export type { Columns } from './layout';
 export { refuseIfTooLarge } from '../table';
 
 export interface SpeciesList {
   species: SpeciesNames[];
-  skipped: { row: number; reason: 'above the list' | 'no name' | 'repeat of an earlier row' }[];
+  skipped: {
+    row: number;
+    reason: 'above the list' | 'heading or total' | 'no name' | 'repeat of an earlier row';
+  }[];
   columns: Columns;
   /** Each column's heading, or else its first value. */
   columnNames: string[];
@@ -21,21 +24,24 @@ export interface ReadOptions {
 }
 
 const MAX_NAME = 200;
-/** A rule of dashes or a total is no name. */
+/** A rule of dashes or a number is no name. */
 const LETTER = /[a-z\u00c0-\u1fff\u3040-\ud7ff]/;
+/** What people and programs write in a cell that has no value. */
+const BLANK = /^([-–—?]+|#?n\/a|null)$/i;
 
 function namesIn({ number, cells }: Row, columns: Columns): SpeciesNames {
-  // A quotation mark that is never closed swallows the rows after it into one cell.
+  // Two stray quotation marks swallow the rows between them into one cell.
   const cell = (index: number | null): string => {
     const text = cells[index ?? -1] ?? '';
     if (text.length > MAX_NAME || /[\r\n][^]*[,;\t\r\n]/.test(text))
       throw new Error(
         `Row ${number} holds something too long for a name. Look for a quotation mark that is not closed.`,
       );
-    return text.replace(/\s+/g, ' ');
+    return BLANK.test(text) ? '' : text.replace(/\s+/g, ' ');
   };
   return {
-    scientificName: cell(columns.scientificName),
+    // R's word for a blank. As a code it may be real.
+    scientificName: cell(columns.scientificName).replace(/^NA$/, ''),
     commonName: cell(columns.commonName),
     code: cell(columns.code),
   };
@@ -68,7 +74,8 @@ export async function readSpeciesList(
   await mapInSlices(body, (row) => {
     const names = namesIn(row, columns);
     const identity = (names.scientificName || names.commonName).toLowerCase();
-    if (!LETTER.test(identity)) list.skipped.push({ row: row.number, reason: 'no name' });
+    if (isFurniture(row, header)) list.skipped.push({ row: row.number, reason: 'heading or total' });
+    else if (!LETTER.test(identity)) list.skipped.push({ row: row.number, reason: 'no name' });
     else if (seen.has(identity)) list.skipped.push({ row: row.number, reason: 'repeat of an earlier row' });
     else list.species.push(names);
     seen.add(identity);
