@@ -4,7 +4,7 @@ import { sumOf } from '../domain/numbers';
 import type { Project } from '../domain/project';
 import { monthsOf, type Season } from '../domain/seasons';
 import { measurementsOf, type Measurements } from '../domain/species/measurements';
-import { speciesId } from '../domain/species/ref';
+import { speciesId, speciesName } from '../domain/species/ref';
 import { MONTHS } from '../domain/time';
 import { nameOfMonth } from './calendar';
 import { estimateCollisions, type Collisions } from './collision';
@@ -184,5 +184,9 @@ export function estimatesOf(
       const estimates = scenarios.map((scenario) => estimateOf(bird, exposure, scenario, setting));
       return { id, bird, exposure, estimates: estimates.length > 0 ? estimates : ['scenario'] };
     })
-    .sort((a, b) => (b.exposure?.flightCount ?? 0) - (a.exposure?.flightCount ?? 0));
+    .sort(
+      (a, b) =>
+        (b.exposure?.flightCount ?? 0) - (a.exposure?.flightCount ?? 0) ||
+        (speciesName(a.bird.species) < speciesName(b.bird.species) ? -1 : 1),
+    );
 }

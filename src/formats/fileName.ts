@@ -3,11 +3,11 @@ import { formatIso, type Moment } from '../domain/time';
 const MAX_STEM = 50;
 
 /** Users' text as part of a file name: valid on Windows and in an address, and never a path. */
-export function slugOf(title: string): string {
+export function slugOf(title: string, maxLength = MAX_STEM): string {
   const words = title.replace(/[\x00-\x20<>:"/\\|?*.#%^`{}[\]]+/g, '-');
   return (
     [...words]
-      .slice(0, MAX_STEM)
+      .slice(0, maxLength)
       .join('')
       .replace(/^-+|-+$/g, '') || 'survey'
   );

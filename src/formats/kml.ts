@@ -95,11 +95,11 @@ async function* surveyFolders(data: FieldData): AsyncGenerator<string> {
 }
 
 /** A folder for each survey, with its points and track, and one for all the flights. */
-export async function* writeKml(data: FieldData): AsyncGenerator<string> {
+export async function* writeKml(data: FieldData, title = data.project.name): AsyncGenerator<string> {
   const { project, surveys } = data;
   const hasFlights = surveys.some(({ flightCount }) => flightCount > 0);
   const columns = flightLineColumns(data);
-  yield `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(project.name)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`;
+  yield `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(title)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`;
   yield* surveyFolders(data);
   if (hasFlights) {
     const [cellsOf, { description, attributes }] = [cellReader(columns), fieldWriters(headingsOf(columns))];

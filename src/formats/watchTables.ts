@@ -102,9 +102,11 @@ export function flightLineColumns(data: FieldData): Column<Flight>[] {
     ...data.flightBands.map(({ minM, maxM }): Column<Flight> => [
       `s_${minM}_${maxM ?? 'up'}`.replaceAll('.', 'p'),
       'int',
-      `Seconds at ${formatRange({ minM, maxM })}`,
+      `Seconds at ${formatRange({ minM, maxM })}. Blank if the flight has no heights`,
       ({ bandTimes }) =>
-        sumOf(bandTimes, ({ band, seconds }) => (band?.minM === minM && band.maxM === maxM ? seconds : 0)),
+        bandTimes.some(({ band }) => band)
+          ? sumOf(bandTimes, ({ band, seconds }) => (band?.minM === minM && band.maxM === maxM ? seconds : 0))
+          : null,
     ]),
     ...flightVerdicts(data),
   ];

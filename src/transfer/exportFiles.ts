@@ -1,4 +1,5 @@
 import type { FileStore } from '../domain/platform';
+import { pass, type Progress } from '../domain/progress';
 import type { Moment } from '../domain/time';
 import { fileName } from '../formats/fileName';
 import type { Database } from '../store/database';
@@ -19,17 +20,19 @@ export interface Output {
   write: (path: string) => Promise<number>;
 }
 
+interface Occasion extends Progress {
+  project: { id: string };
+  surveyId?: string;
+  title: string;
+  now: Moment;
+  newId: () => string;
+}
+
 /** Writes and lists them all. An export that fails or is cancelled leaves none. */
 export async function keepExports(
   db: Database,
   files: FileStore,
-  {
-    project,
-    surveyId,
-    title,
-    now,
-    newId,
-  }: { project: { id: string }; surveyId?: string; title: string; now: Moment; newId: () => string },
+  { project, surveyId, title, now, newId, ...progress }: Occasion,
   outputs: Output[],
 ): Promise<ExportRecord[]> {
   const taken = (await loadExports(db, project.id)).map(nameOf);
@@ -50,6 +53,7 @@ export async function keepExports(
       records.push(record);
       record.sizeBytes = await write(filePath);
     }
+    pass(progress, 1);
     if (records.length > 0) await addExports(db, records);
     return records;
   } catch (error) {

@@ -12,7 +12,8 @@ import type { Counted } from '../formats/fieldData';
 import type { Layer } from '../formats/gis/layers';
 import { stampsOf, type Edition } from '../formats/pack/edition';
 import { packEntries } from '../formats/pack/entries';
-import { publicCopyOf, withPlainNames } from '../formats/pack/publicCopy';
+import { withPlainNames } from '../formats/pack/plainNames';
+import { publicCopyOf } from '../formats/pack/publicCopy';
 import { writeZip } from '../formats/zip';
 import type { Database } from '../store/database';
 import { loadSketches, type ExportRecord } from '../store/exports';
@@ -50,12 +51,14 @@ async function loadEdition(
   request: PackRequest,
   step: (weight: number) => Promise<void>,
 ): Promise<Edition> {
-  const { project, confidential, now } = request;
-  const marked = project.sensitiveSpecies.length > 0;
-  const sensitivity = marked && !confidential ? sensitivityOf(project.sensitiveSpecies) : null;
+  const { project: stored, confidential, now } = request;
+  const marked = stored.sensitiveSpecies.length > 0;
+  const sensitivity = marked && !confidential ? sensitivityOf(stored.sensitiveSpecies) : null;
 
-  const recorded = await loadEvidence(db, project, undefined, partOf(request, 0, ANALYSED / 2));
-  const evidence = sensitivity ? withPlainNames(recorded, sensitivity) : recorded;
+  const recorded = await loadEvidence(db, stored, undefined, partOf(request, 0, ANALYSED / 2));
+  const [project, evidence] = sensitivity
+    ? withPlainNames(stored, recorded, sensitivity)
+    : [stored, recorded];
   const ledger = await buildLedger(evidence, project.analysisArea, partOf(request, ANALYSED / 2, ANALYSED));
   const results = resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
   await step(0);
@@ -81,7 +84,7 @@ async function loadEdition(
     tracksWithheld: false,
   };
   await step(0);
-  return sensitivity ? publicCopyOf(edition, sensitivity) : edition;
+  return sensitivity ? publicCopyOf({ ...edition, checks }, sensitivity) : edition;
 }
 
 /** One zip, listed with the other exports. A project with no surveys and no typed density makes none. */
@@ -114,7 +117,9 @@ export async function exportPack(
   return keepExports(db, files, { ...request, title: project.name }, [
     {
       format: 'zip',
-      part: [...stampsOf(edition), 'report-pack'].join('_'),
+      part: [...stampsOf(edition), edition.copy === 'public' ? 'public-report-pack' : 'report-pack'].join(
+        '_',
+      ),
       write: (path) => writeFile(files, path, zip),
     },
   ]);

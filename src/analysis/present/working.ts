@@ -1,6 +1,7 @@
 import { formatRange, rotorSweep } from '../../domain/bands';
 import { countOf, sumOf } from '../../domain/numbers';
 import { formatMonths } from '../../domain/seasons';
+import { byName } from '../../domain/site';
 import { measureOf, type Measure } from '../../domain/species/measurements';
 import { collisionsOf, type Estimate, type SeasonEstimate, type SpeciesEstimates } from '../estimate';
 import type { Sample } from '../density';
@@ -25,7 +26,7 @@ function tableOf(title: string, columns: Line, lines: Line[]): Table {
 
 const STEPS: Line = ['Step', 'Result', 'Working'];
 
-function describeArea({ area, project: { analysisArea }, evidence }: Results): string {
+export function describeArea({ area, project: { analysisArea }, evidence }: Results): string {
   if (!area || !analysisArea) return 'each whole viewshed';
   if ('bufferM' in analysisArea) return `within ${analysisArea.bufferM} m of a turbine`;
   return `within ${evidence.site.layers.find(({ id }) => id === analysisArea.layerId)?.name}`;
@@ -88,8 +89,9 @@ function sampleLines(sample: Sample, { rotorShare }: Step, { scenario }: Estimat
       const overlap = rotorOverlap(band, sweep);
       return `${exact(band.amount)} at ${formatRange(band)} × ${overlap === null ? '0 to 1' : exact(overlap)}`;
     });
+  const views = [...sample.views].sort((a, b) => byName(a.view.point, b.view.point));
   return [
-    ...sample.views.map(({ view, seconds, watchCount, sightings }): Line => [
+    ...views.map(({ view, seconds, watchCount, sightings }): Line => [
       view.point.name,
       `${exact(sumOf(sightings, ({ total }) => total))} bird-seconds`,
       `${countOf(watchCount, 'watch', 'watches')}, ${exact(seconds / 3600)} h, ${exact(view.km2)} km² in view`,

@@ -12,6 +12,7 @@ export interface Edition {
   copy: 'open' | 'public' | 'confidential';
   made: Moment;
   results: Results;
+  /** A withheld one has no message. */
   checks: Pick<Check, 'title' | 'message'>[];
   data: FieldData & { counted: Counted };
   /** The outlines of the tracks that count. */
@@ -33,6 +34,8 @@ export function stampsOf({ copy, results }: Edition): string[] {
     ...(results.project.exampleSeed === null ? [] : ['SYNTHETIC']),
   ];
 }
+
+export const stamped = (edition: Edition, title: string): string => [...stampsOf(edition), title].join(' · ');
 
 /** Each species and scenario that has all its inputs. */
 export function estimatesIn({

@@ -2,7 +2,7 @@ import type { Figure } from '../../analysis/present/figure';
 import { formatDay } from '../../domain/time';
 import type { Chunks } from '../chunks';
 import { writeCsvTable, type CsvDialect } from '../csv';
-import { dataTable, type DataTable } from '../dataTable';
+import { dataTable, type DataTable, type Heading } from '../dataTable';
 import { slugOf } from '../fileName';
 import { layersOf, type Layer } from '../gis/layers';
 import { writeKml } from '../kml';
@@ -10,20 +10,34 @@ import { writeReport } from '../report';
 import { noticesOf } from '../report/notices';
 import { svgFile } from '../report/svg';
 import type { ZipEntry } from '../zip';
-import { stampsOf, type Edition } from './edition';
+import { stamped, stampsOf, type Edition } from './edition';
 import { fieldTables } from './fieldTables';
 import { resultTables } from './resultTables';
 
-function dictionary(tables: (Omit<DataTable, 'rows'> & { path: string })[]): DataTable {
-  const rows = tables.flatMap((table) => table.columns.map((column) => ({ table, column })));
-  return dataTable('data_dictionary', 'One column of one table or layer', () => [rows], [
-    ['file', 'string', 'Its path in the pack', ({ table }) => table.path],
-    ['table', 'string', 'Or layer', ({ table }) => table.name],
-    ['each_row_is', 'string', 'Of that table', ({ table }) => table.about],
-    ['column', 'string', 'Its name', ({ column }) => column[0]],
-    ['type', 'string', 'string, int or double', ({ column }) => column[1]],
-    ['meaning', 'string', 'With its unit', ({ column }) => column[2]],
-  ]);
+type Listed = Omit<DataTable, 'rows'> & { path: string };
+
+/** It explains its own columns too. */
+function dictionary(tables: Listed[], path: string): DataTable & Listed {
+  const rows = () => [
+    [...tables, whole].flatMap((table) => table.columns.map((column) => ({ table, column }))),
+  ];
+  const whole: DataTable & Listed = {
+    path,
+    ...dataTable<{ table: Listed; column: Heading }>(
+      'data_dictionary',
+      'One column of one table or layer',
+      rows,
+      [
+        ['file', 'string', 'Its path in the pack', ({ table }) => table.path],
+        ['table', 'string', 'The name of the table or layer', ({ table }) => table.name],
+        ['each_row_is', 'string', 'What one row of that table is', ({ table }) => table.about],
+        ['column', 'string', 'Its name', ({ column }) => column[0]],
+        ['type', 'string', 'string, int or double', ({ column }) => column[1]],
+        ['meaning', 'string', 'What the column holds', ({ column }) => column[2]],
+      ],
+    ),
+  };
+  return whole;
 }
 
 function readMe(edition: Edition, prefix: string): string {
@@ -41,6 +55,9 @@ function readMe(edition: Edition, prefix: string): string {
   ].join('\r\n\r\n');
 }
 
+/** Room for a species, a scenario and a year. */
+const FIGURE_STEM = 80;
+
 interface Options {
   dialect: CsvDialect;
   /** Whether the GIS files, which are most of the pack, go in uncompressed. */
@@ -56,8 +73,13 @@ export async function* packEntries(
   // A file keeps its warning when it is taken out of the pack.
   const stamps = stampsOf(edition);
   const prefix = stamps.map((stamp) => `${stamp}_`).join('');
-  const gisPath = `gis/${prefix}${slugOf(edition.results.project.name)}`;
-  const layers = layersOf(edition.data).map((layer) => ({ ...layer, path: `${gisPath}.gpkg` }));
+  const { name } = edition.results.project;
+  const gisPath = `gis/${prefix}${slugOf(name)}`;
+  const layers = layersOf(edition.data).map((layer) => ({
+    ...layer,
+    about: stamped(edition, layer.about),
+    path: `${gisPath}.gpkg`,
+  }));
   const tables = Object.entries({ data: fieldTables(edition), results: resultTables(edition) }).flatMap(
     ([folder, some]) => some.map((table) => ({ ...table, path: `${folder}/${prefix}${table.name}.csv` })),
   );
@@ -68,15 +90,12 @@ export async function* packEntries(
   for (const [index, figure] of figures.entries()) {
     const number = String(index + 1).padStart(String(figures.length).length, '0');
     yield {
-      path: `figures/${prefix}${number}_${slugOf(figure.title.replace(/[,()]/g, ''))}.svg`,
+      path: `figures/${prefix}${number}_${slugOf(figure.title.replace(/[,()]/g, '').replaceAll('–', '-'), FIGURE_STEM)}.svg`,
       chunks: [svgFile(figure, stamps)],
     };
   }
-  for (const table of tables) yield { path: table.path, chunks: writeCsvTable(table, dialect) };
-  yield {
-    path: `${prefix}data_dictionary.csv`,
-    chunks: writeCsvTable(dictionary([...tables, ...layers]), dialect),
-  };
-  yield { path: `${gisPath}.kml`, chunks: writeKml(edition.data), stored: storeGis };
+  for (const table of [...tables, dictionary([...tables, ...layers], `${prefix}data_dictionary.csv`)])
+    yield { path: table.path, chunks: writeCsvTable(table, dialect) };
+  yield { path: `${gisPath}.kml`, chunks: writeKml(edition.data, stamped(edition, name)), stored: storeGis };
   yield { path: `${gisPath}.gpkg`, chunks: geoPackage(layers), stored: storeGis };
 }

@@ -1,68 +1,17 @@
+import type { Check, CheckKind } from '../../analysis/checks';
 import type { SpeciesEstimates } from '../../analysis/estimate';
 import type { Evidence } from '../../analysis/evidence';
 import type { Results } from '../../analysis/results';
 import { groupBy } from '../../domain/findings';
 import { durationS } from '../../domain/flight';
 import { roundTo } from '../../domain/numbers';
-import { nextName, type Site } from '../../domain/site';
+import type { Site } from '../../domain/site';
 import { fromColumns, type SpeciesColumns } from '../../domain/species/ref';
-import { namesAPlace, type Sensitivity } from '../../domain/species/sensitive';
+import type { Sensitivity } from '../../domain/species/sensitive';
 import { POINT, type PointRow } from '../columns';
 import { mapBatches } from '../dataTable';
 import type { Counted } from '../fieldData';
 import type { BareRecord, Edition } from './edition';
-
-/** Gives each name that hints at a sensitive species a plain one, the same each time. */
-function renamer(prefix: string, names: string[], { isHintedBy }: Sensitivity): (name: string) => string {
-  const taken = [...new Set(names)].map((name) => ({ name }));
-  const given = new Map<string, string>();
-  for (const name of new Set(taken.map((each) => each.name.toLowerCase()).filter(isHintedBy))) {
-    const plain = nextName(prefix, taken);
-    given.set(name, plain);
-    taken.push({ name: plain });
-  }
-  return (name) => given.get(name.toLowerCase()) ?? name;
-}
-
-/** Done before the analysis, so that no table or caption can bring a name back. It changes no figure. */
-export function withPlainNames(evidence: Evidence, sensitivity: Sensitivity): Evidence {
-  const { site, surveys } = evidence;
-  const plain = (text: string, instead: string): string => (sensitivity.isHintedBy(text) ? instead : text);
-  const route = renamer(
-    'Route ',
-    surveys.map((survey) => survey.route),
-    sensitivity,
-  );
-  const place = renamer(
-    'VP',
-    site.vantagePoints.map(({ name }) => name),
-    sensitivity,
-  );
-  const bird = <Bird extends SpeciesColumns>(record: Bird): Bird =>
-    record.speciesKey === null && namesAPlace(record.commonName)
-      ? { ...record, commonName: 'Name withheld' }
-      : record;
-  return {
-    ...evidence,
-    site: {
-      ...site,
-      vantagePoints: site.vantagePoints.map((point) => ({ ...point, name: place(point.name) })),
-    },
-    surveys: surveys.map((survey) => ({
-      ...survey,
-      name: plain(survey.name, survey.kind === 'watch' ? 'Watch' : 'Transect'),
-      route: route(survey.route),
-      weather: plain(survey.weather, ''),
-      exclusions: survey.exclusions.map(({ span, reason }) => ({
-        span,
-        reason: plain(reason, 'Given in the confidential copy'),
-      })),
-    })),
-    points: evidence.points.map(bird),
-    flights: evidence.flights.map(bird),
-    tallies: evidence.tallies.map(bird),
-  };
-}
 
 /** Only what is listed here is published, in an order that tells nothing. */
 function bareRecords(
@@ -132,6 +81,21 @@ function publicGround(
   };
 }
 
+/** These name no bird. */
+const CHECKS_OF_EFFORT: CheckKind[] = ['two-places', 'length', 'track', 'visibility', 'weather', 'twin'];
+
+/** A check keeps its words only if it is known to be of effort, or of a published record. */
+function publicChecks(checks: readonly Check[], published: readonly { id: string }[]): Edition['checks'] {
+  const ids = new Set(published.map(({ id }) => id));
+  const isShown = ({ kind, remedy }: Check): boolean =>
+    CHECKS_OF_EFFORT.includes(kind) || ('open' in remedy && ids.has(remedy.open));
+  // The others come last, since their place among those that are shown would date them.
+  return [...groupBy(checks, ({ title }) => title)].flatMap(([title, some]) => {
+    const shown = some.filter(isShown);
+    return some.map((_, index) => ({ title, message: shown[index]?.message ?? '' }));
+  });
+}
+
 /** With no turbine or vantage point, the site's latitude is the mean of its records'. */
 const withRoughLatitude = (species: SpeciesEstimates): SpeciesEstimates => ({
   ...species,
@@ -146,7 +110,7 @@ const withRoughLatitude = (species: SpeciesEstimates): SpeciesEstimates => ({
  * Keeps every figure, and takes the sensitive records out of all that a writer can reach. Notes go too, whatever
  * their species: "mobbed by the male" beside a buzzard's position gives a nest away.
  */
-export function publicCopyOf(edition: Edition, sensitivity: Sensitivity): Edition {
+export function publicCopyOf(edition: Edition & { checks: Check[] }, sensitivity: Sensitivity): Edition {
   const { results, data } = edition;
   const { covers, isHintedBy } = sensitivity;
   const isWithheld = (record: SpeciesColumns): boolean => covers(fromColumns(record));
@@ -216,7 +180,7 @@ export function publicCopyOf(edition: Edition, sensitivity: Sensitivity): Editio
           ? results.collisions
           : results.collisions.map(withRoughLatitude),
     },
-    checks: edition.checks.map(({ title }) => ({ title, message: '' })),
+    checks: publicChecks(edition.checks, [...points, ...flights]),
     data: {
       ...data,
       site,

@@ -259,7 +259,12 @@ export function resultTables({ results, checks }: Edition): DataTable[] {
     ...estimateTables(results),
     dataTable('checks', 'One check that is still open', () => [checks], [
       ['check', 'string', 'Its kind', ({ title }) => title],
-      ['detail', 'string', 'The survey and record. Blank in a public copy', ({ message }) => message],
+      [
+        'detail',
+        'string',
+        'The survey and record. Blank where a public copy withholds them',
+        ({ message }) => message,
+      ],
     ]),
   ];
 }

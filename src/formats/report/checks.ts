@@ -1,11 +1,11 @@
 import { groupBy } from '../../domain/findings';
-import { groupDigits } from '../../domain/numbers';
+import { countOf, groupDigits } from '../../domain/numbers';
 import type { Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
 
 const MAX_OF_A_KIND = 20;
 
-export function* openChecks({ checks, copy, table }: Context): Generator<Markup> {
+export function* openChecks({ checks, table }: Context): Generator<Markup> {
   const kinds = [...groupBy(checks, ({ title }) => title)];
   yield paragraphs([
     'The records were checked by program for gaps, contradictions and likely slips. ',
@@ -17,14 +17,15 @@ export function* openChecks({ checks, copy, table }: Context): Generator<Markup>
     title: 'Open checks',
     columns: ['Check', 'Number'],
     rows: kinds.map(([title, { length }]) => ({ cells: [title, groupDigits(length)] })),
-    note:
-      copy === 'public' ? 'The surveys and records concerned are named in the confidential copy.' : undefined,
   });
-  if (copy === 'public') return;
   for (const [title, some] of kinds) {
-    const lines = some.slice(0, MAX_OF_A_KIND).map(({ message }) => message);
-    if (some.length > lines.length)
-      lines.push(`And ${groupDigits(some.length - lines.length)} more, in the pack’s table of checks.`);
-    yield markup`<h4>${title}</h4><ul class="checks">${lines.map((line) => markup`<li>${line}</li>`)}</ul>`;
+    const messages = some.flatMap(({ message }) => message || []);
+    const [more, withheld] = [messages.length - MAX_OF_A_KIND, some.length - messages.length];
+    const lines = [
+      ...messages.slice(0, MAX_OF_A_KIND),
+      more > 0 && `And ${groupDigits(more)} more, in the pack’s table of checks.`,
+      withheld > 0 && `${countOf(withheld, 'is', 'are')} named only in the confidential copy.`,
+    ];
+    yield markup`<h3 class="check">${title}</h3><ul class="checks">${lines.map((line) => line && markup`<li>${line}</li>`)}</ul>`;
   }
 }

@@ -90,7 +90,7 @@ export function* working({ results, withholds }: Context): Generator<Markup> {
   for (const { found, species, estimate } of estimatesIn(results)) {
     const hidden = withholds(species) && !found.bird.density;
     const tables = workingOf(results, found, hidden ? withoutViews(estimate) : estimate);
-    yield markup`<article class="working small">${speciesHeading(species, estimate.scenario.name)}${tables.map((table) => tableMarkup(table))}
-${hidden && markup`<p class="withheld">The bird-seconds at each vantage point are withheld from this copy.</p>`}</article>`;
+    yield markup`<article class="working small">${speciesHeading(species, estimate.scenario.name)}
+${hidden && markup`<p class="withheld">The bird-seconds at each vantage point are withheld from this copy.</p>`}${tables.map((table) => tableMarkup(table))}</article>`;
   }
 }

@@ -1,7 +1,7 @@
 import { transectsIn, watchesIn } from '../../analysis/effort';
 import type { Figure } from '../../analysis/present/figure';
 import { formatDay } from '../../domain/time';
-import { estimatesIn, stampsOf, type Edition } from '../pack/edition';
+import { estimatesIn, stamped, stampsOf, type Edition } from '../pack/edition';
 import { openChecks } from './checks';
 import { listed, type Context, type Section } from './context';
 import { effort, surveyLog } from './effort';
@@ -32,12 +32,13 @@ function contextOf(edition: Edition, figures: Figure[]): Context {
 /** Those that apply to the project: chapters by number, and appendices by letter. */
 function sectionsOf(context: Context): (Section & { label: string })[] {
   const { results } = context;
+  const surveyed = results.stints.length > 0;
   const chapters = [
     { title: 'Summary', write: summary },
     { title: 'Methods', write: methods },
-    { title: 'Survey effort', write: effort },
-    { title: 'Weather', write: weather },
-    { title: 'Species recorded', write: speciesRecorded },
+    results.evidence.surveys.length > 0 && { title: 'Survey effort', write: effort },
+    surveyed && { title: 'Weather', write: weather },
+    surveyed && { title: 'Species recorded', write: speciesRecorded },
     accountedIn(results).length > 0 && { title: 'Species accounts', write: speciesAccounts },
     results.collisions.length > 0 && { title: 'Collision estimates', write: estimates, newPage: true },
     { title: 'Open checks', write: openChecks },
@@ -68,7 +69,7 @@ function cover(context: Context, sections: ReturnType<typeof sectionsOf>): Marku
   return markup`<header><p class="kind">Bird survey report</p><h1>${project.name}</h1>
 ${project.site && markup`<p class="site">${project.site}</p>`}
 <dl class="facts">${facts.map(([name, value]) => value && markup`<dt>${name}</dt><dd>${value}</dd>`)}</dl>
-${keyFigures(context)}
+${stints.length > 0 && keyFigures(context)}
 ${noticesOf(context).map(({ title, text, urgent }) => markup`<p class="notice${urgent && ' urgent'}"><b>${title}.</b> ${text}</p>`)}
 <nav aria-label="Contents">${sections.map(({ label, title }) => markup`<a href="#section-${label}"><span>${label}</span> ${title}</a>`)}</nav></header>`;
 }
@@ -76,13 +77,13 @@ ${noticesOf(context).map(({ title, text, urgent }) => markup`<p class="notice${u
 /** One page that needs nothing else, and prints on A4. Each figure is added to `figures` as it is numbered. */
 export function* writeReport(edition: Edition, figures: Figure[]): Generator<string> {
   const context = contextOf(edition, figures);
-  const [sections, stamps] = [sectionsOf(context), stampsOf(edition)];
+  const [sections, { name }] = [sectionsOf(context), edition.results.project];
   yield markup`<!doctype html>
 <html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${[...stamps, edition.results.project.name].join(' · ')}: bird survey report</title>
-<style>${styleSheet(stamps)}</style></head>
+<title>${stamped(edition, name)}: bird survey report</title>
+<style>${styleSheet(stampsOf(edition).join(' · '), name)}</style></head>
 <body>${cover(context, sections)}<main>\n`.markup;
   for (const { label, title, newPage, write } of sections) {
     yield markup`<section id="section-${label}"${newPage && markup` class="page"`}><h2><span>${label}</span> ${title}</h2>\n`

@@ -28,10 +28,45 @@ export const sideBySide = (left: Content, right: Content): Markup =>
 /** A table this short is never split between pages. */
 const SHORT_ROWS = 14;
 
-export function tableMarkup({ title, columns, wordColumns = 1, rows, note }: Table, label?: string): Markup {
+/** As many as fit across a page, after the words. */
+const MAX_FIGURE_COLUMNS = 8;
+/** Such a word may be broken, or it would push the table off the page. */
+const LONG_WORD = /\S{20}/;
+
+function classOf(cell: string, isFigure: boolean): string {
+  if (LONG_WORD.test(cell)) return isFigure ? ' class="n long"' : ' class="long"';
+  return isFigure ? ' class="n"' : '';
+}
+
+/** One that is too wide goes on beneath itself, with its words repeated. */
+export function tableMarkup(table: Table, label?: string): Markup {
+  const { title, columns, wordColumns = 1, rows, note } = table;
+  const figureCount = columns.length - wordColumns;
+  if (figureCount <= MAX_FIGURE_COLUMNS) return partMarkup(table, label);
+  const length = Math.ceil(figureCount / MAX_FIGURE_COLUMNS);
+  const width = Math.ceil(figureCount / length);
+  return markup`${Array.from({ length }, (_, part) => {
+    const cut = (cells: string[]): string[] =>
+      cells.filter(
+        (_cell, index) => index < wordColumns || Math.floor((index - wordColumns) / width) === part,
+      );
+    return partMarkup(
+      {
+        title: part > 0 ? `${title}, continued` : title,
+        columns: cut(columns),
+        wordColumns,
+        rows: rows.map((row) => ({ ...row, cells: cut(row.cells) })),
+        note: part === length - 1 ? note : undefined,
+      },
+      label,
+    );
+  })}`;
+}
+
+function partMarkup({ title, columns, wordColumns = 1, rows, note }: Table, label?: string): Markup {
   const line = (tag: string, cells: string[]): string =>
     cells
-      .map((cell, index) => `<${tag}${index < wordColumns ? '' : ' class="n"'}>${escape(cell)}</${tag}>`)
+      .map((cell, index) => `<${tag}${classOf(cell, index >= wordColumns)}>${escape(cell)}</${tag}>`)
       .join('');
   const body = rows.map(
     ({ cells, strong }) => `<tr${strong ? ' class="total"' : ''}>${line('td', cells)}</tr>\n`,

@@ -1,7 +1,9 @@
 import type { Table } from '../../analysis/present/table';
+import { describeArea } from '../../analysis/present/working';
 import { markedRotor } from '../../analysis/results';
 import { formatRange } from '../../domain/bands';
 import { formatPosition } from '../../domain/geo';
+import { formatInGrid, gridOf, isInDegrees } from '../../domain/grids';
 import { formatMonths, monthsOf } from '../../domain/seasons';
 import { speciesName } from '../../domain/species/ref';
 import { describeViewshed } from '../../domain/vantagePoint';
@@ -9,15 +11,25 @@ import { estimatesIn } from '../pack/edition';
 import { listed, type Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
 
-function vantagePointTable({ results: { views, area } }: Context): Table {
+function vantagePointTable({ results }: Context): Table {
+  const { views, area, project } = results;
+  const grids = [gridOf(project.gridEpsg) ?? []].flat().filter((grid) => !isInDegrees(grid));
   return {
     title: 'Vantage points',
-    columns: ['Name', 'Latitude, longitude', 'View', 'km² counted'],
-    wordColumns: 3,
+    columns: ['Name', 'Latitude, longitude', ...grids.map(({ name }) => name), 'View', 'km² counted'],
+    wordColumns: 3 + grids.length,
     rows: views.map(({ point, km2 }) => ({
-      cells: [point.name, formatPosition(point), describeViewshed(point.viewshed), km2.toFixed(2)],
+      cells: [
+        point.name,
+        formatPosition(point),
+        ...grids.map((grid) => formatInGrid(point, grid)),
+        describeViewshed(point.viewshed),
+        km2.toFixed(2),
+      ],
     })),
-    note: area ? 'Only the ground within the analysis area is counted.' : undefined,
+    note: area
+      ? `Only the ground in the analysis area is counted: that ${describeArea(results)}.`
+      : undefined,
   };
 }
 
@@ -52,6 +64,9 @@ const MODEL = paragraphs(
   'The model assumes that each rotor faces the bird, that flights are spread evenly over the rotor’s height, and that every bird in view was seen. The avoidance rate moves the result more than sampling does, so each estimate is also given at a row of rates. This report makes no claim to follow any agency’s guidance.',
 );
 
+const REFERENCES = markup`<p class="note">Band, B. (2012). <i>Using a collision risk model to assess bird collision risks for offshore windfarms.</i> SOSS report, The Crown Estate.<br>
+Forsythe, W. C. and others (1995). A model comparison for daylength as a function of latitude and day of year. <i>Ecological Modelling</i> 80: 87–95.</p>`;
+
 export function* methods(context: Context): Generator<Markup> {
   const { results, watches, transects } = context;
   const { project } = results;
@@ -68,5 +83,5 @@ export function* methods(context: Context): Generator<Markup> {
   if (watches.length > 0) yield* watchMethods(context);
   if (transects.length > 0) yield TRANSECTS;
   if (estimatesIn(results).length > 0)
-    yield markup`<h3>Collision model</h3>${watches.length > 0 && DENSITY}${MODEL}`;
+    yield markup`<h3>Collision model</h3>${watches.length > 0 && DENSITY}${MODEL}${REFERENCES}`;
 }

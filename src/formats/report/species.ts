@@ -9,9 +9,10 @@ import {
   speciesTables,
 } from '../../analysis/present/activity';
 import { heightChart, roseChart } from '../../analysis/present/charts';
+import { NONE, type Table } from '../../analysis/present/table';
 import { markedRotor, type Results } from '../../analysis/results';
 import { groupBy } from '../../domain/findings';
-import { countOf } from '../../domain/numbers';
+import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesName, type SpeciesRef } from '../../domain/species/ref';
 import { about, listed, type Context } from './context';
 import type { Records } from './maps';
@@ -43,6 +44,22 @@ function mapNote({ points, flights }: Records): string {
   return counts.filter(Boolean).join(' and ');
 }
 
+function speciesList(activities: readonly Activity[]): Table {
+  const totals = (some: readonly Activity[]): string[] =>
+    (['records', 'birds'] as const).map((what) => groupDigits(sumOf(some, (each) => each[what])));
+  return {
+    title: 'Species list, by all methods',
+    columns: ['Species', 'Scientific name', 'Records', 'Birds'],
+    wordColumns: 2,
+    rows: [
+      ...activities.map((each) => ({
+        cells: [speciesName(each.species), each.species.scientificName || NONE, ...totals([each])],
+      })),
+      { strong: true, cells: ['All species', '', ...totals(activities)] },
+    ],
+  };
+}
+
 export function* speciesRecorded(context: Context): Generator<Markup> {
   const {
     results: { activity, stints },
@@ -60,6 +77,7 @@ export function* speciesRecorded(context: Context): Generator<Markup> {
       `The next section has an account of each species that was timed, and of up to ${MAX_OTHER_ACCOUNTS} others, the most recorded first.`,
     missing.length > 0 && `Watched for, and never recorded: ${listed(missing)}.`,
   );
+  if (activity.length > 0) yield markup`<div class="checklist">${table(speciesList(activity))}</div>`;
   for (const each of speciesTables(activity)) yield table(each);
 
   const { points, flights } = mappable(context);

@@ -5,15 +5,19 @@ import { PRINT, SANS, STAMP_COLOUR } from './svg';
 const { ink, muted, line, action } = PRINT;
 const TINT = '#f1f4ee';
 
-/** `stamps` head every printed page. They are the app's own words: users' text never goes in a style sheet. */
-export function styleSheet(stamps: readonly string[]): Markup {
+/** All but letters and digits go in by their number, so nothing can end the string or the style sheet. */
+const cssString = (text: string): string =>
+  `"${text.replace(/[^a-z0-9]/giu, (character) => `\\${character.codePointAt(0)?.toString(16)} `)}"`;
+
+/** `head` and `foot` stand on every printed page. */
+export function styleSheet(head: string, foot: string): Markup {
   return {
     markup: `
 @page {
   size: A4; margin: 17mm 17.5mm 18mm;
-  @top-center { content: "${stamps.join(' · ')}"; font: 700 8pt ${SANS}; letter-spacing: .14em; color: ${STAMP_COLOUR} }
-  @bottom-left { content: "Bird survey report"; font: 8pt ${SANS}; color: ${muted} }
-  @bottom-right { content: counter(page) " of " counter(pages); font: 8pt ${SANS}; color: ${muted} }
+  @top-center { content: ${cssString(head)}; font: 700 8pt ${SANS}; letter-spacing: .14em; color: ${STAMP_COLOUR} }
+  @bottom-left { content: ${cssString(`${foot} · Bird survey report`)}; font: 8pt ${SANS}; color: ${muted} }
+  @bottom-right { content: counter(page) " of " counter(pages); white-space: nowrap; font: 8pt ${SANS}; color: ${muted} }
 }
 * { box-sizing: border-box }
 html { color-scheme: light; print-color-adjust: exact; -webkit-print-color-adjust: exact }
@@ -23,8 +27,8 @@ h1 { margin: 10px 0 6px; font-size: 50px; letter-spacing: -.01em }
 h2 { margin: 34px 0 14px; padding-bottom: 7px; border-bottom: 2px solid ${action}; font-size: 25px }
 h2 span, nav span { display: inline-block; min-width: 1.3em; color: ${action} }
 h3 { margin: 22px 0 8px; font-size: 18px }
-h4 { margin: 14px 0 4px; font-size: 12px }
-h2, h2 + p, h3, h4, caption { break-after: avoid }
+.check { margin: 12px 0 2px; font: 700 12px ${SANS} }
+h2, h2 + p, h3, caption { break-after: avoid }
 .species { display: flex; flex-wrap: wrap; gap: 0 8px; align-items: baseline; font-size: 20px }
 .species i { font-size: 15px; font-weight: 400; color: ${muted} }
 .species span { margin-left: auto; font: 700 12px ${SANS}; color: ${action} }
@@ -55,7 +59,7 @@ caption { padding-bottom: 5px }
 caption b, figcaption b { margin-right: 3px; color: ${action} }
 th, td { padding: 3px 7px; text-align: left; vertical-align: top; border-bottom: 1px solid #e3e7e1 }
 th { vertical-align: bottom; border-top: 1px solid ${ink}; border-bottom-color: ${muted}; color: ${muted}; font-size: 10.5px }
-th, td:not(.n) { max-width: 420px }
+.long { overflow-wrap: anywhere }
 .n { text-align: right }
 td.n { white-space: nowrap }
 .total { background: ${TINT}; font-weight: 700 }
@@ -66,9 +70,12 @@ td.n { white-space: nowrap }
 .estimate td.n { white-space: normal }
 .estimate .table { margin: 0 0 10px }
 .estimate caption { font-size: 10.5px }
+.checklist td:nth-child(2) { font-style: italic }
 .log td:first-child { white-space: nowrap }
+.working { break-inside: avoid }
 .working table { table-layout: fixed }
-.working th:nth-child(-n + 2) { width: 24% }
+.working td, .working th { padding-block: 1px }
+.working th:nth-child(-n + 2) { width: 21% }
 
 figure { margin: 12px 0 }
 article .table { margin: 6px 0 10px }
@@ -84,7 +91,7 @@ svg[width='${FIGURE_WIDTH}'] { width: 275px }
 .headline small { display: block; font-size: 11.5px; color: ${muted} }
 ul { margin: 8px 0; padding-left: 18px; font-size: 11.5px }
 .checks { margin-top: 0 }
-tr:nth-child(2), tr:nth-child(3), tr + tr:last-child { break-before: avoid }
+tr:nth-child(-n + 3), tr + tr:last-child { break-before: avoid }
 .withheld { padding: 7px 12px; border: 1px dashed ${muted}; font-size: 11.5px; color: ${muted} }
 
 @media print { header { break-after: page } .page { break-before: page } .page h2, header + main section:first-child h2 { margin-top: 0 } }

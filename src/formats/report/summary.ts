@@ -1,5 +1,5 @@
 import { effortOf, transectsIn } from '../../analysis/effort';
-import { effortCells, leftOutTable } from '../../analysis/present/effort';
+import { effortCells, leftOutTable, watchedSeasons } from '../../analysis/present/effort';
 import { assumedViews, scenarioTable } from '../../analysis/present/estimate';
 import { formatHours, NONE } from '../../analysis/present/table';
 import { countOf, groupDigits, sumOf } from '../../domain/numbers';
@@ -52,6 +52,36 @@ function effortSentence(context: Context): string {
     : 'No survey counts towards the results: one counts once it is finished, unless it is excluded.';
 }
 
+function targetSentence({ results }: Context): string {
+  const {
+    views,
+    project: { targetHours },
+  } = results;
+  const short = watchedSeasons(results).flatMap(({ name, hours }) => {
+    const points = views.filter((_, index) => (hours[index] ?? 0) < targetHours);
+    const where =
+      points.length < views.length || views.length === 1
+        ? listed(points.map(({ point }) => point.name))
+        : 'every vantage point';
+    return points.length > 0 ? `at ${where} in ${name}` : [];
+  });
+  return `The target of ${targetHours} h a season at each vantage point was ${short.length > 0 ? `not reached ${short.join('; ')}` : 'met'}.`;
+}
+
+function estimateNote({ results }: Context): string {
+  const made = estimatesIn(results);
+  return [
+    'These are a model’s estimates, and depend heavily on the avoidance rate. Read them with the intervals and cautions under “Collision estimates”.',
+    made.some(({ estimate }) => assumedViews(estimate).length > 0) &&
+      'They are provisional, because the ground hidden from a vantage point has not been measured.',
+    made.some(({ estimate }) => estimate.mean.transits?.count[1] === 0) &&
+      'A zero does not show that there is no risk.',
+    made.some(({ found }) => !found.bird.conduct) && 'An unconfirmed species has no avoidance rate yet.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 export function* summary(context: Context): Generator<Markup> {
   const { results, checks, maps, table, figure } = context;
   const { activity, stints } = results;
@@ -68,19 +98,19 @@ export function* summary(context: Context): Generator<Markup> {
       : 'No birds were recorded.';
   yield paragraphs([effortSentence(context), stints.length > 0 && ` ${found}`]);
 
-  const provisional = estimatesIn(results).some(({ estimate }) => assumedViews(estimate).length > 0);
   yield table({
     ...scenarioTable(results),
-    note: `These are a model’s estimates, and depend heavily on the avoidance rate. Read them with the intervals and cautions under “Collision estimates”.${provisional ? ' They are provisional, because the ground hidden from a vantage point has not been measured.' : ''}`,
+    note: estimateNote(context),
   });
 
   const leftOut = leftOutTable(results).rows.length;
   yield paragraphs([
+    context.watches.length > 0 && `${targetSentence(context)} `,
     leftOut > 0 &&
       `The analysis leaves out ${countOf(leftOut, 'survey or part of one', 'surveys or parts of surveys')}, as listed under “Survey effort”. `,
     checks.length > 0
-      ? `${countOf(checks.length, 'check of the data is', 'checks of the data are')} still open.`
-      : 'No check of the data is open.',
+      ? `The data has ${countOf(checks.length, 'open check')}.`
+      : 'The data has no open check.',
   ]);
   if (maps.large) yield figure(maps.large.site());
 }
