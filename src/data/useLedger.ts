@@ -19,6 +19,7 @@ import {
 } from '../store/schema';
 import { loadLedger } from '../transfer/evidence';
 import { useDatabase } from './DataProvider';
+import { percentsTo } from './percents';
 import { dependsOn } from './useStoreQuery';
 
 /** The tables that a ledger is drawn from. */
@@ -50,7 +51,7 @@ export function useLedger(
     queryFn: ({ signal }) =>
       loadLedger(db, { ...project, analysisArea }, surveyId, {
         signal,
-        onProgress: (share) => setPercent(Math.floor(share * 100)),
+        onProgress: percentsTo(setPercent),
       }),
     meta: dependsOn(FIELD_DATA),
     subscribed: useIsFocused(),

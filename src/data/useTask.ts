@@ -4,6 +4,7 @@ import type { Progress } from '../domain/progress';
 import type { Database } from '../store/database';
 import { showBanner } from '../ui/overlays';
 import { useDatabase } from './DataProvider';
+import { percentsTo } from './percents';
 
 export interface Task {
   /** Ignored while one is running. If it fails, the banner gives `failure` and the cause. */
@@ -28,7 +29,7 @@ export function useTask(): Task {
       const { signal } = (running.current = new AbortController());
       showBanner(null);
       setPercent(0);
-      work(db, { signal, onProgress: (share) => setPercent(Math.floor(share * 100)) })
+      work(db, { signal, onProgress: percentsTo(setPercent) })
         .catch((error: Error) => signal.aborted || showBanner(`${failure} ${error.message}`))
         .finally(() => {
           running.current = null;

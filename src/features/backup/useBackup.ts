@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { useDatabase } from '../../data/DataProvider';
+import { percentsTo } from '../../data/percents';
 import type { Moment } from '../../domain/time';
 import { now } from '../../platform/device';
 import { files } from '../../platform/files';
@@ -29,11 +30,7 @@ async function backUp(db: Database, title: string, contents: Contents): Promise<
   if (useBackupState.getState().running) return;
   const [stop, made] = [new AbortController(), now()];
   const cancel = (): void => stop.abort();
-  function onProgress(share: number): void {
-    const percent = Math.floor(share * 100);
-    if (percent !== useBackupState.getState().running?.percent)
-      useBackupState.setState({ running: { percent, cancel } });
-  }
+  const onProgress = percentsTo((percent) => useBackupState.setState({ running: { percent, cancel } }));
 
   showBanner(null);
   hideToast();

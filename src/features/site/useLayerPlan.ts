@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
 import { useDatabase } from '../../data/DataProvider';
+import { percentsTo } from '../../data/percents';
 import type { PickedFile } from '../../domain/platform';
 import { extentOf, type Site } from '../../domain/site';
 import { loadLastPlace } from '../../store/history';
@@ -24,7 +25,7 @@ export function useLayerPlan(file: PickedFile, projectId: string, site: Site): L
     queryKey: ['layer-plan', useId(), reading],
     queryFn: async ({ signal }) =>
       read(
-        { ...reading, signal, onProgress: (share) => setPercent(Math.floor(share * 100)) },
+        { ...reading, signal, onProgress: percentsTo(setPercent) },
         extentOf(site)[0] ?? (await loadLastPlace(db, projectId)),
       ),
     gcTime: 0,
