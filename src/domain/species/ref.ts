@@ -8,11 +8,14 @@ export interface SpeciesRef {
 
 /** Letters that Unicode does not split into a base and an accent. */
 const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', ł: 'l', ø: 'o', œ: 'oe', æ: 'ae' };
+/** Most names need no more than lower case. */
+const NORMAL = /^[a-z\d]+(?: [a-z\d]+){0,8}$/;
 
 /** Lower-case words with single spaces: no accents, hyphens, apostrophes or full stops. */
 export function normaliseName(name: string): string {
-  return name
-    .toLowerCase()
+  const lower = name.toLowerCase();
+  if (NORMAL.test(lower)) return lower;
+  return lower
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’`´]/g, '')
     .replace(/[ßłøœæ]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)

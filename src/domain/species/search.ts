@@ -26,11 +26,12 @@ export interface SpeciesFinder {
   resolve: (text: string) => SpeciesRef;
 }
 
-function shorthandsOf(name: string): string[] {
+function shorthandsOf(name: string): string {
   const words = name.split(' ');
-  return words.length < 2
-    ? []
-    : [words.map((word) => word[0]).join(''), `${words[0]?.slice(0, 3)}${words.at(-1)?.slice(0, 3)}`];
+  if (words.length < 2) return '';
+  let initials = '';
+  for (const word of words) initials += word[0];
+  return `${initials} ${words[0]?.slice(0, 3)}${words.at(-1)?.slice(0, 3)} `;
 }
 
 function toEntry(ref: SpeciesRef, otherNames: string[] = []): Entry {
@@ -41,7 +42,7 @@ function toEntry(ref: SpeciesRef, otherNames: string[] = []): Entry {
     id: speciesId(ref),
     names,
     text: `| ${names.join(' | ')} |`,
-    shorthands: ` ${shown.flatMap(shorthandsOf).join(' ')} `,
+    shorthands: ` ${shown.map(shorthandsOf).join('')}`,
   };
 }
 
