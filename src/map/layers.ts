@@ -104,7 +104,11 @@ export function mapLayers(backdrop: Backdrop, dark: boolean, crowded: boolean): 
       id: 'sketches',
       source: 'sketches',
       type: 'line',
-      paint: { 'line-color': SKETCH_GREY, 'line-width': size(2, 1, crowded) },
+      // Many tracks merge into one patch, which must not hide the birds.
+      paint: {
+        'line-color': !crowded ? SKETCH_GREY : dark ? '#4d5752' : '#aab3ad',
+        'line-width': size(2, 1, crowded),
+      },
     },
     ...(['track', 'recent', 'tail'] as const).map((source) => trackLayer(source, dark)),
     ...flightLayers('flights', crowded),

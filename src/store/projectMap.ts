@@ -1,17 +1,18 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import type { MapFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, type MapPoint } from '../domain/observation';
+import { pass } from '../domain/progress';
 import type { Project } from '../domain/project';
 import { speciesName } from '../domain/species/ref';
 import type { Survey } from '../domain/survey';
 import { DAY_MS } from '../domain/time';
-import type { Database } from './database';
+import type { Database, Queries } from './database';
 import { jsonRows } from './jsonRows';
 import { readMapFlights, readMapPoints } from './mapRows';
 import { flights, observations, surveys } from './schema';
-import { listOf } from './wholeRows';
+import { column, inBatches, listOf } from './wholeRows';
 
 export interface MapScope {
   speciesId?: string;
@@ -28,8 +29,17 @@ export interface ProjectMarks {
   hasEarlierYears: boolean;
 }
 
-/** Few enough that neither the screen nor a write waits long for a batch. */
-const BATCH_SURVEYS = 25;
+/** Few enough rows that neither the screen nor a write waits long for a batch. */
+const BATCH_ROWS = { observations: 3000, flights: 700, tracks: 200 };
+
+async function readSketches(q: Queries, where: SQL): Promise<Position[][]> {
+  const rows = await jsonRows<[Position[][]]>(
+    q,
+    sql`summary -> 'sketch'`,
+    sql`select * from tracks where ${where}`,
+  );
+  return rows.flat(2);
+}
 
 export async function loadProjectMarks(
   db: Database,
@@ -48,31 +58,32 @@ export async function loadProjectMarks(
   const latest = all.filter(([, , startedAt]) => startedAt > yearAgo);
   const wanted = allYears ? all : latest;
 
-  const marks: ProjectMarks = {
-    points: [],
-    flights: [],
-    sketch: [],
+  async function read<Mark>(
+    table: keyof typeof BATCH_ROWS,
+    where: SQL,
+    readBatch: (q: Queries, batch: SQL) => Promise<Mark[]>,
+  ): Promise<Mark[]> {
+    const rows = await db.read((q) =>
+      column<number>(q, sql`select rowid from ${sql.raw(table)} where ${where}`),
+    );
+    const batches = [];
+    for (const batch of inBatches(rows, BATCH_ROWS[table])) {
+      pass({ signal }, 0);
+      batches.push(await db.read((q) => readBatch(q, sql`rowid in ${listOf(batch)}`)));
+    }
+    return batches.flat();
+  }
+
+  const birds = sql`survey_id in ${listOf(wanted.map(([id]) => id))}`;
+  if (speciesId) birds.append(sql` and species_id = ${speciesId}`);
+  return {
+    points: await read('observations', birds, (q, batch) => readMapPoints(q, project, batch)),
+    flights: await read('flights', birds, (q, batch) =>
+      readMapFlights(q, project, sql`${batch} and json_array_length(line) > 1`),
+    ),
+    sketch: await read('tracks', sql`survey_key in ${listOf(wanted.map(([, key]) => key))}`, readSketches),
     hasEarlierYears: latest.length < all.length,
   };
-  for (let start = 0; start < wanted.length; start += BATCH_SURVEYS) {
-    if (signal?.aborted) throw new Error('It was cancelled.');
-    const batch = wanted.slice(start, start + BATCH_SURVEYS);
-    const where = sql`survey_id in ${listOf(batch.map(([id]) => id))}`;
-    if (speciesId) where.append(sql` and species_id = ${speciesId}`);
-    await db.read(async (q) => {
-      const sketches = await jsonRows<[Position[][]]>(
-        q,
-        sql`summary -> 'sketch'`,
-        sql`select * from tracks where survey_key in ${listOf(batch.map(([, key]) => key))}`,
-      );
-      marks.sketch.push(...sketches.flat(2));
-      marks.points = marks.points.concat(await readMapPoints(q, project, where));
-      marks.flights.push(
-        ...(await readMapFlights(q, project, sql`${where} and json_array_length(line) > 1`)),
-      );
-    });
-  }
-  return marks;
 }
 
 /** What a point or a flight on the map is, and where it was recorded. Null for anything else. */

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
 import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/ref';
+import { ZoneKey } from '../../map/ZoneKey';
 import type { ProjectMarks } from '../../store/projectMap';
 import { loadMappedSpecies } from '../../store/recordedSpecies';
 import { Button } from '../../ui/Button';
@@ -73,6 +74,7 @@ export function MapChoices({ projectId, marks, reading, choice, onChange }: Prop
         {marks.hasEarlierYears && toggle('All years', 'allYears')}
       </ChipRow>
       <Hint>{reading ? 'Reading…' : `Showing ${shown.filter(Boolean).join(', ')}`}</Hint>
+      <ZoneKey />
       {choosing && (
         <Sheet title="Species on the map" scroll={false} onClose={() => setChoosing(false)}>
           <MappedSpecies projectId={projectId} chosen={choice.species} onPick={pick} />
