@@ -112,6 +112,16 @@ test('one KML gives turbines, a mast and a boundary; a second import doubles not
   await expect(app.text('Planned route · 1 feature')).toBeVisible();
 });
 
+test('a new vantage point faces the turbines, unless it has been given a bearing', async ({ app }) => {
+  await onSite(app);
+  await app.importLayer('layout.csv', 'Name,Lat,Lon\nT1,56.24,-3.5');
+  await app.press('Add', 'Vantage point', 'Use my position');
+  await expect(app.field('Bearing (°)')).toHaveValue('180');
+  await app.field('Bearing (°)').fill('200');
+  await app.press('Position', 'Place here');
+  await expect(app.text('180° arc towards 200°')).toBeVisible();
+});
+
 test('with no fix a transect opens on the site', async ({ app, context }) => {
   await onSite(app);
   await app.importLayer('layout.zip', zipped(aShapefile()));

@@ -106,7 +106,7 @@ test('a three-band flight takes five taps, on buttons that stay large with six b
   app,
   page,
 }) => {
-  await page.addInitScript(() => (navigator.vibrate = () => (window.buzzed = true)));
+  await page.addInitScript(() => (navigator.vibrate = (ms) => (window.buzzed ||= ms >= 300)));
   await startWatch(app, page);
   const taps = [
     app.button('Start flight'),
@@ -202,6 +202,43 @@ test('four flights stay in reach through a bouncing glove, a cancelled Finish an
   await app.finish('watch');
   await expect(app.text('0–20 m: 20 s, 40–100 m: 30 s')).toBeVisible();
   await expect(app.text('interrupted')).toBeHidden();
+});
+
+test('a height is taken from a glove that slides, and no toast covers it', async ({ app, page, context }) => {
+  await startWatch(app, page);
+  await app.press('Start flight', 'Lost or landed', 'Flight 1: add species', 'Delete');
+  await app.confirmDelete();
+  await expect(app.text('Flight 1 deleted')).toBeVisible();
+  await app.press('Start flight');
+  const touch = await context.newCDPSession(page);
+  for (const band of ['40–100 m', '0–20 m']) {
+    const { x, y } = await app.radio(band).boundingBox();
+    for (const [type, across] of [['touchStart', 60], ['touchMove', 90], ['touchMove', 120], ['touchEnd']])
+      await touch.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: across ? [{ x: x + across, y: y + 20 }] : [],
+      });
+    await expect(app.radio(band)).toBeChecked();
+  }
+  await app.press('Undo');
+  await expect(app.radio('40–100 m')).toBeChecked();
+});
+
+test('an interrupted flight that is put off stays in sight beside the next bird', async ({ app, page }) => {
+  await startWatch(app, page);
+  await app.press('Start flight');
+  await page.clock.setFixedTime(at('06:00:20'));
+  await app.radio('40–100 m').click();
+  await expect(app.radio('40–100 m')).toBeChecked();
+  await page.reload();
+  await expect(app.text('was last at 40–100 m')).toBeVisible();
+  await app.press('Start flight');
+  await app.radio('Flight 1 · lost?').click();
+  await expect(app.button('Still following it')).toBeVisible();
+  await page.clock.setFixedTime(at('07:30:00'));
+  await expect(app.button('Still following it')).toBeHidden();
+  await app.press('Lost at 06:00:20', '2 flights');
+  await expect(app.text('06:00 · 40–100 m: 20 s')).toBeVisible();
 });
 
 test('a watch from paper, with a line drawn by drag and by tap, reaches the KML', async ({ app, page }) => {

@@ -130,6 +130,7 @@ export function surveyor(page, context, testInfo) {
       await field('Latitude (°)').fill(String(START.latitude));
       await field('Longitude (°)').fill(String(START.longitude));
       await app.press('Place here');
+      await field('Bearing (°)').fill('0');
       await field('Visible area (km²)').fill(visibleKm2);
       await app.press('Save');
       await expect(page.getByRole('dialog')).toBeHidden();

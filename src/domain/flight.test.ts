@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { aFlight, aProject, aWatch, T0 } from '../testing/fixtures';
 import { finerBands } from './bands';
 import { durationS, ended, gapsIn, newFlight, stillFollowed, tapped, zoneOfFlight } from './flight';
-import { flightSchema, flightValues, lostAtSchema } from './flightForm';
+import { flightSchema, flightValues, latestEndOf, lostAtSchema } from './flightForm';
 import { bandChoices } from './recordForm';
 
 const { bands } = aProject();
@@ -92,6 +92,11 @@ describe('the flight form', () => {
 
   test('leaves untouched times as they were taken', () => expect(submit({}).data).toEqual(flight));
 
+  test('takes the species of a flight whose height is not known', () => {
+    const unplaced = { ...flight, bandTimes: [{ band: null, seconds: 60 }] };
+    expect(flightSchema(unplaced, periods, null).parse(flightValues(unplaced, bands))).toEqual(unplaced);
+  });
+
   test('moves the end with corrected seconds', () => {
     expect(submit({ start: '0945' }, ['', '45', '30']).data).toMatchObject({
       startedAt: T0 + 105 * 60_000,
@@ -116,4 +121,14 @@ test('an interrupted flight can end only between its last tap and now', () => {
     T0 + 60_000,
     undefined,
   ]);
+});
+
+test('a day after the battery died, a time just before the last tap does not make a flight of 24 hours', () => {
+  const flight = tapped(START, rotor, T0 + 20_000);
+  const [period] = aWatch().periods;
+  const latestMs = latestEndOf(flight, [{ ...period, endedAt: null }], T0 + 30 * 3_600_000);
+  expect(lostAtSchema(flight, latestMs).safeParse({ time: '0800' }).error.issues[0].message).toBe(
+    'It must be between 08:00:20 and 09:00:20.',
+  );
+  expect(latestEndOf(flight, [{ ...period, endedAt: T0 + 90_000 }], T0 + 300_000)).toBe(T0 + 90_000);
 });

@@ -156,9 +156,14 @@ export function toMapFlight(flight: Pick<Flight, 'id' | 'line' | 'bandTimes'>, t
   return { id: flight.id, line: flight.line, zone: zoneOfFlight(flight, turbine) };
 }
 
-/** `Red Kite ×2`, or `Flight 7` until it has a species. `all` are its watch's flights, in order. */
+/** `all` are its watch's flights, in order. */
+export function numberOfFlight(flight: Flight, all: readonly Flight[]): number {
+  return all.findIndex(({ id }) => id === flight.id) + 1;
+}
+
+/** `Red Kite ×2`, or `Flight 7` until it has a species. */
 export function nameOfFlight(flight: Flight, all: readonly Flight[]): string {
-  return speciesName(flight) ? titleOf(flight) : `Flight ${all.findIndex(({ id }) => id === flight.id) + 1}`;
+  return speciesName(flight) ? titleOf(flight) : `Flight ${numberOfFlight(flight, all)}`;
 }
 
 /** `0–40 m: 30 s, 40–160 m: 72 s` */

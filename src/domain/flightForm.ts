@@ -9,7 +9,7 @@ import type { Behaviour } from './observation';
 import { bandChoices, countField, NO_SPECIES, sameBand } from './recordForm';
 import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
 import { periodHolding, startOf, type Period } from './survey';
-import { formatClock } from './time';
+import { formatClock, HOUR_MS } from './time';
 import { clockText, momentWithin, outsideEffort } from './timesForm';
 import { clockField, nextShowing } from './typedTime';
 
@@ -75,9 +75,12 @@ export function flightSchema(
       context.addIssue({ code: 'custom', path: [path], message });
       return z.NEVER;
     }
-    const bandTimes = times.flatMap(({ band, seconds }) => (seconds ? [{ band, seconds }] : [])).reverse();
+    const typed = times.flatMap(({ band, seconds }) => (seconds ? [{ band, seconds }] : [])).reverse();
+    // Nobody should have to make up a height in order to save the species.
+    const bandTimes = typed.length > 0 ? typed : flight.bandTimes.filter(({ band }) => !band);
     const seconds = durationS({ bandTimes });
-    if (seconds === 0) return refuse('times', 'Give the seconds that it spent in at least one band.');
+    if (bandTimes.length === 0)
+      return refuse('times', 'Give the seconds that it spent in at least one band.');
     const described = { ...flight, ...details, ...toColumns(species ?? resolve(speciesText)), bandTimes };
     const sameStart = flight.endedAt !== null && start === clockField.parse(clockText(startOf(flight)));
     if (sameStart && seconds === durationS(flight)) return described;
@@ -89,6 +92,16 @@ export function flightSchema(
       return refuse('times', 'These seconds run past the end of the watch, or into a break.');
     return { ...described, startedAt: moment.at, offsetMin: moment.offsetMin, endedAt };
   });
+}
+
+/** Longer than this after the app stopped, a bird is not still being followed: the time is a slip. */
+const LONGEST_UNTIMED_MS = HOUR_MS;
+
+/** The latest that an interrupted flight can have ended. It can still be in the air only if that is not past. */
+export function latestEndOf(flight: Flight, periods: readonly Period[], nowMs: number): number {
+  const effortEnd = periodHolding(periods, flight.startedAt)?.endedAt;
+  // A clock that was set back cannot take away seconds that were timed.
+  return Math.min(effortEnd ?? Math.max(nowMs, flight.aliveAt), flight.aliveAt + LONGEST_UNTIMED_MS);
 }
 
 /** When an interrupted flight ended: after its last tap, and no later than `latestMs`. */

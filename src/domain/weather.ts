@@ -9,6 +9,9 @@ import { clockField } from './typedTime';
 export const WINDS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW', 'variable'] as const;
 export const RAINS = ['none', 'drizzle', 'showers', 'rain', 'heavy rain', 'snow'] as const;
 
+/** A note made this near to a time counts for it. */
+export const WEATHER_SLACK_MS = HOUR_MS / 2;
+
 /** Whatever was not noted is null. */
 export interface Weather extends Moment {
   id: string;
@@ -53,7 +56,7 @@ export function whenWeatherWasDue(periods: readonly Period[], notes: readonly We
     return { at: Math.min(Math.max(dueAt, startedAt), endedAt ?? Infinity), offsetMin: startOffsetMin };
   }
   return notes.reduce(
-    (due, { at }) => (at <= due.at + HOUR_MS / 2 ? withinEffort(at + HOUR_MS) : due),
+    (due, { at }) => (at <= due.at + WEATHER_SLACK_MS ? withinEffort(at + HOUR_MS) : due),
     withinEffort(0),
   );
 }
@@ -64,7 +67,7 @@ export function spanOfWeather(
   notes: readonly Weather[],
   watch: Timing,
 ): [fromMs: number, toMs: number] {
-  const opens = note.id === notes[0]?.id && note.at <= watch.startedAt + HOUR_MS / 2;
+  const opens = note.id === notes[0]?.id && note.at <= watch.startedAt + WEATHER_SLACK_MS;
   return [
     opens ? watch.startedAt : note.at,
     notes.find(({ at }) => at > note.at)?.at ?? watch.finishedAt ?? note.at,

@@ -22,7 +22,7 @@ import type { CanvasProps, Scene } from './types';
 
 /** Europe, for a map that has nothing to show yet. */
 export const OVERVIEW: Camera = { centre: { lat: 52, lon: 8 }, zoom: 3 };
-const SCALE_PX = 96;
+const SCALE_PX = 124;
 /** More marks than this would hide each other, and the site, at their full size. */
 const CROWD = 150;
 

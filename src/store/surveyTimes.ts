@@ -5,6 +5,7 @@ import { finishedTiming, periodHolding, startOf, type Exclusion, type Period } f
 import { TALLY_MS } from '../domain/tally';
 import { DAY_MS, formatClock, MINUTE_MS } from '../domain/time';
 import { dayNumber } from '../domain/timesForm';
+import { WEATHER_SLACK_MS } from '../domain/weather';
 import type { Database, Queries } from './database';
 import { changeFlights } from './flights';
 import { flights } from './schema';
@@ -52,7 +53,8 @@ export function correctTimes(db: Database, id: string, periods: Period[], update
     const spans = await tx.values<Span>(sql`
       select 'point', observed_at, observed_at, offset_min, 1000 from observations where survey_id = ${id}
       union all select 'flight', started_at, coalesce(ended_at, started_at), offset_min, 1000 from flights where survey_id = ${id}
-      union all select 'tally', at + ${TALLY_MS / 2}, at + ${TALLY_MS / 2}, offset_min, ${TALLY_MS / 2} from tallies where survey_id = ${id}`);
+      union all select 'tally', at + ${TALLY_MS / 2}, at + ${TALLY_MS / 2}, offset_min, ${TALLY_MS / 2} from tallies where survey_id = ${id}
+      union all select 'weather note', at, at, offset_min, ${WEATHER_SLACK_MS} from weather where survey_id = ${id}`);
     const strandedBy = (shiftMs: number): Span | undefined =>
       spans.find(
         ([, from, to, , margin]) =>

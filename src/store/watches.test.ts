@@ -1,6 +1,7 @@
 import { newFlight } from '../domain/flight';
 import { tallyBlocks } from '../domain/tally';
 import { DAY_MS, HOUR_MS } from '../domain/time';
+import { nextWeather } from '../domain/weather';
 import { aFlight, anObservation, aProject, aSurvey, aWatch, seedSurvey, T0 } from '../testing/fixtures';
 import { testDatabase } from '../testing/nodeDatabase';
 import { aFix } from '../testing/tracks';
@@ -11,7 +12,7 @@ import { deleteVantagePoint } from './site';
 import { finishSurvey, loadSurvey, replaceExclusion, startWatch } from './surveys';
 import { correctTimes } from './surveyTimes';
 import { addFixes, isRecording, loadTrack, loadTrackSummary } from './tracks';
-import { addToTally, loadTallies } from './watchNotes';
+import { addToTally, loadTallies, saveWeather } from './watchNotes';
 
 const at = (hours) => ({ at: T0 + hours * HOUR_MS, offsetMin: 120 });
 const period = (from, to) => ({
@@ -127,6 +128,13 @@ test('corrected times may not strand a flight, but a new date takes it along', a
     endedAt: aFlight().endedAt - 2 * DAY_MS,
     aliveAt: aFlight().aliveAt - 2 * DAY_MS,
   });
+});
+
+test('corrected times may leave a weather note just outside, but not hours outside', async () => {
+  const db = await withWatch();
+  await saveWeather(db, { ...nextWeather('note', 'watch', at(3)), rain: 'none' });
+  await correctTimes(db, 'watch', [period(0, 2.75)], T0);
+  await expect(correctTimes(db, 'watch', [period(0, 1)], T0)).rejects.toThrow('The weather note at 11:00');
 });
 
 test('an exclusion is stored once, moves with its watch’s date, and can be taken back', async () => {

@@ -78,7 +78,7 @@ test('a layout’s turbine size moves the project’s default bands, a new layou
   const layout = (prefix) => ({
     projectId: 'project',
     size: commonSize,
-    turbines: turbines.map((each) => ({ ...each, id: prefix + each.name, projectId: 'project' })),
+    turbines: turbines.map((each, index) => ({ ...each, id: prefix + index, projectId: 'project' })),
   });
   await importTurbines(db, { ...layout('a'), replace: false }, T0);
   await importTurbines(db, { ...layout('b'), replace: true }, T0);

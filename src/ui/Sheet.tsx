@@ -18,6 +18,8 @@ interface Props {
   footer?: ReactNode;
   /** False where the content scrolls itself. The sheet then takes its full height. */
   scroll?: boolean;
+  /** Takes a large screen's whole width, for a map to work on. */
+  broad?: boolean;
   scrollRef?: Ref<ScrollView>;
   onClose: () => void;
   children: ReactNode;
@@ -29,6 +31,7 @@ export function Sheet({
   header,
   footer,
   scroll = true,
+  broad,
   scrollRef,
   onClose,
   children,
@@ -52,7 +55,14 @@ export function Sheet({
           behavior="padding"
           style={[styles.scrim, wide && styles.wideScrim, { paddingTop: insets.top + 40 }]}
         >
-          <View style={[styles.sheet, !scroll && layout.fill, { paddingBottom: insets.bottom }]}>
+          <View
+            style={[
+              styles.sheet,
+              !scroll && layout.fill,
+              broad && styles.broad,
+              { paddingBottom: insets.bottom },
+            ]}
+          >
             <View style={styles.header}>
               {header ?? (
                 <>
@@ -87,7 +97,7 @@ export function Sheet({
 
 const useStyles = themedStyles((theme) => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', backgroundColor: theme.scrim },
-  wideScrim: { alignItems: 'flex-start', paddingLeft: space.lg },
+  wideScrim: { alignItems: 'flex-start', paddingHorizontal: space.lg },
   sheet: {
     zIndex: 1,
     flexShrink: 1,
@@ -97,6 +107,7 @@ const useStyles = themedStyles((theme) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: theme.surface,
   },
+  broad: { maxWidth: '100%' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

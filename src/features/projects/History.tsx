@@ -46,7 +46,7 @@ export function History({ project, header }: { project: Project; header: ReactEl
       ListEmptyComponent={
         history.data && (
           <EmptyState
-            title="No transects yet"
+            title={vantagePoints?.length ? 'No surveys yet' : 'No transects yet'}
             message="Start one when you are on site. There is no form to fill in first."
           />
         )

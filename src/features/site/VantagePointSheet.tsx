@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { chooseFile } from '../../data/chooseFile';
 import { useAction } from '../../data/useAction';
-import { bearingDeg, distanceM, formatLength } from '../../domain/geo';
+import { bearingDeg, distanceM, formatLength, type Position } from '../../domain/geo';
 import { fit } from '../../domain/mercator';
 import type { PickedFile } from '../../domain/platform';
 import { nextName } from '../../domain/site';
@@ -30,18 +30,26 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
   const remove = useAction(deleteVantagePoint).mutate;
   const combine = useAction((db, keptId: string) => combineVantagePoints(db, id, keptId)).mutate;
   const middle = fit(site.turbines, 1)?.centre;
+  const facingTurbines = (from: Position | null): { bearingDeg: string } => ({
+    bearingDeg: String(from && middle ? bearingDeg(from, middle) : 0),
+  });
   const form = useSchemaForm(
     vantagePointSchema,
     {
       name: point?.name ?? nextName('VP', site.vantagePoints),
       position: point ?? at ?? null,
       ...viewshedValues(point?.viewshed),
-      // A new one faces the turbines, where it is known which way they lie.
-      ...(at && middle && { bearingDeg: String(bearingDeg(at, middle)) }),
+      ...(at && facingTurbines(at)),
     },
     (details) => save({ id, projectId: project.id, ...details }, { onSuccess: onClose }),
   );
   const viewshed = vantagePointSchema.safeParse({ ...form.values, name: '-', position: {} }).data?.viewshed;
+
+  /** A new one turns to the turbines as it is placed, until it is given a bearing of its own. */
+  function change(changes: Partial<Pick<typeof form.values, 'name' | 'position'>>): void {
+    const turns = !point && form.values.bearingDeg === facingTurbines(form.values.position).bearingDeg;
+    form.change({ ...changes, ...(turns && changes.position && facingTurbines(changes.position)) });
+  }
 
   async function askToCombine(gone: VantagePoint): Promise<void> {
     const others = site.vantagePoints
@@ -67,7 +75,7 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
       }
       onClose={onClose}
     >
-      <LandmarkFields form={form} project={project} />
+      <LandmarkFields form={{ ...form, change }} project={project} />
       <Text variant="heading">Viewshed</Text>
       {!form.values.polygon && (
         <>

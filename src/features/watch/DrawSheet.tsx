@@ -38,6 +38,7 @@ export function DrawSheet({ map, line: given, zone, onChange, onStartFlight, onC
   return (
     <Sheet
       title="Flight line"
+      broad
       scroll={false}
       onClose={onClose}
       footer={<DoneFooter onStartFlight={onStartFlight} onClose={onClose} />}

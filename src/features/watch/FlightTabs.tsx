@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { nameOfFlight, type Flight } from '../../domain/flight';
+import { numberOfFlight, type Flight } from '../../domain/flight';
 import { speciesName } from '../../domain/species/ref';
 import { formatSixtieths } from '../../domain/time';
 import { Text } from '../../ui/Text';
@@ -13,40 +13,48 @@ interface Props {
   timer: FlightTimer;
   flights: readonly Flight[];
   nowMs: number;
+  /** For one that was interrupted. */
+  onOpen: (id: string) => void;
 }
 
-/** The flights in the air. All four fit side by side: nobody can scroll while following a bird. */
-export function FlightTabs({ timer, flights, nowMs }: Props): ReactElement {
+/** The flights that have no end yet. All four fit side by side: nobody can scroll while following a bird. */
+export function FlightTabs({ timer, flights, nowMs, onOpen }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Flights in the air" style={styles.row}>
-      {timer.live.map((flight) => {
-        const chosen = flight.id === timer.current?.id;
-        const name = speciesName(flight) || nameOfFlight(flight, flights);
-        const time = formatSixtieths((nowMs - flight.startedAt) / 1000);
-        const words = {
-          tone: chosen ? 'onAction' : 'ink',
-          numberOfLines: 1,
-          maxFontSizeMultiplier: 1.2,
-        } as const;
-        return (
-          <Touchable
-            key={flight.id}
-            role="radio"
-            label={`${name} · ${time}`}
-            aria-checked={chosen}
-            onPress={() => timer.select(flight.id)}
-            style={[styles.tab, chosen && styles.chosen]}
-          >
-            <Text variant="label" {...words}>
-              {name}
-            </Text>
-            <Text variant="small" {...words} style={styles.time}>
-              {time}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {flights
+        .filter(({ endedAt }) => endedAt === null)
+        .map((flight) => {
+          const isLive = timer.live.includes(flight);
+          const chosen = flight.id === timer.current?.id;
+          const number = numberOfFlight(flight, flights);
+          const species = speciesName(flight);
+          const name = species || `Flight ${number}`;
+          const time = isLive ? formatSixtieths((nowMs - flight.startedAt) / 1000) : 'lost?';
+          const words = {
+            tone: chosen ? 'onAction' : 'ink',
+            numberOfLines: 1,
+            maxFontSizeMultiplier: 1.2,
+          } as const;
+          return (
+            <Touchable
+              key={flight.id}
+              role="radio"
+              label={`${name} · ${time}`}
+              aria-checked={chosen}
+              onPress={() => (isLive ? timer.select : onOpen)(flight.id)}
+              style={[styles.tab, chosen && styles.chosen, !isLive && styles.inDoubt]}
+            >
+              <Text variant="label" {...words}>
+                {name}
+              </Text>
+              <Text variant="small" {...words} style={styles.time}>
+                {/* The number stays, to tell two of a kind apart. */}
+                {species ? `${time} #${number}` : time}
+              </Text>
+            </Touchable>
+          );
+        })}
     </View>
   );
 }
@@ -63,5 +71,6 @@ const useStyles = themedStyles((theme) => ({
     borderColor: theme.outline,
   },
   chosen: { backgroundColor: theme.action, borderColor: theme.action },
+  inDoubt: { backgroundColor: theme.warningGround },
   time: { fontVariant: ['tabular-nums'] },
 }));

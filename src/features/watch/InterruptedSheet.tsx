@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useNow } from '../../data/useNow';
+import { formatRange } from '../../domain/bands';
 import type { Flight } from '../../domain/flight';
-import { lostAtSchema } from '../../domain/flightForm';
-import { periodHolding, stateOf, type Survey } from '../../domain/survey';
+import { latestEndOf, lostAtSchema } from '../../domain/flightForm';
+import { speciesName } from '../../domain/species/ref';
+import { stateOf, type Survey } from '../../domain/survey';
 import { formatClock } from '../../domain/time';
 import { now } from '../../platform/device';
 import { Button } from '../../ui/Button';
@@ -18,7 +21,7 @@ import type { FlightTimer } from './useFlightTimer';
 
 interface Props extends Interruptible {
   flight: Flight;
-  name: string;
+  number: number;
   survey: Survey;
   timer: FlightTimer;
   onAnswer: () => void;
@@ -28,19 +31,25 @@ interface Props extends Interruptible {
 /** Time in which the app was not running counts only if the user says so. */
 export function InterruptedSheet({
   flight,
-  name,
+  number,
   survey,
   timer,
   onStartFlight,
   onAnswer,
   onClose,
 }: Props): ReactElement {
-  const effortEnd = periodHolding(survey.periods, flight.startedAt)?.endedAt;
-  // A clock that was set back cannot take away seconds that were timed.
-  const latestMs = effortEnd ?? Math.max(now().at, flight.aliveAt);
+  const clock = (at: number): string => formatClock({ at, offsetMin: flight.offsetMin }, { seconds: true });
+  // The sheet may stand open for a long time, so it is drawn again as the clock runs.
+  useNow();
+  const nowMs = now().at;
+  const latestMs = latestEndOf(flight, survey.periods, nowMs);
+  const band = flight.taps.at(-1)?.band;
+  const known = [
+    `${speciesName(flight) || 'It'} started at ${clock(flight.startedAt)}`,
+    band && `was last at ${formatRange(band)}`,
+  ];
   const stoppedAt = Math.min(flight.aliveAt, latestMs);
   const form = useSchemaForm(lostAtSchema(flight, latestMs), { time: '' }, ({ time }) => endAt(time));
-  const clock = (at: number): string => formatClock({ at, offsetMin: flight.offsetMin }, { seconds: true });
 
   function endAt(at: number): void {
     timer.endAt(flight, at);
@@ -49,12 +58,12 @@ export function InterruptedSheet({
 
   return (
     <Sheet
-      title={`${name} was interrupted`}
+      title={`Flight ${number} was interrupted`}
       onClose={onClose}
       footer={onStartFlight && <StartFlightButton onStartFlight={onStartFlight} />}
     >
-      <Text tone="muted">{`It started at ${clock(flight.startedAt)}, and every tap is kept. The app stopped timing it at about ${clock(stoppedAt)}. What became of the bird?`}</Text>
-      {!effortEnd && stateOf(survey) === 'active' && (
+      <Text tone="muted">{`${known.filter(Boolean).join(' and ')}. Every tap is kept. The app stopped timing it at about ${clock(stoppedAt)}. What became of the bird?`}</Text>
+      {latestMs >= nowMs && stateOf(survey) === 'active' && (
         <Button
           large
           label="Still following it"

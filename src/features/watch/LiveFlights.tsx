@@ -7,7 +7,7 @@ import { formatRange, ZONE_COLOURS, zoneOf } from '../../domain/bands';
 import { timeByBand, type Flight } from '../../domain/flight';
 import type { Project } from '../../domain/project';
 import { bandChoices, sameBand } from '../../domain/recordForm';
-import { buzz } from '../../platform/haptics';
+import { buzz, tick } from '../../platform/haptics';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { RadioMark } from '../../ui/RadioRow';
@@ -25,10 +25,11 @@ interface Props {
   current: Flight;
   flights: readonly Flight[];
   project: Project;
+  onOpen: (id: string) => void;
 }
 
 /** The flights in the air, and the height buttons of the chosen one. */
-export function LiveFlights({ timer, current, flights, project }: Props): ReactElement {
+export function LiveFlights({ timer, current, flights, project, onOpen }: Props): ReactElement {
   const styles = useStyles();
   const nowMs = useNow(500);
   const everyMs = useSettings().buzzSeconds * 1000;
@@ -44,7 +45,7 @@ export function LiveFlights({ timer, current, flights, project }: Props): ReactE
 
   return (
     <>
-      <FlightTabs timer={timer} flights={flights} nowMs={nowMs} />
+      <FlightTabs timer={timer} flights={flights} nowMs={nowMs} onOpen={onOpen} />
       <View style={[layout.row, layout.shrink]}>
         <View
           role="radiogroup"
@@ -60,6 +61,12 @@ export function LiveFlights({ timer, current, flights, project }: Props): ReactE
                 role="radio"
                 label={band.label}
                 aria-checked={chosen}
+                // As the finger lands, since a glove that slides never completes a press.
+                onPressIn={() => {
+                  tick();
+                  timer.tap(current, band);
+                }}
+                // A screen reader sends only this. The same band twice is one tap.
                 onPress={() => timer.tap(current, band)}
                 style={[
                   styles.band,

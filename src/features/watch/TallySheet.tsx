@@ -42,6 +42,7 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
   const { mutate } = useAction(addToTally);
   const index = chosen ?? blocks.length - 1;
   const block = blocks[index] ?? now();
+  const isPast = survey.status === 'active' && index < blocks.length - 1;
   const targets = survey.targetSpecies.map(speciesId);
   const species = [...new Map(listed.map((ref) => [speciesId(ref), ref]))].filter(
     ([id]) => !targets.includes(id) || tallies.some((tally) => tally.speciesId === id),
@@ -64,10 +65,10 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
     >
       <View style={layout.centredRow}>
         <IconButton icon="back" label="Earlier" disabled={index === 0} onPress={() => move(-1)} />
-        <Text
-          variant="figure"
-          style={[layout.fill, { textAlign: 'center' }]}
-        >{`${formatClock(block)} – ${formatClock({ ...block, at: block.at + TALLY_MS })}`}</Text>
+        <View style={[styles.span, isPast && styles.past]}>
+          <Text variant="figure">{`${formatClock(block)} – ${formatClock({ ...block, at: block.at + TALLY_MS })}`}</Text>
+          {isPast && <Text variant="caption">An earlier count</Text>}
+        </View>
         <IconButton
           icon="forward"
           label="Later"
@@ -115,6 +116,8 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
 }
 
 const useStyles = themedStyles((theme) => ({
+  span: { flex: 1, alignItems: 'center', borderRadius: radius.control },
+  past: { backgroundColor: theme.warningGround },
   counter: {
     flex: 1,
     paddingHorizontal: space.md,

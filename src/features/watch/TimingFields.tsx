@@ -21,6 +21,7 @@ export function TimingFields({
 }): ReactElement {
   const { values, errors, change } = form;
   const unplaced = flight.bandTimes.find(({ band }) => !band);
+  const [typedS, storedS] = [durationS({ bandTimes: typedBandTimes(values) }), durationS(flight)];
   return (
     <>
       <NumberField label="Started at" placeholder="hhmm" containerStyle={null} {...form.field('start')} />
@@ -28,10 +29,12 @@ export function TimingFields({
         <Text variant="heading" style={layout.fill}>
           Seconds by height
         </Text>
-        <Text tone="muted">{`${durationS({ bandTimes: typedBandTimes(values) })} in all`}</Text>
+        <Text tone="muted">{`${typedS} s in all${storedS > 0 && storedS !== typedS ? `, was ${storedS}` : ''}`}</Text>
       </View>
       {unplaced && (
-        <Notice message={`It flew for ${unplaced.seconds} s with no height given. Share those out below.`} />
+        <Notice
+          message={`It flew for ${unplaced.seconds} s with no height given. Share those out below, if you know.`}
+        />
       )}
       <View style={styles.times}>
         {values.times.map(({ band, seconds }, index) => (

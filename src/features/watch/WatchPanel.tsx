@@ -45,7 +45,9 @@ export function WatchPanel({
 
   return (
     <View style={[styles.panel, { paddingBottom: bottom }]}>
-      {current && <LiveFlights timer={timer} current={current} flights={flights} project={project} />}
+      {current && (
+        <LiveFlights timer={timer} current={current} flights={flights} project={project} onOpen={onOpen} />
+      )}
       {!current && state === 'active' && (
         <Reminders survey={survey} last={weather.at(-1)} onRecord={() => onOpen('weather')} />
       )}

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nameOfFlight, toMapFlight } from '../../domain/flight';
+import { nameOfFlight, numberOfFlight, toMapFlight } from '../../domain/flight';
 import { zoneOfRecord } from '../../domain/observation';
 import { formatSpan, startOf, stateOf } from '../../domain/survey';
 import { formatClock } from '../../domain/time';
@@ -135,7 +135,10 @@ function Watch({ survey, project, log, open: asked, draft }: SurveyProps & { log
               key={String(finished && !wide)}
               {...map}
               data={{ ...map.data, ...birds }}
-              onPressFeature={show}
+              // Turbines can be pressed too, but have no sheet here.
+              onPressFeature={(id) =>
+                [...log.flights, ...log.points].some((each) => each.id === id) && show(id)
+              }
               onLongPress={state === 'active' ? recorder.addPointAt : undefined}
             />
           )}
@@ -159,7 +162,7 @@ function Watch({ survey, project, log, open: asked, draft }: SurveyProps & { log
           key={inDoubt.id}
           {...sheet}
           flight={inDoubt}
-          name={nameOfFlight(inDoubt, log.flights)}
+          number={numberOfFlight(inDoubt, log.flights)}
           timer={timer}
           onAnswer={() => {
             setPutOff(putOff.filter((id) => id !== inDoubt.id));

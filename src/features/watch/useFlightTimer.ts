@@ -6,9 +6,10 @@ import { ended, MAX_LIVE_FLIGHTS, newFlight, stillFollowed, tapped, type Flight 
 import { sameBand } from '../../domain/recordForm';
 import { toColumns, type SpeciesRef } from '../../domain/species/ref';
 import { newId, now } from '../../platform/device';
-import { confirmByTouch } from '../../platform/haptics';
+import { confirmByTouch, tick } from '../../platform/haptics';
 import type { Database } from '../../store/database';
 import { deleteFlight, timeFlight } from '../../store/flights';
+import { hideToast } from '../../ui/overlays';
 import { useFollowing, type Following } from './useFollowing';
 
 const UNDO_MS = 15_000;
@@ -57,12 +58,15 @@ export function useFlightTimer(surveyId: string, flights: readonly Flight[]): Fl
   }
 
   function follow(id: string): void {
+    // It would cover the lowest height, and take its taps.
+    hideToast();
     following.follow(id);
     select(id);
   }
 
   function start(): void {
     const flight = newFlight(newId(), surveyId, now());
+    tick();
     follow(flight.id);
     change(flight, (same) => same);
     setSlips([{ id: flight.id, reverse: () => write((db) => deleteFlight(db, flight.id)) }]);
