@@ -19,6 +19,17 @@ async function startWatch(app, page) {
   await expect(app.button('Start flight')).toBeVisible();
 }
 
+/** Puts these fingers down, and lifts them 60 px to the right. */
+async function slide(page, ...fingers) {
+  const screen = await page.context().newCDPSession(page);
+  for (const byPx of [0, 30, 60])
+    await screen.send('Input.dispatchTouchEvent', {
+      type: byPx ? 'touchMove' : 'touchStart',
+      touchPoints: fingers.map(({ x, y }, id) => ({ id, x: x + byPx, y })),
+    });
+  await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('three hours with a break, two overlapping flights and a reload give the seconds worked out beforehand', async ({
   app,
   page,
@@ -204,20 +215,15 @@ test('four flights stay in reach through a bouncing glove, a cancelled Finish an
   await expect(app.text('interrupted')).toBeHidden();
 });
 
-test('a height is taken from a glove that slides, and no toast covers it', async ({ app, page, context }) => {
+test('a height is taken from a glove that slides, and no toast covers it', async ({ app, page }) => {
   await startWatch(app, page);
   await app.press('Start flight', 'Lost or landed', 'Flight 1: add species', 'Delete');
   await app.confirmDelete();
   await expect(app.text('Flight 1 deleted')).toBeVisible();
   await app.press('Start flight');
-  const touch = await context.newCDPSession(page);
   for (const band of ['40–100 m', '0–20 m']) {
     const { x, y } = await app.radio(band).boundingBox();
-    for (const [type, across] of [['touchStart', 60], ['touchMove', 90], ['touchMove', 120], ['touchEnd']])
-      await touch.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: across ? [{ x: x + across, y: y + 20 }] : [],
-      });
+    await slide(page, { x: x + 60, y: y + 20 });
     await expect(app.radio(band)).toBeChecked();
   }
   await app.press('Undo');
@@ -241,7 +247,10 @@ test('an interrupted flight that is put off stays in sight beside the next bird'
   await expect(app.text('06:00 · 40–100 m: 20 s')).toBeVisible();
 });
 
-test('a watch from paper, with a line drawn by drag and by tap, reaches the KML', async ({ app, page }) => {
+test('a watch from paper, with a line drawn by drag and by tap but not by two fingers, reaches the KML', async ({
+  app,
+  page,
+}) => {
   await withVantagePoint(app, page);
   await app.switch('From paper').click();
   await app.field('Date').fill('10 May 2027');
@@ -270,6 +279,7 @@ test('a watch from paper, with a line drawn by drag and by tap, reaches the KML'
   await canvas.tap({ position: { x: 300, y: 60 } });
   await app.press('Undo');
   await canvas.tap({ position: { x: width / 2 + 76, y: height / 2 } });
+  await slide(page, { x: x + 60, y: y + 60 }, { x: x + 60, y: y + 160 });
   await app.press('Done', 'Save');
   await expect.poll(app.rotorPixels).toBeGreaterThan(100);
 

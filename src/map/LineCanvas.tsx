@@ -26,8 +26,12 @@ export function LineCanvas({ line, zone, drawing, onStroke, data, ...map }: Prop
   const [shown, setShown] = useState<Position[]>([]);
   const size = useRef({ width: 0, height: 0 });
   const stroke = useRef({ positions: [] as Position[], x: 0, y: 0 });
+  const pinched = useRef(false);
 
-  function follow({ nativeEvent: { locationX: x, locationY: y } }: GestureResponderEvent): boolean {
+  function follow({ nativeEvent: { locationX: x, locationY: y, touches } }: GestureResponderEvent): boolean {
+    // Two fingers are a try at zooming, and no part of the line.
+    pinched.current ||= touches.length > 1;
+    if (pinched.current) return true;
     const { positions, ...last } = stroke.current;
     if (!camera || (positions.length > 0 && Math.hypot(x - last.x, y - last.y) < STEP_PX)) return true;
     const [midX, midY] = project(camera.centre);
@@ -41,7 +45,8 @@ export function LineCanvas({ line, zone, drawing, onStroke, data, ...map }: Prop
   }
 
   function lift(): void {
-    if (stroke.current.positions.length > 0) onStroke(stroke.current.positions);
+    if (stroke.current.positions.length > 0 && !pinched.current) onStroke(stroke.current.positions);
+    pinched.current = false;
     stroke.current.positions = [];
     setShown([]);
   }

@@ -97,6 +97,8 @@ export function MapCanvas({
           anchor="top"
           offset={[0, LABEL_DROP_PX]}
           pointerEvents="none"
+          // Android gives a tap on a name to its marker alone, though a bird may lie under it.
+          onPress={({ nativeEvent }) => press(nativeEvent)}
         >
           <MapLabel name={label.name} />
         </Marker>

@@ -5,6 +5,16 @@ import type { PickedFile } from '../domain/platform';
 import { readPart } from './files';
 import { onSystemScreen } from './systemScreen';
 
+async function readOnPhone(uri: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>> {
+  // A phone reads and writes without a pause, so a long copy would never show its progress or hear Cancel.
+  await new Promise((resolve) => setTimeout(resolve));
+  const bytes = readPart(uri, offset, length);
+  // A cloud drive can state a size and then give less.
+  if (bytes.length < length)
+    throw new Error('Only part of the file could be read. Save it on this phone, and choose that copy.');
+  return bytes;
+}
+
 export async function pickFile(): Promise<PickedFile | null> {
   const asset = (await onSystemScreen(() => getDocumentAsync({ copyToCacheDirectory: false, base64: false })))
     .assets?.[0];
@@ -19,7 +29,7 @@ export async function pickFile(): Promise<PickedFile | null> {
       const end = Math.min(sizeBytes, offset + length);
       return file
         ? new Uint8Array(await file.slice(offset, end).arrayBuffer())
-        : readPart(uri, offset, end - offset);
+        : readOnPhone(uri, offset, Math.max(0, end - offset));
     },
   };
 }

@@ -1,18 +1,32 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** For as long as it is mounted. A browser drops the lock when its tab is hidden, and may refuse it. */
+const TAG = 'survey';
+let holders = 0;
+let queue = Promise.resolve();
+
+/**
+ * Always lets go first. On Android, Expo keeps a tag whose window was closed, and while it has one it sets no flag on
+ * the next window. A browser drops the lock when its tab is hidden, and may refuse it.
+ */
+function renew(by = 0): void {
+  holders += by;
+  queue = queue.then(async () => {
+    await deactivateKeepAwake(TAG).catch(() => undefined);
+    if (holders > 0) await activateKeepAwakeAsync(TAG).catch(() => undefined);
+  });
+}
+
+/** For as long as it is mounted. */
 export function KeepAwake(): null {
-  const tag = useId();
   useEffect(() => {
-    const hold = (): void => void activateKeepAwakeAsync(tag).catch(() => undefined);
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && hold());
-    hold();
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && renew());
+    renew(1);
     return () => {
       subscription.remove();
-      deactivateKeepAwake(tag).catch(() => undefined);
+      renew(-1);
     };
-  }, [tag]);
+  }, []);
   return null;
 }
