@@ -171,7 +171,7 @@ describe('work goes on', () => {
         await insertRows(
           tx,
           observations,
-          Array.from({ length: 900 }, (_, index) => anObservation({ id: id + index, surveyId: id })),
+          Array.from({ length: 1800 }, (_, index) => anObservation({ id: id + index, surveyId: id })),
         );
     });
     let acted;

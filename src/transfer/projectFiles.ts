@@ -5,7 +5,7 @@ import { fileName } from '../formats/fileName';
 import { readSqliteHeader, SQLITE_HEADER_BYTES } from '../formats/sqliteHeader';
 import type { Database } from '../store/database';
 import { migrate, MIGRATIONS } from '../store/migrate';
-import { checkFile, damaged, schemaOf } from '../store/projectFile/check';
+import { checkFile, countRows, damaged, schemaOf } from '../store/projectFile/check';
 import { mergeFile, previewFile, type Merged } from '../store/projectFile/merge';
 import { fillFile, type Contents } from '../store/projectFile/write';
 import { piecesOf, refuseAbove, withSqlFile } from './incoming';
@@ -50,15 +50,12 @@ export async function writeProjectFile(
       },
       { save: true },
     );
-    const { counts, freshChangeIds } = await attached(db, files, path, () =>
+    const { rowCount, freshChangeIds } = await attached(db, files, path, () =>
       fillFile(db, request, files.limits.sqlBytes, partOf(request, 0, 0.4)),
     );
     await withSqlFile(files, path, async (file) => {
       await checkFile(file, schema, partOf(request, 0.4, 1));
-      for (const [table, count] of Object.entries(counts)) {
-        if ((await file.query(`select count(*) from ${table}`, []))[0]?.[0] !== count)
-          throw new Error('The file did not read back whole.');
-      }
+      if ((await countRows(file)) !== rowCount) throw new Error('The file did not read back whole.');
     });
     pass(request, 1);
     return { path, freshChangeIds: request.setUpOnly ? [] : freshChangeIds };

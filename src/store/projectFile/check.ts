@@ -27,6 +27,12 @@ export async function schemaOf(connection: SqlConnection): Promise<string> {
   return JSON.stringify(rows);
 }
 
+export async function countRows(file: SqlConnection): Promise<number> {
+  const tables = await file.query("select name from sqlite_master where type = 'table' and name not like 'sqlite%'", []);
+  const counts = tables.map(([name]) => `(select count(*) from ${String(name)})`);
+  return Number((await file.query(`select ${counts.join(' + ')}`, []))[0]?.[0]);
+}
+
 const compiled = new Map<z.ZodType, z.ZodType>();
 
 /** Compiling a rule takes a moment, which pays only over the many rows of a file. */

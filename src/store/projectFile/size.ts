@@ -6,7 +6,7 @@ import { jsonRows } from '../jsonRows';
 
 /** A change, with its row and its index entries, takes about as much room and time as this many fixes. */
 const FIXES_A_CHANGE = 35;
-const FIXES_A_TURN = 30_000;
+const FIXES_A_TURN = 60_000;
 
 interface Weighed {
   id: string;

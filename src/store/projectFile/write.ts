@@ -16,8 +16,8 @@ export interface Contents {
 }
 
 export interface Written {
-  /** How many rows each table should have. */
-  counts: Record<string, number>;
+  /** In all its tables. */
+  rowCount: number;
   /** The changes that were in no backup before. */
   freshChangeIds: string[];
 }
@@ -74,20 +74,18 @@ function allOf(surveyIds: string[]): Selection {
   };
 }
 
+async function rowsWritten(q: Queries): Promise<number> {
+  return (await q.values<[number]>(sql`select total_changes()`))[0]?.[0] ?? 0;
+}
+
 async function copy(tx: Queries, selection: Selection, written: Written): Promise<void> {
-  const sources = Object.entries(selection).map(([table, where]) => ({
-    table,
-    from: sql`from main.${sql.raw(table)} where ${where}`,
-  }));
-  if (sources.length === 0) return;
-  const counters = sources.map(({ table, from }) => sql`select ${table}, count(*) ${from}`);
-  const counts = new Map(await tx.values<[string, number]>(sql.join(counters, sql` union all `)));
-  for (const { table, from } of sources) {
-    const count = counts.get(table) ?? 0;
-    const columns = table === 'changes' ? changeColumns(sql`1`) : sql`*`;
-    if (count > 0) await tx.run(sql`insert into file.${sql.raw(table)} select ${columns} ${from}`);
-    written.counts[table] = (written.counts[table] ?? 0) + count;
+  if (Object.keys(selection).length === 0) return;
+  const before = await rowsWritten(tx);
+  for (const [table, where] of Object.entries(selection)) {
+    const [name, columns] = [sql.raw(table), table === 'changes' ? changeColumns(sql`1`) : sql`*`];
+    await tx.run(sql`insert into file.${name} select ${columns} from main.${name} where ${where}`);
   }
+  written.rowCount += (await rowsWritten(tx)) - before;
   // The active survey goes on gaining track and effort, so no backup has all of it.
   const fresh = sql`select id from main.changes where ${selection.changes} and not backed_up
     and record_id not in (select id from main.surveys where status = 'active')`;
@@ -120,7 +118,7 @@ export async function fillFile(
   limitBytes: number,
   progress: Progress,
 ): Promise<Written> {
-  const written: Written = { counts: {}, freshChangeIds: [] };
+  const written: Written = { rowCount: 0, freshChangeIds: [] };
   const takeTurn = (work: (tx: Queries) => Promise<void>): Promise<void> =>
     db.write(
       async (tx) => {
@@ -134,6 +132,7 @@ export async function fillFile(
   await db.read(async (q) => {
     await q.run(sql`pragma file.synchronous = off`);
     await q.run(sql`pragma file.journal_mode = memory`);
+    await q.run(sql`pragma file.cache_size = -32000`);
   });
   const turns = setUpOnly ? [] : await db.read((q) => planTurns(q, projectIds, limitBytes));
   await takeTurn(async (tx) => copy(tx, await setUpOf(tx, projectIds), written));
