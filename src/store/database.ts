@@ -68,6 +68,8 @@ function newQueue(): <T>(work: () => Promise<T>) => Promise<T> {
 export async function openDatabase(connection: SqlConnection, device: Device): Promise<Database> {
   // The browser's SQLite allows WAL only under an exclusive lock.
   await connection.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = FULL');
+  // Room for a large merge, which with the default 2 MB writes the same index pages to disk again and again.
+  await connection.exec('PRAGMA cache_size = -48000');
   await migrate(connection);
   await connection.exec(
     `PRAGMA journal_mode = WAL; PRAGMA journal_size_limit = 8000000; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; ${startLogSql(device.newId())}`,
