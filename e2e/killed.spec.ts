@@ -35,12 +35,24 @@ test('a browser that is killed ten times loses no record or fix that it called s
       await app.startTransect();
       url = page.url();
     }
-    await expect(app.text('±4 m').first()).toBeVisible();
     // The kill may have left a form open, which comes back a moment after the map.
-    await app.dial.waitFor({ timeout: 1500 }).then(
-      () => app.press('Later'),
-      () => undefined,
-    );
+    await page.addLocatorHandler(app.dial, () => app.press('Later'));
+    await expect(app.text('±4 m').first()).toBeVisible();
+
+    async function saveOne() {
+      // Writes take turns, so a fix that was shown before a record was saved has been stored.
+      const [latitude, accuracy] = [START.latitude + (walked.length + 1) / 1000, 5 + (walked.length % 20)];
+      await context.setGeolocation({ ...START, latitude, accuracy });
+      await expect(app.text(`±${accuracy} m`).first()).toBeVisible();
+      await app.press('Add point');
+      await page.removeLocatorHandler(app.dial);
+      const notes = `life ${life} record ${saved.length}`;
+      await app.describe({ notes });
+      await app.save();
+      saved.push(notes);
+      walked.push(latitude);
+    }
+    await saveOne();
 
     if (life === KILLS) {
       await app.finish();
@@ -58,27 +70,13 @@ test('a browser that is killed ten times loses no record or fix that it called s
       return;
     }
 
-    async function saveOne() {
-      // Writes take turns, so a fix that was shown before a record was saved has been stored.
-      const [latitude, accuracy] = [START.latitude + (walked.length + 1) / 1000, 5 + (walked.length % 20)];
-      await context.setGeolocation({ ...START, latitude, accuracy });
-      await expect(app.text(`±${accuracy} m`).first()).toBeVisible();
-      await app.press('Add point');
-      const notes = `life ${life} record ${saved.length}`;
-      await app.describe({ notes });
-      await app.save();
-      saved.push(notes);
-      walked.push(latitude);
-    }
-    await saveOne();
-
     const { processInfo } = await (
       await context.browser().newBrowserCDPSession()
     ).send('SystemInfo.getProcessInfo');
     const saving = (async () => {
       for (;;) await saveOne();
     })().catch(() => undefined);
-    await new Promise((resolve) => setTimeout(resolve, random.below(1500)));
+    await new Promise((resolve) => setTimeout(resolve, random.below(1000)));
     const closed = new Promise((resolve) => context.on('close', resolve));
     // The browser's own process leads the group that holds all the others.
     process.kill(-processInfo.find(({ type }) => type === 'browser').id, 'SIGKILL');

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { aDevice, seedEverything } from '../src/testing/devices';
 import { expect, test } from './support/app';
 
 async function download(app, page, label) {
@@ -79,4 +80,28 @@ test('deleting a project says what is in no backup, and a backup of all brings i
   await app.pick('Open project file', 'all.birdsurvey', file);
   await app.press('Restore');
   await expect(app.button(/^Transect 1, finished.*1 point/)).toBeVisible();
+});
+
+test('a team that set up separately ends with one project and one vantage point', async ({
+  app,
+}, testInfo) => {
+  const theirs = await aDevice(testInfo.outputPath('theirs'), 'Observer 2');
+  await seedEverything(theirs.db);
+  await app.install();
+  await app.createProject();
+  await app.tab('Site');
+  await app.addVantagePoint();
+  await app.press('Back');
+
+  await app.pick('Open project file', 'a.birdsurvey', await (await theirs.backUp()).read());
+  await expect(app.text(/was set up separately/)).toBeVisible();
+  await app.press('Restore', 'Backup and team', 'Move all surveys', 'Carn Ridge', 'Move');
+  await expect(app.button(/^VP1 watch/)).toBeVisible();
+  await app.tab('Site');
+  await expect(app.button('VP1')).toHaveCount(2);
+  await app.button('VP1').last().click();
+  await app.press('Combine with another', 'VP1, 0 m away');
+  await expect(app.button('VP1')).toHaveCount(1);
+  await app.tab('Surveys');
+  await expect(app.button(/^VP1 watch.*1 flight/)).toBeVisible();
 });

@@ -1,9 +1,10 @@
 import { saveFlight } from '../src/store/flights';
 import { correctObservation } from '../src/store/observations';
+import { listSpecies } from '../src/store/projects';
 import { deleteLayer, deleteTurbine } from '../src/store/site';
 import { deleteSurvey } from '../src/store/surveys';
 import { aDevice, seedEverything } from '../src/testing/devices';
-import { aFlight, anObservation } from '../src/testing/fixtures';
+import { aFlight, anObservation, T0 } from '../src/testing/fixtures';
 import { expect, test } from './support/app';
 import { tourInEachLook } from './support/looks';
 
@@ -19,6 +20,13 @@ async function disagreeingFiles(folder) {
   await saveFlight(b.db, aFlight({ count: 4 }));
   await deleteTurbine(a.db, 'turbine');
   await deleteLayer(b.db, 'layer');
+  for (const [{ db }, commonName] of [
+    [a, 'Hen Harrier'],
+    [b, 'Merlin'],
+  ]) {
+    const species = { key: null, scientificName: '', commonName };
+    await listSpecies(db, 'project', { list: 'sensitiveSpecies', species, listed: true }, T0);
+  }
   return [await (await a.backUp()).read(), await (await b.backUp()).read()];
 }
 
@@ -35,8 +43,10 @@ tourInEachLook('in merging and backing up', async ({ app, check }) => {
   await app.switch('Turbine T1').click();
   await check('bring-back');
   await app.press('Merge');
-  await expect(app.text('2 conflicts to decide')).toBeVisible();
+  await expect(app.text('3 conflicts to decide')).toBeVisible();
   await check('conflicts');
+  await app.press('Use both changes');
+  await expect(app.text('2 conflicts to decide')).toBeVisible();
   await app.press('Use this');
   await expect(app.text('1 conflict to decide')).toBeVisible();
   await app.press('Keep', 'Back up');

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
@@ -27,6 +28,10 @@ export function MoveSheet({
     await moveSurveys(db, from, id);
     onClose();
     showToast(`Moved to ${name}`);
+    if (from.surveyId) return;
+    // This project has just been emptied, and the work goes on in the other.
+    router.dismissTo('/');
+    router.push(`/project/${id}`);
   }).mutate;
   const what = from.surveyId ? 'this survey' : 'all surveys';
 

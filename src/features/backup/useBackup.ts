@@ -10,7 +10,7 @@ import type { Database } from '../../store/database';
 import { countNotBackedUp, type Counts } from '../../store/projectFile/backedUp';
 import type { Contents } from '../../store/projectFile/write';
 import { writeProjectFile } from '../../transfer/projectFiles';
-import { hideToast, showBanner } from '../../ui/overlays';
+import { hideToast, showBanner, showToast } from '../../ui/overlays';
 
 interface BackupState {
   running: { percent: number; cancel: () => void } | null;
@@ -42,6 +42,7 @@ async function backUp(db: Database, title: string, contents: Contents): Promise<
     const { path, freshChangeIds: changeIds } = await writeProjectFile(db, files, request);
     await sharing.share(path);
     if (changeIds.length > 0) useBackupState.setState({ unconfirmed: { made, changeIds, covers } });
+    else showToast(contents.setUpOnly ? 'Set-up file made' : 'Backup made');
   } catch (error) {
     if (!stop.signal.aborted) showBanner(`No file was made. ${(error as Error).message}`);
   } finally {
