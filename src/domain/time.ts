@@ -21,9 +21,24 @@ export function formatOffset(offsetMin: number): string {
   return `${offsetMin < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
 }
 
+const SIXTIETHS = Array.from({ length: 60 }, (_, value) => pad(value));
+/** An export writes thousands of times in order, and most share all but their minutes and seconds with the last. */
+let lastHour = { hour: NaN, offsetMin: NaN, start: '', end: '' };
+
 /** `2027-05-12T08:00:00+02:00` */
 export function formatIso(moment: Moment): string {
-  return wallClock(moment).toISOString().slice(0, 19) + formatOffset(moment.offsetMin);
+  const { at, offsetMin } = moment;
+  const seconds = Math.floor(at / 1000) + offsetMin * 60;
+  const hour = Math.floor(seconds / 3600);
+  if (hour !== lastHour.hour || offsetMin !== lastHour.offsetMin)
+    lastHour = {
+      hour,
+      offsetMin,
+      start: wallClock(moment).toISOString().slice(0, 14),
+      end: formatOffset(offsetMin),
+    };
+  const rest = seconds - hour * 3600;
+  return `${lastHour.start}${SIXTIETHS[Math.floor(rest / 60)]}:${SIXTIETHS[rest % 60]}${lastHour.end}`;
 }
 
 /** `08:00`, or `08:00:14` with seconds. */

@@ -46,7 +46,6 @@ export type PointRow = [
   bandMaxM: number | null,
   id: string,
   speciesKey: number | null,
-  observedAtMs: number,
 ];
 
 /** Places in a `PointRow`. */
@@ -62,7 +61,6 @@ export const POINT = {
   bandMaxM: 16,
   id: 17,
   speciesKey: 18,
-  observedAtMs: 19,
 } as const;
 
 export const POINT_CELLS = 15;

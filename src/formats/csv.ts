@@ -1,7 +1,9 @@
+import { Blocks } from './blocks';
+import { toBytes, type Bytes } from './chunks';
 import { COLUMNS, plainNumber, POINT_CELLS } from './columns';
 import type { Cell, DataTable, Heading } from './dataTable';
 import { sharedCells, type FieldData } from './fieldData';
-import { rowWriter } from './rowWriter';
+import { rowText, rowWriters, type Field } from './rowWriter';
 
 export interface CsvDialect {
   byteOrderMark: boolean;
@@ -20,37 +22,56 @@ function textCell(text: string): string {
 }
 
 /** RFC 4180. Where the comma is the decimal mark, Excel expects semicolons between cells. */
-function styleOf({ byteOrderMark, decimalComma }: CsvDialect) {
+function layoutOf(
+  columns: readonly Heading[],
+  { byteOrderMark, decimalComma }: CsvDialect,
+): { header: string; fields: Field[]; textOf: (value: Cell) => string } {
   const separator = decimalComma ? ';' : ',';
   const numberCell = decimalComma ? (value: number) => plainNumber(value).replace('.', ',') : plainNumber;
-  const cell = (value: Cell): string =>
+  const textOf = (value: Cell): string =>
     typeof value === 'number' ? numberCell(value) : value ? textCell(value) : '';
   return {
-    header: (columns: readonly Heading[]): string =>
-      `${byteOrderMark ? '\uFEFF' : ''}${columns.map(([name]) => name).join(separator)}\r\n`,
-    cells: (count: number, first = 0) =>
-      rowWriter(count, (value, index) => (first + index > 0 ? separator : '') + cell(value)),
+    textOf,
+    header: `${byteOrderMark ? '\uFEFF' : ''}${columns.map(([name]) => name).join(separator)}\r\n`,
+    fields: columns.map((_, index) => ({
+      index,
+      before: index > 0 ? separator : '',
+      after: index < columns.length - 1 ? '' : '\r\n',
+    })),
   };
 }
 
 export async function* writeCsvTable(
   { columns, rows }: DataTable,
   dialect: CsvDialect,
-): AsyncGenerator<string> {
-  const { header, cells } = styleOf(dialect);
-  const line = cells(columns.length);
-  yield header(columns);
-  for await (const batch of rows()) yield batch.map((row) => `${line(row)}\r\n`).join('');
+): AsyncGenerator<Bytes> {
+  const [out, { header, fields, textOf }] = [new Blocks(), layoutOf(columns, dialect)];
+  const write = rowWriters(out, textOf)(fields);
+  out.text(header);
+  for await (const batch of rows()) {
+    batch.forEach(write);
+    yield* out.takeFilled();
+  }
+  yield* out.takeAll();
 }
 
 /** The table of points, with its fixed columns. */
-export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGenerator<string> {
-  const { header, cells } = styleOf(dialect);
-  const sharedCount = COLUMNS.length - POINT_CELLS;
-  const [shared, own] = [cells(sharedCount), cells(POINT_CELLS, sharedCount)];
-  yield header(COLUMNS);
+export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGenerator<Bytes> {
+  const [out, { header, fields, textOf }] = [new Blocks(), layoutOf(COLUMNS, dialect)];
+  const write = rowWriters(
+    out,
+    textOf,
+  )(fields.slice(-POINT_CELLS).map((field, index) => ({ ...field, index })));
+  out.text(header);
   for (const survey of data.surveys) {
-    const lead = shared(sharedCells(data, survey));
-    for await (const rows of data.points(survey)) yield rows.map((row) => `${lead}${own(row)}\r\n`).join('');
+    const lead = toBytes(rowText(textOf, fields.slice(0, -POINT_CELLS), sharedCells(data, survey)));
+    for await (const rows of data.points(survey)) {
+      rows.forEach((row) => {
+        out.bytes(lead);
+        write(row);
+      });
+      yield* out.takeFilled();
+    }
   }
+  yield* out.takeAll();
 }

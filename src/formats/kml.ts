@@ -1,11 +1,13 @@
-import { NO_ZONE_COLOUR, ZONE_COLOURS, type Turbine, type Zone } from '../domain/bands';
-import { zoneOfFlight } from '../domain/flight';
+import { NO_ZONE_COLOUR, ZONE_COLOURS, type Zone } from '../domain/bands';
+import { zoneOfFlight, type Flight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, zoneOfRecord } from '../domain/observation';
+import { Blocks } from './blocks';
+import { toBytes, type Bytes } from './chunks';
 import { COLUMNS, degrees, plainNumber, POINT, POINT_CELLS, type PointRow } from './columns';
-import { cellReader, headingsOf, type Heading } from './dataTable';
+import { cellReader, headingsOf, type Cell, type Column, type Heading } from './dataTable';
 import { sharedCells, type FieldData } from './fieldData';
-import { rowWriter } from './rowWriter';
+import { rowText, rowWriters, type Field } from './rowWriter';
 import { flightLineColumns } from './watchTables';
 import { escape } from './xml';
 
@@ -27,98 +29,120 @@ function schema(id: string, columns: readonly Heading[]): string {
   return `<Schema name="${id}" id="${id}">${fields.join('')}</Schema>\n`;
 }
 
-/** A row's cells twice over: as HTML for the balloon, where escaping `>` also keeps `]]>` out, and as attributes. */
-function fieldWriters(columns: readonly Heading[]) {
-  const between = (starts: string[], end: string) =>
-    rowWriter(columns.length, (value, index) =>
-      value === null || value === ''
-        ? ''
-        : starts[index] + (typeof value === 'number' ? plainNumber(value) : escape(value)) + end,
-    );
-  return {
-    description: between(
-      columns.map(([name]) => `${name}: `),
-      '<br>',
+const textOf = (value: Cell): string | null =>
+  typeof value === 'number' ? plainNumber(value) : value ? escape(value) : null;
+
+/** HTML for the balloon, where escaping `>` also keeps `]]>` out. */
+const descriptionOf = (columns: readonly Heading[]): Field[] =>
+  columns.map(([name], index) => ({ index, before: `${name}: `, after: '<br>' }));
+
+const attributesOf = (columns: readonly Heading[]): Field[] =>
+  columns.map(([name], index) => ({ index, before: `<SimpleData name="${name}">`, after: '</SimpleData>' }));
+
+/** What stands before a placemark's own fields, in its description and among its attributes. */
+function leadOf(schemaId: string, shared: readonly Heading[] = [], cells: Cell[] = []): [Bytes, Bytes] {
+  return [
+    toBytes(`<description><![CDATA[${rowText(textOf, descriptionOf(shared), cells)}`),
+    toBytes(
+      `<ExtendedData><SchemaData schemaUrl="#${schemaId}">${rowText(textOf, attributesOf(shared), cells)}`,
     ),
-    attributes: between(
-      columns.map(([name]) => `<SimpleData name="${name}">`),
-      '</SimpleData>',
-    ),
-  };
+  ];
 }
 
-function placemark(
-  name: string,
-  zone: Zone | null,
-  schemaId: string,
-  description: string,
-  attributes: string,
-  geometry: string,
-): string {
-  return `<Placemark><name>${escape(name)}</name><description><![CDATA[${description}]]></description><styleUrl>#${zone ?? 'none'}</styleUrl><ExtendedData><SchemaData schemaUrl="#${schemaId}">${attributes}</SchemaData></ExtendedData>${geometry}</Placemark>\n`;
+const END = '</Placemark>\n';
+
+/** Writes a placemark as far as its geometry. */
+function placemarkWriter(out: Blocks, columns: readonly Heading[]) {
+  const title = rowWriters(
+    out,
+    (name) => textOf(name) ?? '',
+  )([{ index: 0, before: '<Placemark><name>', after: '</name>' }]);
+  const style = rowWriters(
+    out,
+    textOf,
+  )([{ index: 1, before: ']]></description><styleUrl>#', after: '</styleUrl>' }]);
+  const writerOf = rowWriters(out, textOf);
+  const [description, attributes] = [writerOf(descriptionOf(columns)), writerOf(attributesOf(columns))];
+  const close = toBytes('</SchemaData></ExtendedData>');
+  return (name: string, zone: Zone | null, lead: [Bytes, Bytes], cells: readonly Cell[]): void => {
+    const looks = [name, zone ?? 'none'];
+    title(looks);
+    out.bytes(lead[0]);
+    description(cells);
+    style(looks);
+    out.bytes(lead[1]);
+    attributes(cells);
+    out.bytes(close);
+  };
 }
 
 const lineString = (line: readonly Position[]): string =>
   `<LineString><tessellate>1</tessellate><coordinates>${line.map(({ lon, lat }) => `${degrees(lon)},${degrees(lat)}`).join(' ')}</coordinates></LineString>`;
 
-export const zoneOfRow = (row: PointRow, turbine: Turbine): Zone | null =>
-  zoneOfRecord({ bandMinM: row[POINT.bandMinM], bandMaxM: row[POINT.bandMaxM] }, turbine);
-
-async function* surveyFolders(data: FieldData): AsyncGenerator<string> {
-  const [shared, own] = [
-    fieldWriters(COLUMNS.slice(0, -POINT_CELLS)),
-    fieldWriters(COLUMNS.slice(-POINT_CELLS)),
-  ];
+async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Bytes> {
+  const placemark = placemarkWriter(out, COLUMNS.slice(-POINT_CELLS));
+  const place = rowWriters(
+    out,
+    textOf,
+  )([
+    { index: POINT.lon, before: '<Point><coordinates>' },
+    { index: POINT.lat, before: ',', after: `</coordinates></Point>${END}` },
+  ]);
   for (const survey of data.surveys) {
     if (survey.kind === 'watch' && survey.pointCount === 0) continue;
-    const cells = sharedCells(data, survey);
-    const [description, attributes] = [shared.description(cells), shared.attributes(cells)];
-    const mark = (row: PointRow): string =>
-      placemark(
-        titleOf({
-          scientificName: row[POINT.scientificName],
-          commonName: row[POINT.commonName],
-          count: row[POINT.count],
-        }),
-        zoneOfRow(row, data.project),
-        'points',
-        description + own.description(row),
-        attributes + own.attributes(row),
-        `<Point><coordinates>${plainNumber(row[POINT.lon])},${plainNumber(row[POINT.lat])}</coordinates></Point>`,
-      );
-    yield `<Folder><name>${escape(survey.name)}</name>\n`;
-    for await (const rows of data.points(survey)) yield rows.map(mark).join('');
+    const lead = leadOf('points', COLUMNS.slice(0, -POINT_CELLS), sharedCells(data, survey));
+    const write = (row: PointRow): void => {
+      const bird = {
+        scientificName: row[POINT.scientificName],
+        commonName: row[POINT.commonName],
+        count: row[POINT.count],
+      };
+      const band = { bandMinM: row[POINT.bandMinM], bandMaxM: row[POINT.bandMaxM] };
+      placemark(titleOf(bird), zoneOfRecord(band, data.project), lead, row);
+      place(row);
+    };
+    out.text(`<Folder><name>${escape(survey.name)}</name>\n`);
+    for await (const rows of data.points(survey)) {
+      rows.forEach(write);
+      yield* out.takeFilled();
+    }
     for (const [index, line] of (await data.track(survey)).entries())
-      yield `<Placemark><name>Track segment ${index + 1}</name><styleUrl>#track</styleUrl>${lineString(line)}</Placemark>\n`;
-    yield '</Folder>\n';
+      out.text(
+        `<Placemark><name>Track segment ${index + 1}</name><styleUrl>#track</styleUrl>${lineString(line)}${END}`,
+      );
+    out.text('</Folder>\n');
+    yield* out.takeFilled();
   }
 }
 
-/** A folder for each survey, with its points and track, and one for all the flights. */
-export async function* writeKml(data: FieldData, title = data.project.name): AsyncGenerator<string> {
-  const { project, surveys } = data;
-  const hasFlights = surveys.some(({ flightCount }) => flightCount > 0);
-  const columns = flightLineColumns(data);
-  yield `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(title)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`;
-  yield* surveyFolders(data);
-  if (hasFlights) {
-    const [cellsOf, { description, attributes }] = [cellReader(columns), fieldWriters(headingsOf(columns))];
-    yield '<Folder><name>Flights</name>\n';
-    for await (const flights of data.flights()) {
-      const marks = flights.map((flight) => {
-        const cells = cellsOf(flight);
-        return placemark(
-          flight.speciesId ? titleOf(flight) : 'Flight',
-          zoneOfFlight(flight, project),
-          'flights',
-          description(cells),
-          attributes(cells),
-          flight.line.length > 1 ? lineString(flight.line) : '',
-        );
-      });
-      yield marks.join('');
+async function* flightFolder(out: Blocks, data: FieldData, columns: Column<Flight>[]): AsyncGenerator<Bytes> {
+  const [cellsOf, lead] = [cellReader(columns), leadOf('flights')];
+  const placemark = placemarkWriter(out, headingsOf(columns));
+  out.text('<Folder><name>Flights</name>\n');
+  for await (const flights of data.flights()) {
+    for (const flight of flights) {
+      placemark(
+        flight.speciesId ? titleOf(flight) : 'Flight',
+        zoneOfFlight(flight, data.project),
+        lead,
+        cellsOf(flight),
+      );
+      out.text((flight.line.length > 1 ? lineString(flight.line) : '') + END);
     }
-    yield '</Folder>\n';
+    yield* out.takeFilled();
   }
-  yield '</Document></kml>\n';
+  out.text('</Folder>\n');
+}
+
+/** A folder for each survey, with its points and track, and one for all the flights. */
+export async function* writeKml(data: FieldData, title = data.project.name): AsyncGenerator<Bytes> {
+  const hasFlights = data.surveys.some(({ flightCount }) => flightCount > 0);
+  const [out, columns] = [new Blocks(), flightLineColumns(data)];
+  out.text(
+    `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(title)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`,
+  );
+  yield* surveyFolders(out, data);
+  if (hasFlights) yield* flightFolder(out, data, columns);
+  out.text('</Document></kml>\n');
+  yield* out.takeAll();
 }

@@ -3,7 +3,7 @@ import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { CountedSurvey } from '../domain/findings';
 import type { Position } from '../domain/geo';
 import { periodHolding, type Survey } from '../domain/survey';
-import { formatOffset } from '../domain/time';
+import { formatIso } from '../domain/time';
 import { FRESH_MS, type TrackFix } from '../domain/track';
 import type { PointRow } from '../formats/columns';
 import type { Database } from './database';
@@ -18,6 +18,7 @@ export interface Scope {
 }
 
 const BATCH_ROWS = 1000;
+const LAST_ROW = sql.raw(String(BATCH_ROWS - 1));
 
 /** SQLite writes a whole number several times faster than a real one, so coordinates cross as whole centimetres. */
 const DEGREE = 1e7;
@@ -26,15 +27,15 @@ const whole = (column: string): string =>
   `iif(${column} = cast(${column} as integer), cast(${column} as integer), ${column})`;
 
 const POINT_COLUMNS = sql.raw(`
-  strftime('%Y-%m-%dT%H:%M:%S', observed_at / 1000 + offset_min * 60, 'unixepoch'),
-  scientific_name, common_name, count, ${scaled('lat')}, ${scaled('lon')}, ${whole('accuracy_m')}, source, direction_deg,
+  observed_at, scientific_name, common_name, count, ${scaled('lat')}, ${scaled('lon')}, ${whole('accuracy_m')}, source, direction_deg,
   band_label, ${whole('height_m')}, behaviour, ${whole('distance_m')}, age_sex, notes,
-  ${whole('band_min_m')}, ${whole('band_max_m')}, id, species_key, observed_at, row_number, offset_min`);
+  ${whole('band_min_m')}, ${whole('band_max_m')}, id, species_key, offset_min`);
 
-type RawPoint = [...PointRow, rowNumber: number, offsetMin: number];
+/** Its time is still in milliseconds. */
+type RawPoint = [...PointRow, offsetMin: number];
 
 function finishRow(row: RawPoint): PointRow {
-  row[0] += formatOffset(row[21]);
+  row[0] = formatIso({ at: Number(row[0]), offsetMin: row[19] });
   row[4] /= DEGREE;
   row[5] /= DEGREE;
   return row as unknown as PointRow;
@@ -60,14 +61,14 @@ export function loadSurveysInScope(db: Database, { projectId, surveyId }: Scope)
 
 /** Each batch takes its own turn at the database, so fixes are stored while a long export runs. */
 export async function* streamPoints(db: Database, surveyId: string): AsyncGenerator<PointRow[]> {
-  let after = sql``;
-  for (;;) {
-    const select = sql`select *, rowid as row_number from observations where survey_id = ${surveyId} ${after} order by observed_at, rowid limit ${BATCH_ROWS}`;
+  for (let afterMs = -Number.MAX_SAFE_INTEGER; ;) {
+    const later = sql`from observations indexed by observations_by_survey where survey_id = ${surveyId} and observed_at > ${afterMs}`;
+    // The index gives the order. With a limit in place of the batch's last time, SQLite would copy each row first.
+    const select = sql`select * ${later} and observed_at <= ifnull((select observed_at ${later} order by 1 limit 1 offset ${LAST_ROW}), 9e15)`;
     const rows = await db.read((q) => jsonRows<RawPoint>(q, POINT_COLUMNS, select));
+    afterMs = Number(rows.at(-1)?.[0]);
     yield rows.map(finishRow);
-    const last = rows[BATCH_ROWS - 1];
-    if (!last) return;
-    after = sql`and (observed_at, rowid) > (${last[19]}, ${last[20]})`;
+    if (rows.length < BATCH_ROWS) return;
   }
 }
 

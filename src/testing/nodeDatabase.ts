@@ -8,6 +8,8 @@ import { openDatabase, type Database } from '../store/database';
 /** `source` is a path, or the bytes of a database to hold in memory. */
 export function nodeConnection(source: string | Buffer = ':memory:'): SqlFile {
   const handle = new Sqlite(source);
+  // The app's connection keeps its statements prepared too.
+  const kept = new Map<string, Sqlite.Statement>();
   // The driver's errors come from outside Jest's sandbox, where they would not be an `Error`.
   const run = <T>(work: () => T): Promise<T> =>
     new Promise<T>((resolve) => resolve(work())).catch((error: Error) => {
@@ -17,7 +19,8 @@ export function nodeConnection(source: string | Buffer = ':memory:'): SqlFile {
     exec: (text) => run(() => void handle.exec(text)),
     query: (text, params) =>
       run(() => {
-        const statement = handle.prepare(text);
+        const statement = kept.get(text) ?? handle.prepare(text);
+        if (text.startsWith('select')) kept.set(text, statement);
         // This driver binds every number as REAL, unlike the app's engines.
         const bound = params.map((value) => (Number.isSafeInteger(value) ? BigInt(value as number) : value));
         if (statement.reader) return statement.raw().all(bound) as unknown[][];

@@ -31,8 +31,8 @@ export interface PackRequest extends Omit<ExportRequest, 'surveyId' | 'formats'>
   slowEngine: boolean;
 }
 
-/** The weight of records and tracks that such an engine deflates, as GIS files, in about three seconds. */
-const SLOW_DEFLATE_WEIGHT = 5000;
+/** The weight of records and tracks whose pack such an engine deflates in about three seconds. */
+const SLOW_DEFLATE_WEIGHT = 3000;
 const READ_BYTES = 1 << 20;
 /** The share of the progress that reading and analysing takes. */
 const ANALYSED = 0.15;
@@ -60,7 +60,9 @@ async function loadEdition(
     ? withPlainNames(stored, recorded, sensitivity)
     : [stored, recorded];
   const ledger = await buildLedger(evidence, project.analysisArea, partOf(request, ANALYSED / 2, ANALYSED));
-  const results = resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+  const summary = summarise(ledger, project.seasons, watchedSinceOf(project.birds));
+  await step(0);
+  const results = resultsOf(summary, project);
   await step(0);
   const checks = findChecks(ledger, project);
   await step(0);
@@ -112,8 +114,11 @@ export async function exportPack(
     }
   }
 
-  const storeGis = slowEngine && weightOf(surveys) > SLOW_DEFLATE_WEIGHT;
-  const zip = writeZip(packEntries(edition, { dialect, storeGis, geoPackage }), () => pacer.step(0));
+  const compress = !slowEngine || weightOf(surveys) <= SLOW_DEFLATE_WEIGHT;
+  const zip = writeZip(packEntries(edition, { dialect, geoPackage }), {
+    compress,
+    pause: () => pacer.step(0),
+  });
   return keepExports(db, files, { ...request, title: project.name }, [
     {
       format: 'zip',

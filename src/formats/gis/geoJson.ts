@@ -1,5 +1,8 @@
+import { Blocks } from '../blocks';
+import { toBytes, type Bytes } from '../chunks';
 import { degrees } from '../columns';
-import { rowWriter } from '../rowWriter';
+import type { Cell } from '../dataTable';
+import { rowWriters } from '../rowWriter';
 import type { Coordinates, Layer } from './layers';
 
 function nested(coordinates: Coordinates): string {
@@ -8,25 +11,32 @@ function nested(coordinates: Coordinates): string {
     : `[${degrees(coordinates.lon)},${degrees(coordinates.lat)}]`;
 }
 
+const textOf = (value: Cell): string => JSON.stringify(value === '' ? null : value);
+
 /** RFC 7946: one collection, with a feature to a line. The property `layer` tells the kinds apart. */
-export async function* writeGeoJson(layers: readonly Layer[]): AsyncGenerator<string> {
+export async function* writeGeoJson(layers: readonly Layer[]): AsyncGenerator<Bytes> {
+  const out = new Blocks();
   let separator = '\n';
-  yield '{"type":"FeatureCollection","features":[';
+  out.text('{"type":"FeatureCollection","features":[');
   for (const { name, type, columns, features } of layers) {
-    const keys = columns.map(([key]) => `,"${key}":`);
-    const properties = rowWriter(
-      columns.length,
-      (value, index) => keys[index] + JSON.stringify(value === '' ? null : value),
-    );
+    const start = toBytes(`{"type":"Feature","properties":{"layer":"${name}"`);
+    const properties = rowWriters(
+      out,
+      textOf,
+    )(columns.map(([key], index) => ({ index, before: `,"${key}":` })));
+    const geometry = toBytes(`},"geometry":{"type":"${type}","coordinates":`);
     for await (const batch of features()) {
-      if (batch.length === 0) continue;
-      const lines = batch.map(({ cells, coordinates }) => {
-        const geometry = coordinates && `{"type":"${type}","coordinates":${nested(coordinates)}}`;
-        return `{"type":"Feature","geometry":${geometry},"properties":{"layer":"${name}"${properties(cells)}}}`;
-      });
-      yield separator + lines.join(',\n');
-      separator = ',\n';
+      for (const { cells, coordinates } of batch) {
+        out.text(separator);
+        out.bytes(start);
+        properties(cells);
+        if (coordinates) out.bytes(geometry);
+        out.text(coordinates ? `${nested(coordinates)}}}` : '},"geometry":null}');
+        separator = ',\n';
+      }
+      yield* out.takeFilled();
     }
   }
-  yield '\n]}\n';
+  out.text('\n]}\n');
+  yield* out.takeAll();
 }

@@ -60,16 +60,11 @@ const FIGURE_STEM = 80;
 
 interface Options {
   dialect: CsvDialect;
-  /** Whether the GIS files, which are most of the pack, go in uncompressed. */
-  storeGis: boolean;
   geoPackage: (layers: Layer[]) => Chunks;
 }
 
 /** Each entry must be read before the next is asked for: the figures are found as the report is written. */
-export async function* packEntries(
-  edition: Edition,
-  { dialect, storeGis, geoPackage }: Options,
-): AsyncGenerator<ZipEntry> {
+export function* packEntries(edition: Edition, { dialect, geoPackage }: Options): Generator<ZipEntry> {
   // A file keeps its warning when it is taken out of the pack.
   const stamps = stampsOf(edition);
   const prefix = stamps.map((stamp) => `${stamp}_`).join('');
@@ -96,6 +91,6 @@ export async function* packEntries(
   }
   for (const table of [...tables, dictionary([...tables, ...layers], `${prefix}data_dictionary.csv`)])
     yield { path: table.path, chunks: writeCsvTable(table, dialect) };
-  yield { path: `${gisPath}.kml`, chunks: writeKml(edition.data, stamped(edition, name)), stored: storeGis };
-  yield { path: `${gisPath}.gpkg`, chunks: geoPackage(layers), stored: storeGis };
+  yield { path: `${gisPath}.kml`, chunks: writeKml(edition.data, stamped(edition, name)) };
+  yield { path: `${gisPath}.gpkg`, chunks: geoPackage(layers) };
 }
