@@ -7,7 +7,7 @@ import { useDatabase } from './DataProvider';
 const onSuccess = (): void => showBanner(null);
 const onError = (error: Error): void => showBanner(`Not saved. ${error.message}`);
 
-/** For a write at each keystroke: it has the same banner as an action, but renders nothing. */
+/** For the record form, where each render counts: it has the same banner as an action, but renders nothing. */
 export function inBackground(write: Promise<unknown>): void {
   write.then(onSuccess, onError);
 }

@@ -12,7 +12,7 @@ import {
   type MapRef,
   type PressEvent,
 } from '@maplibre/maplibre-react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { toLonLat } from '../domain/geo';
@@ -43,6 +43,10 @@ export function MapCanvas({
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const [ready, setReady] = useState(false);
+  const drawnLayers = useMemo(
+    () => layers.map((layer) => <Layer key={layer.id} {...(layer as LayerProps)} />),
+    [layers],
+  );
 
   // Not by props, which would ignore a return to the same place after the user has panned away.
   useEffect(() => {
@@ -87,9 +91,7 @@ export function MapCanvas({
       {SOURCE_IDS.map((id) => (
         <GeoJSONSource key={id} id={id} buffer={TILE_BUFFER_PX} data={data[id] ?? NOTHING} />
       ))}
-      {layers.map((layer) => (
-        <Layer key={layer.id} {...(layer as LayerProps)} />
-      ))}
+      {drawnLayers}
       {labels.map((label) => (
         <Marker
           key={label.id}

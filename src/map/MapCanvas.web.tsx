@@ -10,7 +10,7 @@ import {
   type LayerSpecification,
   type StyleSpecification,
 } from 'maplibre-gl';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 
 import { toLonLat } from '../domain/geo';
@@ -140,7 +140,12 @@ export function MapCanvas({
   );
 }
 
-function Pinned({ map, lat, lon, name }: CanvasProps['labels'][number] & { map: Map }): ReactElement {
+const Pinned = memo(function Pinned({
+  map,
+  lat,
+  lon,
+  name,
+}: CanvasProps['labels'][number] & { map: Map }): ReactElement {
   const [element] = useState(() => document.createElement('div'));
   useEffect(() => {
     const marker = new Marker({ element, anchor: 'top', offset: [0, LABEL_DROP_PX] })
@@ -150,4 +155,4 @@ function Pinned({ map, lat, lon, name }: CanvasProps['labels'][number] & { map: 
     return () => void marker.remove();
   }, [map, element, lat, lon]);
   return createPortal(<MapLabel name={name} />, element);
-}
+});

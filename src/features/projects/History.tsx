@@ -24,13 +24,21 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
-export function History({ project, header }: { project: Project; header: ReactElement }): ReactElement {
+export function History({
+  project,
+  header,
+}: {
+  project: Project;
+  header: ReactElement;
+}): ReactElement | null {
   const vantagePoints = useVantagePoints(project.id);
   const history = usePagedQuery(
     ['history', project.id, project.updatedAt],
     [projects, surveys, flightsTable, observations, tracks],
     (db, page) => loadHistory(db, project, page),
   );
+  // The header has reads of its own, which would otherwise go first.
+  if (!history.data) return null;
 
   return (
     <LongList
@@ -44,12 +52,10 @@ export function History({ project, header }: { project: Project; header: ReactEl
       contentContainerStyle={layout.list}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        history.data && (
-          <EmptyState
-            title={vantagePoints?.length ? 'No surveys yet' : 'No transects yet'}
-            message="Start one when you are on site. There is no form to fill in first."
-          />
-        )
+        <EmptyState
+          title={vantagePoints?.length ? 'No surveys yet' : 'No transects yet'}
+          message="Start one when you are on site. There is no form to fill in first."
+        />
       }
     />
   );

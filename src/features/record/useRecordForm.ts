@@ -2,7 +2,7 @@ import { useForm, useStore } from '@tanstack/react-form';
 import { useRef, useState } from 'react';
 
 import { useDatabase } from '../../data/DataProvider';
-import { inBackground, useAction } from '../../data/useAction';
+import { inBackground } from '../../data/useAction';
 import type { Draft, RecordValues } from '../../domain/draft';
 import { titleOf } from '../../domain/observation';
 import { recordErrors, toObservation, type RecordErrors } from '../../domain/recordForm';
@@ -41,19 +41,20 @@ export function useRecordForm(
 ): RecordForm {
   const database = useDatabase();
   const [keep] = useState(() => draftSaver(database));
-  const ending = useAction((db, write: Write) => write(db));
   const closing = useRef(false);
 
   function closeAfter(write: Write, then?: () => void): void {
     if (closing.current) return;
     closing.current = true;
-    ending.mutate(write, {
-      onError: () => (closing.current = false),
-      onSuccess: () => {
+    const written = write(database);
+    inBackground(written);
+    written.then(
+      () => {
         recorder.close();
         then?.();
       },
-    });
+      () => (closing.current = false),
+    );
   }
 
   const form = useForm({

@@ -38,14 +38,15 @@ function Transect({ survey, project, open, draft }: SurveyProps): ReactElement {
   const wide = useWide();
   const bottom = useSafeAreaInsets().bottom + space.md;
   const { keepAwake } = useSettings();
-  const recorder = useRecorder(survey.id, draft);
-  const { pause, carryOn, finish } = useLifecycle(survey);
+  // Queries are read again in this order, and a saved bird should be drawn first.
   const points = useStoreQuery(
     ['points', survey.id, project.updatedAt],
     [observations],
     (db) => loadMapPoints(db, project, survey.id),
     { gcTime: 0 },
   ).data;
+  const recorder = useRecorder(survey.id, draft);
+  const { pause, carryOn, finish } = useLifecycle(survey);
   const [sheet, setSheet] = useState(SHEETS.find((name) => name === open) ?? null);
   const [selectedId, setSelectedId] = useState(sheet ? null : (open ?? null));
 
