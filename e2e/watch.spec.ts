@@ -14,6 +14,8 @@ async function withVantagePoint(app, page) {
 }
 
 async function startWatch(app, page) {
+  // Shorter ones only answer a touch.
+  await page.addInitScript(() => (navigator.vibrate = (ms) => (window.buzzed ||= ms >= 300)));
   await withVantagePoint(app, page);
   await app.press('Start watch');
   await expect(app.button('Start flight')).toBeVisible();
@@ -117,7 +119,6 @@ test('a three-band flight takes five taps, on buttons that stay large with six b
   app,
   page,
 }) => {
-  await page.addInitScript(() => (navigator.vibrate = (ms) => (window.buzzed ||= ms >= 300)));
   await startWatch(app, page);
   const taps = [
     app.button('Start flight'),
@@ -136,6 +137,19 @@ test('a three-band flight takes five taps, on buttons that stay large with six b
   expect(await page.evaluate(() => window.buzzed)).toBe(true);
   await app.press('1 flight');
   await expect(app.text('06:01 · 0–20 m: 20 s, 40–100 m: 10 s, 210+ m: 10 s')).toBeVisible();
+});
+
+test('a planned end that comes in mid-flight is buzzed once the flight is over', async ({ app, page }) => {
+  await startWatch(app, page);
+  await page.clock.setFixedTime(at('08:59:55'));
+  await app.press('Start flight');
+  await expect(app.radio('Flight 1 · 0:00')).toBeVisible();
+  await page.clock.setFixedTime(at('09:00:05'));
+  await expect(app.radio('Flight 1 · 0:10')).toBeVisible();
+  expect(await page.evaluate(() => window.buzzed)).toBe(false);
+  await app.press('Lost or landed');
+  await expect(app.text('The planned time is up')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => window.buzzed)).toBe(true);
 });
 
 test('slips are undone, dead time is not counted unasked, and a half-filled form survives a kill', async ({

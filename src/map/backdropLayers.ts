@@ -35,7 +35,11 @@ function vectorLayers(name: string, dark: boolean): MapLayer[] {
 }
 
 export function backdropLayers(backdrop: Backdrop, dark: boolean): MapLayer[] {
-  const paint = { 'raster-brightness-max': dark ? 0.45 : 1, 'raster-saturation': -0.3 };
+  const paint = {
+    'raster-brightness-max': dark ? 0.45 : 1,
+    'raster-saturation': -0.3,
+    'raster-fade-duration': 0,
+  };
   return (
     backdrop.vectorLayers?.flatMap((name) => vectorLayers(name, dark)) ?? [
       { id: 'tiles', source: 'tiles', type: 'raster', paint },

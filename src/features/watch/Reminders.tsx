@@ -18,25 +18,34 @@ import { radius, space, themedStyles } from '../../ui/theme';
 interface Props {
   survey: Survey;
   last: Weather | undefined;
+  /** Whatever falls due meanwhile waits until it is over. */
+  inFlight: boolean;
   onRecord: () => void;
 }
 
 /** Buzzes as something falls due, since the user is looking at the sky. */
-function useBuzzOnDue(due: boolean): void {
+function useBuzzOnDue(due: boolean, waits: boolean): void {
   const wasDue = useRef(due);
   useEffect(() => {
+    if (waits) return;
     if (due && !wasDue.current) buzz();
     wasDue.current = due;
-  }, [due]);
+  }, [due, waits]);
 }
 
 /** Weather and the planned end. Shown only between flights, and never as a dialog. */
-export function Reminders({ survey: { periods, plannedMin }, last, onRecord }: Props): ReactElement {
+export function Reminders({
+  survey: { periods, plannedMin },
+  last,
+  inFlight,
+  onRecord,
+}: Props): ReactElement | null {
   const nowMs = useNow();
   const weatherDue = isWeatherDue(last, nowMs);
   const timeIsUp = plannedMin !== null && effortMs(periods, nowMs) >= plannedMin * MINUTE_MS;
-  useBuzzOnDue(weatherDue);
-  useBuzzOnDue(timeIsUp);
+  useBuzzOnDue(weatherDue, inFlight);
+  useBuzzOnDue(timeIsUp, inFlight);
+  if (inFlight) return null;
   return (
     <>
       {timeIsUp && <Notice kind="info" message="The planned time is up. Effort counts until you finish." />}
@@ -45,7 +54,7 @@ export function Reminders({ survey: { periods, plannedMin }, last, onRecord }: P
   );
 }
 
-function WeatherPrompt({ last, onRecord }: Omit<Props, 'survey'>): ReactElement {
+function WeatherPrompt({ last, onRecord }: Pick<Props, 'last' | 'onRecord'>): ReactElement {
   const styles = useStyles();
   const { mutate, isPending } = useAction(saveWeather);
   return (

@@ -21,7 +21,8 @@ export function TimingFields({
 }): ReactElement {
   const { values, errors, change } = form;
   const unplaced = flight.bandTimes.find(({ band }) => !band);
-  const [typedS, storedS] = [durationS({ bandTimes: typedBandTimes(values) }), durationS(flight)];
+  const storedS = durationS(flight);
+  const typedS = durationS({ bandTimes: typedBandTimes(values) }) || (unplaced?.seconds ?? 0);
   return (
     <>
       <NumberField label="Started at" placeholder="hhmm" containerStyle={null} {...form.field('start')} />

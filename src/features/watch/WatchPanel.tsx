@@ -48,8 +48,13 @@ export function WatchPanel({
       {current && (
         <LiveFlights timer={timer} current={current} flights={flights} project={project} onOpen={onOpen} />
       )}
-      {!current && state === 'active' && (
-        <Reminders survey={survey} last={weather.at(-1)} onRecord={() => onOpen('weather')} />
+      {state === 'active' && (
+        <Reminders
+          survey={survey}
+          last={weather.at(-1)}
+          inFlight={!!current}
+          onRecord={() => onOpen('weather')}
+        />
       )}
       {!current && (
         <UnfinishedStrip
