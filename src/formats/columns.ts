@@ -65,10 +65,21 @@ export const POINT = {
 
 export const POINT_CELLS = 15;
 
-/** Never in exponent form, which a spreadsheet or GIS may misread. */
-export function plainNumber(value: number): string {
-  return value < 1e-6 && value > -1e-6 && value !== 0 ? value.toFixed(15).replace(/\.?0+$/, '') : `${value}`;
+const THOUSANDTHS = Array.from({ length: 1000 }, (_, value) => String(value).padStart(3, '0'));
+const LAST_THOUSANDTHS = THOUSANDTHS.map((digits) => digits.replace(/0+$/, ''));
+
+/** Seven decimals of a degree are a centimetre. The digits are looked up, which beats the engine's own search for them. */
+export function degrees(value: number): string {
+  const units = Math.abs(Math.round(value * 1e7));
+  const thousands = Math.floor(units / 1000);
+  const last = units - thousands * 1000;
+  if (last === 0) return `${Math.round(value * 1e7) / 1e7}`;
+  const tenths = Math.floor(thousands / 1000);
+  return `${value < 0 ? '-' : ''}${Math.floor(tenths / 10)}.${tenths % 10}${THOUSANDTHS[thousands % 1000]}${LAST_THOUSANDTHS[last]}`;
 }
 
-/** Seven decimals of a degree are a centimetre. */
-export const degrees = (value: number): string => plainNumber(Math.round(value * 1e7) / 1e7);
+/** Never in exponent form, which a spreadsheet or GIS may misread. */
+export function plainNumber(value: number): string {
+  if (Math.abs(value) <= 180 && Math.round(value * 1e7) / 1e7 === value) return degrees(value);
+  return Math.abs(value) < 1e-6 ? value.toFixed(15).replace(/\.?0+$/, '') : `${value}`;
+}

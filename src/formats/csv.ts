@@ -52,7 +52,7 @@ export async function* writeCsvTable(
     batch.forEach(write);
     yield* out.takeFilled();
   }
-  yield* out.takeAll();
+  yield out.takeAll();
 }
 
 /** The table of points, with its fixed columns. */
@@ -73,5 +73,5 @@ export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGene
       yield* out.takeFilled();
     }
   }
-  yield* out.takeAll();
+  yield out.takeAll();
 }

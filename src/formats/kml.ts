@@ -51,17 +51,11 @@ function leadOf(schemaId: string, shared: readonly Heading[] = [], cells: Cell[]
 
 const END = '</Placemark>\n';
 
-/** Writes a placemark as far as its geometry. */
-function placemarkWriter(out: Blocks, columns: readonly Heading[]) {
-  const title = rowWriters(
-    out,
-    (name) => textOf(name) ?? '',
-  )([{ index: 0, before: '<Placemark><name>', after: '</name>' }]);
-  const style = rowWriters(
-    out,
-    textOf,
-  )([{ index: 1, before: ']]></description><styleUrl>#', after: '</styleUrl>' }]);
-  const writerOf = rowWriters(out, textOf);
+/** Writes a placemark as far as its geometry. Its name must not be blank. */
+function placemarkWriter(out: Blocks, columns: readonly Heading[], writerOf = rowWriters(out, textOf)) {
+  const lookWriter = rowWriters(out, textOf);
+  const title = lookWriter([{ index: 0, before: '<Placemark><name>', after: '</name>' }]);
+  const style = lookWriter([{ index: 1, before: ']]></description><styleUrl>#', after: '</styleUrl>' }]);
   const [description, attributes] = [writerOf(descriptionOf(columns)), writerOf(attributesOf(columns))];
   const close = toBytes('</SchemaData></ExtendedData>');
   return (name: string, zone: Zone | null, lead: [Bytes, Bytes], cells: readonly Cell[]): void => {
@@ -80,11 +74,9 @@ const lineString = (line: readonly Position[]): string =>
   `<LineString><tessellate>1</tessellate><coordinates>${line.map(({ lon, lat }) => `${degrees(lon)},${degrees(lat)}`).join(' ')}</coordinates></LineString>`;
 
 async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Bytes> {
-  const placemark = placemarkWriter(out, COLUMNS.slice(-POINT_CELLS));
-  const place = rowWriters(
-    out,
-    textOf,
-  )([
+  const writerOf = rowWriters(out, textOf);
+  const placemark = placemarkWriter(out, COLUMNS.slice(-POINT_CELLS), writerOf);
+  const place = writerOf([
     { index: POINT.lon, before: '<Point><coordinates>' },
     { index: POINT.lat, before: ',', after: `</coordinates></Point>${END}` },
   ]);
@@ -144,5 +136,5 @@ export async function* writeKml(data: FieldData, title = data.project.name): Asy
   yield* surveyFolders(out, data);
   if (hasFlights) yield* flightFolder(out, data, columns);
   out.text('</Document></kml>\n');
-  yield* out.takeAll();
+  yield out.takeAll();
 }

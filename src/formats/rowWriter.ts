@@ -27,12 +27,15 @@ const UNNUMBERED = -1;
 class Values {
   value: Cell | undefined = undefined;
   number = UNNUMBERED;
+  /** Of a value with no number, once a writer has asked for it. */
+  text: string | null = null;
   private numbers: Map<Cell, number> | null = new Map();
   private repeats = 0;
 
   moveTo(value: Cell): void {
     const { numbers } = this;
     this.value = value;
+    this.text = null;
     if (!numbers) return;
     this.number = numbers.get(value) ?? UNNUMBERED;
     if (this.number !== UNNUMBERED) this.repeats++;
@@ -63,7 +66,7 @@ export function rowWriters(out: Blocks, textOf: TextOf): (fields: readonly Field
           out.bytes((part.known[column.number] ??= toBytes(framed(part.field, textOf(value)))));
           continue;
         }
-        const text = textOf(value);
+        const text = (column.text ??= textOf(value));
         if (text === null) continue;
         out.bytes(part.start);
         out.text(text);

@@ -43,21 +43,20 @@ export function ExportFiles({
       {records.map((record) => {
         const made = { at: record.createdAt, offsetMin: record.offsetMin };
         return (
-          <View key={record.id} style={layout.centredRow}>
-            <View style={layout.fill}>
-              <Text variant="label">{nameOf(record)}</Text>
-              <Text
-                variant="caption"
-                tone="muted"
-              >{`${formatDay(made)} ${formatClock(made)} · ${formatBytes(record.sizeBytes)}`}</Text>
+          <View key={record.id}>
+            <Text variant="label">{nameOf(record)}</Text>
+            <View style={layout.centredRow}>
+              <Text variant="small" tone="muted" style={layout.fill}>
+                {`${formatDay(made)} ${formatClock(made)} · ${formatBytes(record.sizeBytes)}`}
+              </Text>
+              <Button
+                kind="plain"
+                label={sharing.verb}
+                accessibilityHint={nameOf(record)}
+                onPress={() => sharing.share(record.filePath).catch(report)}
+              />
+              <IconButton icon="trash" tone="muted" label="Delete file" onPress={() => askToDelete(record)} />
             </View>
-            <Button
-              kind="plain"
-              label={sharing.verb}
-              accessibilityHint={nameOf(record)}
-              onPress={() => sharing.share(record.filePath).catch(report)}
-            />
-            <IconButton icon="trash" tone="muted" label="Delete file" onPress={() => askToDelete(record)} />
           </View>
         );
       })}

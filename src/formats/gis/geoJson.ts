@@ -1,6 +1,6 @@
 import { Blocks } from '../blocks';
 import { toBytes, type Bytes } from '../chunks';
-import { degrees } from '../columns';
+import { degrees, plainNumber } from '../columns';
 import type { Cell } from '../dataTable';
 import { rowWriters } from '../rowWriter';
 import type { Coordinates, Layer } from './layers';
@@ -11,7 +11,8 @@ function nested(coordinates: Coordinates): string {
     : `[${degrees(coordinates.lon)},${degrees(coordinates.lat)}]`;
 }
 
-const textOf = (value: Cell): string => JSON.stringify(value === '' ? null : value);
+const textOf = (value: Cell): string =>
+  typeof value === 'number' ? plainNumber(value) : JSON.stringify(value || null);
 
 /** RFC 7946: one collection, with a feature to a line. The property `layer` tells the kinds apart. */
 export async function* writeGeoJson(layers: readonly Layer[]): AsyncGenerator<Bytes> {
@@ -38,5 +39,5 @@ export async function* writeGeoJson(layers: readonly Layer[]): AsyncGenerator<By
     }
   }
   out.text('\n]}\n');
-  yield* out.takeAll();
+  yield out.takeAll();
 }

@@ -68,11 +68,10 @@ export function pointLayer(data: FieldData): Layer {
         const shared: Cell[] = sharedCells(data, survey);
         for await (const rows of data.points(survey))
           yield rows.map((row) => ({
-            cells: shared.concat(
-              row.slice(0, POINT.id + 1),
+            cells: shared.concat(row.slice(0, POINT.id + 1), [
               survey.id,
               counted ? Number(counted.ids.has(row[POINT.id])) : null,
-            ),
+            ]),
             coordinates: { lat: row[POINT.lat], lon: row[POINT.lon] },
           }));
       }

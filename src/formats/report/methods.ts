@@ -27,9 +27,7 @@ function vantagePointTable({ results }: Context): Table {
         km2.toFixed(2),
       ],
     })),
-    note: area
-      ? `Only the ground in the analysis area is counted: that ${describeArea(results)}.`
-      : undefined,
+    note: area ? `Only the ground in the analysis area is counted: ${describeArea(results)}.` : undefined,
   };
 }
 

@@ -78,7 +78,7 @@ export function* speciesRecorded(context: Context): Generator<Markup> {
     missing.length > 0 && `Watched for, and never recorded: ${listed(missing)}.`,
   );
   if (activity.length > 0) yield markup`<div class="checklist">${table(speciesList(activity))}</div>`;
-  for (const each of speciesTables(activity)) yield table(each);
+  yield markup`<div class="pair small">${speciesTables(activity).map(table)}</div>`;
 
   const { points, flights } = mappable(context);
   const overviews: [string, Records][] = [
