@@ -1,4 +1,3 @@
-import type { Figure } from '../../analysis/present/figure';
 import { formatDay } from '../../domain/time';
 import type { Chunks } from '../chunks';
 import { writeCsvTable, type CsvDialect } from '../csv';
@@ -8,7 +7,7 @@ import { layersOf, type Layer } from '../gis/layers';
 import { writeKml } from '../kml';
 import { writeReport } from '../report';
 import { noticesOf } from '../report/notices';
-import { svgFile } from '../report/svg';
+import { svgFile, type Plate } from '../report/svg';
 import type { ZipEntry } from '../zip';
 import { stamped, stampsOf, type Edition } from './edition';
 import { fieldTables } from './fieldTables';
@@ -80,7 +79,7 @@ export function* packEntries(edition: Edition, { dialect, geoPackage }: Options)
   );
 
   yield { path: `${prefix}README.txt`, chunks: [readMe(edition, prefix)] };
-  const figures: Figure[] = [];
+  const figures: Plate[] = [];
   yield { path: `${prefix}report.html`, chunks: writeReport(edition, figures) };
   for (const [index, figure] of figures.entries()) {
     const number = String(index + 1).padStart(String(figures.length).length, '0');

@@ -1,5 +1,4 @@
 import { transectsIn, watchesIn } from '../../analysis/effort';
-import type { Figure } from '../../analysis/present/figure';
 import { formatDay } from '../../domain/time';
 import { estimatesIn, stamped, stampsOf, type Edition } from '../pack/edition';
 import { openChecks } from './checks';
@@ -13,10 +12,10 @@ import { noticesOf } from './notices';
 import { accountedIn, routedIn, routeTables, speciesAccounts, speciesRecorded } from './species';
 import { styleSheet } from './style';
 import { datesOf, keyFigures, summary } from './summary';
-import { svgOf } from './svg';
+import { svgOf, type Plate } from './svg';
 import { weather } from './weather';
 
-function contextOf(edition: Edition, figures: Figure[]): Context {
+function contextOf(edition: Edition, figures: Plate[]): Context {
   let tableCount = 0;
   return {
     ...edition,
@@ -25,7 +24,7 @@ function contextOf(edition: Edition, figures: Figure[]): Context {
     maps: atlasesOf(edition),
     table: (table) => (table.rows.length > 0 ? tableMarkup(table, `Table ${++tableCount}`) : markup``),
     figure: (figure, note) =>
-      markup`<figure>${svgOf(figure)}<figcaption><b>Figure ${figures.push(figure)}</b> ${figure.title}${note && markup`. <span>${note}</span>`}</figcaption></figure>\n`,
+      markup`<figure>${svgOf(figure)}<figcaption><b>Figure ${figures.push({ ...figure, note })}</b> ${figure.title}${note && markup`. <span>${note}</span>`}</figcaption></figure>\n`,
   };
 }
 
@@ -58,6 +57,8 @@ function sectionsOf(context: Context): (Section & { label: string })[] {
   ];
 }
 
+const SHORT_TITLE = 30;
+
 function cover(context: Context, sections: ReturnType<typeof sectionsOf>): Markup {
   const { project, stints } = context.results;
   const observers = [...new Set(stints.map(({ survey }) => survey.observer))].filter(Boolean).sort();
@@ -66,7 +67,7 @@ function cover(context: Context, sections: ReturnType<typeof sectionsOf>): Marku
     ['Observers', listed(observers)],
     ['Report made', formatDay(context.made)],
   ];
-  return markup`<header><p class="kind">Bird survey report</p><h1>${project.name}</h1>
+  return markup`<header><p class="kind">Bird survey report</p><h1${project.name.length > SHORT_TITLE && markup` class="lengthy"`}>${project.name}</h1>
 ${project.site && markup`<p class="site">${project.site}</p>`}
 <dl class="facts">${facts.map(([name, value]) => value && markup`<dt>${name}</dt><dd>${value}</dd>`)}</dl>
 ${stints.length > 0 && keyFigures(context)}
@@ -75,7 +76,7 @@ ${noticesOf(context).map(({ title, text, urgent }) => markup`<p class="notice${u
 }
 
 /** One page that needs nothing else, and prints on A4. Each figure is added to `figures` as it is numbered. */
-export function* writeReport(edition: Edition, figures: Figure[]): Generator<string> {
+export function* writeReport(edition: Edition, figures: Plate[]): Generator<string> {
   const context = contextOf(edition, figures);
   const [sections, { name }] = [sectionsOf(context), edition.results.project];
   yield markup`<!doctype html>

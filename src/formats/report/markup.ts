@@ -28,8 +28,15 @@ export const sideBySide = (left: Content, right: Content): Markup =>
 /** A table this short is never split between pages. */
 const SHORT_ROWS = 14;
 
-/** As many as fit across a page, after the words. */
-const MAX_FIGURE_COLUMNS = 8;
+/** How many columns of figures fit across a page. A heading breaks between its words, and a figure nowhere. */
+function columnsThatFit({ columns, wordColumns = 1, rows }: Table): number {
+  const letters = [
+    ...columns.slice(wordColumns).flatMap((heading) => heading.split(' ')),
+    ...rows.flatMap(({ cells }) => cells.slice(wordColumns)),
+  ].reduce((most, { length }) => Math.max(most, length), 0);
+  return Math.max(3, Math.min(8, Math.floor(84 / (letters + 2))));
+}
+
 /** Such a word may be broken, or it would push the table off the page. */
 const LONG_WORD = /\S{20}/;
 
@@ -42,8 +49,8 @@ function classOf(cell: string, isFigure: boolean): string {
 export function tableMarkup(table: Table, label?: string): Markup {
   const { title, columns, wordColumns = 1, rows, note } = table;
   const figureCount = columns.length - wordColumns;
-  if (figureCount <= MAX_FIGURE_COLUMNS) return partMarkup(table, label);
-  const length = Math.ceil(figureCount / MAX_FIGURE_COLUMNS);
+  const length = Math.ceil(figureCount / columnsThatFit(table));
+  if (length <= 1) return partMarkup(table, label);
   const width = Math.ceil(figureCount / length);
   return markup`${Array.from({ length }, (_, part) => {
     const cut = (cells: string[]): string[] =>

@@ -24,6 +24,7 @@ html { color-scheme: light; print-color-adjust: exact; -webkit-print-color-adjus
 body { margin: 0 auto; font: 13px/1.5 ${SANS}; color: ${ink}; background: #fff; overflow-wrap: break-word }
 h1, h2, h3, .key dd, .headline strong { font-family: Charter, Georgia, 'Liberation Serif', serif; line-height: 1.15 }
 h1 { margin: 10px 0 6px; font-size: 50px; letter-spacing: -.01em }
+h1.lengthy { font-size: 30px }
 h2 { margin: 34px 0 14px; padding-bottom: 7px; border-bottom: 2px solid ${action}; font-size: 25px }
 h2 span, nav span { display: inline-block; min-width: 1.3em; color: ${action} }
 h3 { margin: 22px 0 8px; font-size: 18px }

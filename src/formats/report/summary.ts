@@ -10,7 +10,7 @@ import { estimatesIn } from '../pack/edition';
 import { listed, type Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
 
-const MOST_RECORDED = 3;
+const MOST_NAMED = 3;
 
 /** `3 Apr 2027 to 28 Mar 2028`. Empty if no survey counts. */
 export function datesOf({ results: { stints } }: Context): string {
@@ -60,9 +60,9 @@ function targetSentence({ results }: Context): string {
   const short = watchedSeasons(results).flatMap(({ name, hours }) => {
     const points = views.filter((_, index) => (hours[index] ?? 0) < targetHours);
     const where =
-      points.length < views.length || views.length === 1
-        ? listed(points.map(({ point }) => point.name))
-        : 'every vantage point';
+      points.length > MOST_NAMED
+        ? `${points.length} of the ${views.length}`
+        : listed(points.map(({ point }) => point.name));
     return points.length > 0 ? `at ${where} in ${name}` : [];
   });
   return `The target of ${targetHours} h a season at each vantage point was ${short.length > 0 ? `not reached ${short.join('; ')}` : 'met'}.`;
@@ -86,7 +86,7 @@ export function* summary(context: Context): Generator<Markup> {
   const { results, checks, maps, table, figure } = context;
   const { activity, stints } = results;
   const most = activity
-    .slice(0, MOST_RECORDED)
+    .slice(0, MOST_NAMED)
     .map(({ species, records }) => `${speciesName(species)} (${groupDigits(records)})`);
   const records = countOf(
     sumOf(activity, (each) => each.records),
@@ -94,7 +94,7 @@ export function* summary(context: Context): Generator<Markup> {
   );
   const found =
     activity.length > 0
-      ? `They gave ${records} of ${countOf(activity.length, 'species', 'species')}${activity.length > MOST_RECORDED ? ', most often' : ':'} ${listed(most)}.`
+      ? `They gave ${records} of ${countOf(activity.length, 'species', 'species')}${activity.length > MOST_NAMED ? ', most often' : ':'} ${listed(most)}.`
       : 'No birds were recorded.';
   yield paragraphs([effortSentence(context), stints.length > 0 && ` ${found}`]);
 

@@ -14,16 +14,33 @@ function element({ tag, attributes, text }: Mark): string {
   return `<${tag}${pairs.join('')}${text ? `>${escape(text)}</${tag}>` : '/>'}`;
 }
 
-export function svgOf({ title, description, width, height, marks }: Figure): Markup {
-  return markup`<svg xmlns="http://www.w3.org/2000/svg" role="img" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" font-family="${SANS}"><title>${title}</title><desc>${description}</desc>${{ markup: marks.map(element).join('') }}</svg>`;
+const elements = (marks: readonly Mark[]): Markup => ({ markup: marks.map(element).join('') });
+
+export function svgOf({ title, description, width, height, marks }: Figure, inset?: Markup): Markup {
+  return markup`<svg xmlns="http://www.w3.org/2000/svg" role="img" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}" font-family="${SANS}"><title>${title}</title><desc>${description}</desc>${elements(marks)}${inset}</svg>`;
 }
 
-/** A figure that stands alone: on white, with the report's stamps beneath it. */
-export function svgFile(figure: Figure, stamps: readonly string[]): string {
-  const text = stamps.join(' · ');
-  const lacksStamp = text !== '' && !figure.marks.some((mark) => mark.text === text);
-  const height = figure.height + (lacksStamp ? 20 : 0);
-  const stamp = lacksStamp ? [words(text, figure.width / 2, height - 5, STAMP_COLOUR)] : [];
-  const marks = [box(0, 0, figure.width, height, '#fff'), ...figure.marks, ...stamp];
-  return `<?xml version="1.0" encoding="UTF-8"?>\n${svgOf({ ...figure, height, marks }).markup}\n`;
+/** A figure with the note of its caption. */
+export type Plate = Figure & { note?: string };
+
+const [MARGIN_PX, LINE_PX, LETTER_PX] = [10, 16, 6.5];
+
+/** A figure that stands alone: on white, with its caption and the report's stamps beneath it. */
+export function svgFile(plate: Plate, stamps: readonly string[]): string {
+  const stamp = stamps.join(' · ');
+  const wrap = new RegExp(`\\S.{0,${Math.floor(plate.width / LETTER_PX)}}(?=\\s|$)|\\S+`, 'g');
+  const lines = [
+    [plate.title, PRINT.ink],
+    [plate.note ?? '', PRINT.muted],
+    [plate.marks.some(({ text }) => text === stamp) ? '' : stamp, STAMP_COLOUR],
+  ].flatMap(([text = '', fill = '']) => (text.match(wrap) ?? []).map((line) => ({ line, fill })));
+  const foot = MARGIN_PX + plate.height + 4;
+  const [width, height] = [plate.width + 2 * MARGIN_PX, foot + lines.length * LINE_PX + MARGIN_PX];
+  const caption = lines.map(({ line, fill }, index) =>
+    words(line, MARGIN_PX, foot + (index + 1) * LINE_PX, fill, 'start'),
+  );
+  // An element of its own cuts off whatever runs past a map's edge.
+  const drawing = markup`<svg x="${MARGIN_PX}" y="${MARGIN_PX}" width="${plate.width}" height="${plate.height}">${elements(plate.marks)}</svg>`;
+  const marks = [box(0, 0, width, height, '#fff'), ...caption];
+  return `<?xml version="1.0" encoding="UTF-8"?>\n${svgOf({ ...plate, width, height, marks }, drawing).markup}\n`;
 }
