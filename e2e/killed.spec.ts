@@ -20,6 +20,8 @@ test('a browser that is killed ten times loses no record or fix that it called s
   for (let life = 0; life <= KILLS; life++) {
     const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
       ...launchOptions,
+      // Starting the map without a GPU would take most of each short life.
+      args: [...launchOptions.args, '--disable-3d-apis', '--disable-gpu'],
       baseURL,
       viewport,
       serviceWorkers: 'block',
