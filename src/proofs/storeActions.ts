@@ -6,7 +6,7 @@ import { draftToEdit } from '../domain/recordForm';
 import { nextWeather } from '../domain/weather';
 import { addBasemap, deleteBasemapRecord, showBasemap } from '../store/basemaps';
 import { acceptChecks } from '../store/checks';
-import { discardDraft, saveDraft } from '../store/drafts';
+import { discardDraft, draftSaver, saveDraft } from '../store/drafts';
 import { addExample, type WholeSurvey } from '../store/example';
 import { addExports, deleteExportRecord } from '../store/exports';
 import { deleteFlight, keepFlightDraft, markAlive, saveFlight, timeFlight } from '../store/flights';
@@ -227,6 +227,7 @@ export const ACTIONS: Record<string, (device: TestDevice & InHand) => Promise<un
   deleteSurvey: ({ db }) => deleteSurvey(db, 'watch'),
   addFixes: ({ db }) => addFixes(db, [aFix(0), aFix(10, 30)]),
   saveDraft: ({ db }) => saveDraft(db, draftToEdit(anObservation())),
+  draftSaver: ({ db }) => draftSaver(db)(draftToEdit(anObservation())),
   discardDraft: ({ db }) => discardDraft(db, 'parked'),
   addObservation: ({ db }) => addObservation(db, anObservation({ id: 'parked' })),
   correctObservation: ({ db }) => correctObservation(db, anObservation({ count: 9 })),

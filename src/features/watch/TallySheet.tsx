@@ -14,7 +14,7 @@ import { IconButton } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
 import { Icon } from '../../ui/Icon';
 import { layout } from '../../ui/layout';
-import { Row } from '../../ui/Row';
+import { Row, SwitchRow } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 import { Hint, Text } from '../../ui/Text';
 import { radius, space, themedStyles } from '../../ui/theme';
@@ -39,6 +39,7 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
   const [chosen, setChosen] = useState(survey.status === 'finished' ? 0 : null);
   const [step, setStep] = useState(1);
   const [listed, setListed] = useState(() => [...offered, ...tallies.map(fromColumns)]);
+  const [showsHistory, setShowsHistory] = useState(false);
   const { mutate } = useAction(addToTally);
   const index = chosen ?? blocks.length - 1;
   const block = blocks[index] ?? now();
@@ -107,7 +108,11 @@ export function TallySheet({ survey, tallies, offered, onStartFlight, onClose }:
           add(ref, step);
         }}
       />
-      {survey.status === 'finished' &&
+      {/* Only when asked for: a row that came with the first tap would move the buttons under the finger. */}
+      {survey.status === 'finished' && (
+        <SwitchRow label="Show the history" value={showsHistory} onChange={setShowsHistory} />
+      )}
+      {showsHistory &&
         inBlock.map((tally) => (
           <HistoryRow key={tally.id} recordId={tally.id} label={`History of ${speciesName(tally)}`} />
         ))}

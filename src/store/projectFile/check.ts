@@ -28,7 +28,10 @@ export async function schemaOf(connection: SqlConnection): Promise<string> {
 }
 
 export async function countRows(file: SqlConnection): Promise<number> {
-  const tables = await file.query("select name from sqlite_master where type = 'table' and name not like 'sqlite%'", []);
+  const tables = await file.query(
+    "select name from sqlite_master where type = 'table' and name not like 'sqlite%'",
+    [],
+  );
   const counts = tables.map(([name]) => `(select count(*) from ${String(name)})`);
   return Number((await file.query(`select ${counts.join(' + ')}`, []))[0]?.[0]);
 }
