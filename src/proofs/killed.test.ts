@@ -58,7 +58,7 @@ test('killed at 200 random moments, the store loses nothing that it acknowledged
   execFileSync(
     'node_modules/.bin/esbuild',
     [
-      'src/proofs/saveForever.ts',
+      resolve('src/proofs/saveForever.ts'),
       '--bundle',
       '--platform=node',
       '--external:better-sqlite3',
