@@ -5,12 +5,15 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 
 import { HOUR_MS } from '../../domain/time';
+import { FittedMap } from '../../map/FittedMap';
 import * as canvas from '../../map/MapCanvas';
 import { SOURCE_IDS } from '../../map/styling';
 import { database } from '../../platform/database';
 import { loadDrafts } from '../../store/drafts';
+import { saveFlight } from '../../store/flights';
 import { insertRows } from '../../store/insertRows';
 import { flights, observations, surveys } from '../../store/schema';
+import { finishSurvey } from '../../store/surveys';
 import { rebuildSummary } from '../../store/tracks';
 import { aFlight, anObservation, aSurvey, aWatch, seedSurvey, T0 } from '../../testing/fixtures';
 import { press, renderApp } from '../../testing/renderApp';
@@ -26,6 +29,7 @@ const [screenRenders, mapRenders] = [jest.spyOn(frame, 'Screen'), jest.spyOn(can
 const NOW = T0 + 11 * HOUR_MS;
 const STEP_DEG = 1 / 10_000;
 const times = (length, make) => Array.from({ length }, (_, index) => make(index));
+const sources = () => SOURCE_IDS.map((id) => screen.getByTestId(`source-${id}`).props.data);
 let db, workOf;
 
 /** Each answer from the store may start another read. */
@@ -119,7 +123,6 @@ test.each([
     const coords = { latitude: 56.25 + index * STEP_DEG, longitude: -3.5, accuracy: 4 };
     return act(() => backgroundTask({ data: { locations: [{ timestamp: NOW + index * 1000, coords }] } }));
   }
-  const sources = () => SOURCE_IDS.map((id) => screen.getByTestId(`source-${id}`).props.data);
   await costOf(() => renderApp('/transect/survey'));
   await costOf(() => step(0));
 
@@ -146,4 +149,18 @@ test('a keystroke in the record form is stored, and renders nothing behind it', 
   await costOf(() => act(async () => fireEvent.changeText(screen.getByLabelText('Notes'), 'low')));
   expect(await loadDrafts(db, 'survey')).toMatchObject([{ values: { notes: 'low' } }]);
   for (const renders of [screenRenders, mapRenders]) expect(renders).not.toHaveBeenCalled();
+});
+
+test('timing a flight sends the map nothing', async () => {
+  await finishSurvey(db, { id: 'survey', end: { at: T0 + 1, offsetMin: 0 } });
+  await seedSurvey(db, aWatch({ status: 'active', startedAt: NOW - HOUR_MS / 2, finishedAt: null }));
+  await saveFlight(db, aFlight({ startedAt: NOW - HOUR_MS / 4 }));
+  await costOf(() => renderApp('/watch/watch'));
+  const layout = { width: 360, height: 400 };
+  fireEvent(screen.UNSAFE_getByType(FittedMap).children[0], 'layout', { nativeEvent: { layout } });
+  const before = sources();
+  const work = await costOf(() => press('button', 'Start flight'));
+  expect(screen.getByText('Lost or landed')).toBeOnTheScreen();
+  expect(work.scans).toEqual([]);
+  expect(sources().filter((source, index) => source !== before[index])).toEqual([]);
 });

@@ -1,12 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { nameOfFlight, numberOfFlight, toMapFlight } from '../../domain/flight';
+import { nameOfFlight, numberOfFlight } from '../../domain/flight';
 import { zoneOfRecord } from '../../domain/observation';
 import { formatSpan, startOf, stateOf } from '../../domain/survey';
 import { formatClock } from '../../domain/time';
-import { flightFeatures, pointFeatures } from '../../map/features';
+import { pointFeatures } from '../../map/features';
 import { FittedMap } from '../../map/FittedMap';
+import { useFlightLines } from '../../map/useFlightLines';
 import { now } from '../../platform/device';
 import { Button, IconButton } from '../../ui/Button';
 import { layout } from '../../ui/layout';
@@ -54,10 +55,7 @@ function Watch({ survey, project, log, open: asked, draft }: SurveyProps & { log
   const finished = state === 'finished';
 
   const birds = {
-    flights: useMemo(
-      () => flightFeatures(log.flights.map((flight) => toMapFlight(flight, project))),
-      [log.flights, project],
-    ),
+    flights: useFlightLines(log.flights, project),
     points: useMemo(
       () => pointFeatures(log.points.map((record) => ({ ...record, zone: zoneOfRecord(record, project) }))),
       [log.points, project],
