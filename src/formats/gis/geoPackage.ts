@@ -1,8 +1,9 @@
 import type { Bounds } from '../../domain/geo';
+import { sumOf } from '../../domain/numbers';
 import type { SqlConnection } from '../../domain/platform';
 import type { ColumnType } from '../dataTable';
 import { geometryBlobs, WGS84 } from './geometryBlobs';
-import type { Layer } from './layers';
+import type { Coordinates, Feature, Layer } from './layers';
 
 const SQL_TYPES: Record<ColumnType, string> = { string: 'TEXT', int: 'MEDIUMINT', double: 'REAL' };
 
@@ -29,6 +30,28 @@ const FRAME = `
     ('Undefined geographic SRS', 0, 'NONE', 0, 'undefined', NULL),
     ('WGS 84 geodetic', ${WGS84}, 'EPSG', ${WGS84}, '${WGS84_DEFINITION}', NULL);`;
 
+const BATCH_POSITIONS = 400;
+
+function positionsIn(part: Coordinates | null): number {
+  if (!Array.isArray(part)) return 1;
+  return Array.isArray(part[0]) ? sumOf(part, positionsIn) : part.length;
+}
+
+/** Joins small batches, since a statement for each of thousands of short surveys would cost more than its rows. */
+async function* gathered(features: Layer['features']): AsyncGenerator<Feature[]> {
+  const held: Feature[] = [];
+  let positions = 0;
+  for await (const batch of features()) {
+    for (const feature of batch) {
+      held.push(feature);
+      if ((positions += positionsIn(feature.coordinates)) < BATCH_POSITIONS) continue;
+      positions = 0;
+      yield held.splice(0);
+    }
+  }
+  if (held.length > 0) yield held;
+}
+
 async function writeLayer(
   file: SqlConnection,
   { name, about, type, columns, features }: Layer,
@@ -43,7 +66,7 @@ async function writeLayer(
   const insert = `INSERT INTO ${name}
     SELECT NULL, substr(?, (value ->> '$[0][0]') + 1, value ->> '$[0][1]'), ${values.join()} FROM json_each(?)`;
   const extent: Bounds = [Infinity, Infinity, -Infinity, -Infinity];
-  for await (const batch of features()) {
+  for await (const batch of gathered(features)) {
     const { bytes, spans } = geometryBlobs(
       type,
       batch.map(({ coordinates }) => coordinates),
