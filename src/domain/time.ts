@@ -16,7 +16,7 @@ const pad = (value: number): string => String(value).padStart(2, '0');
 export const wallClock = ({ at, offsetMin }: Moment): Date => new Date(at + offsetMin * MINUTE_MS);
 
 /** `+02:00` */
-export function formatOffset(offsetMin: number): string {
+function formatOffset(offsetMin: number): string {
   const size = Math.abs(offsetMin);
   return `${offsetMin < 0 ? '-' : '+'}${pad(Math.floor(size / 60))}:${pad(size % 60)}`;
 }

@@ -9,7 +9,16 @@ import { formatIso } from '../domain/time';
 import { visibleKm2 } from '../domain/vantagePoint';
 import type { Weather } from '../domain/weather';
 import { TIME } from './columns';
-import { dataTable, mapBatches, type Column, type DataTable, type Heading } from './dataTable';
+import {
+  cellReader,
+  dataTable,
+  headingsOf,
+  mapBatches,
+  type Cell,
+  type Column,
+  type DataTable,
+  type Heading,
+} from './dataTable';
 import type { FieldData } from './fieldData';
 
 export function surveyColumns<Row extends { surveyId: string }>({
@@ -76,23 +85,28 @@ const flightColumns = (data: FieldData): Column<Flight>[] => [
   ['notes', 'string', 'As recorded', (flight) => flight.notes],
 ];
 
+const BAND_COLUMNS: Column<Partial<BandTime>>[] = [
+  ['height_band', 'string', 'Blank if no height was given', ({ band }) => band?.label],
+  ['band_min_m', 'double', 'The band’s bottom, when it was chosen', ({ band }) => band?.minM],
+  ['band_max_m', 'double', 'The band’s top. Blank if it had none', ({ band }) => band?.maxM],
+  ['seconds', 'int', 'In this band. Multiply by count for bird-seconds', ({ seconds }) => seconds],
+];
+
 export function flightBandTable(data: FieldData): DataTable {
-  const rows = mapBatches(data.flights, (flights) =>
-    flights.flatMap((flight) =>
-      (flight.bandTimes.length > 0 ? flight.bandTimes : [{}]).map((time: Partial<BandTime>) => ({
-        ...flight,
-        ...time,
-      })),
-    ),
-  );
-  return dataTable('flights', 'One height band of one timed flight', rows, [
-    ...flightColumns(data),
-    ['height_band', 'string', 'Blank if no height was given', ({ band }) => band?.label],
-    ['band_min_m', 'double', 'The band’s bottom, when it was chosen', ({ band }) => band?.minM],
-    ['band_max_m', 'double', 'The band’s top. Blank if it had none', ({ band }) => band?.maxM],
-    ['seconds', 'int', 'In this band. Multiply by count for bird-seconds', ({ seconds }) => seconds],
-    ...flightVerdicts(data),
-  ]);
+  const [whole, verdicts] = [flightColumns(data), flightVerdicts(data)];
+  const [wholeOf, bandOf, verdictsOf] = [cellReader(whole), cellReader(BAND_COLUMNS), cellReader(verdicts)];
+  function rowsOf(flight: Flight): Cell[][] {
+    const [before, after] = [wholeOf(flight), verdictsOf(flight)];
+    return (flight.bandTimes.length > 0 ? flight.bandTimes : [{}]).map((time) =>
+      before.concat(bandOf(time), after),
+    );
+  }
+  return {
+    name: 'flights',
+    about: 'One height band of one timed flight',
+    columns: [...headingsOf(whole), ...headingsOf(BAND_COLUMNS), ...headingsOf(verdicts)],
+    rows: mapBatches(data.flights, (flights) => flights.flatMap(rowsOf)),
+  };
 }
 
 /** For a row to each flight, with a column for each band, as a map layer needs. */
