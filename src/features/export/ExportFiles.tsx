@@ -46,7 +46,7 @@ export function ExportFiles({
           <View key={record.id}>
             <Text variant="label">{nameOf(record)}</Text>
             <View style={layout.centredRow}>
-              <Text variant="small" tone="muted" style={layout.fill}>
+              <Text variant="caption" tone="muted" style={layout.fill}>
                 {`${formatDay(made)} ${formatClock(made)} · ${formatBytes(record.sizeBytes)}`}
               </Text>
               <Button
