@@ -38,6 +38,19 @@ test('a full record takes six taps and a repeat two, with no scrolling or keyboa
   expect(await app.finishAndReadCsv()).toMatchObject([kite, kite]);
 });
 
+/** Runs in the page. Nothing on screen says when a draft is on disk, so it listens to SQLite's worker. */
+function watchForCommitOf(text) {
+  const draft = { sent: false, committed: false };
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    if (message.type === 'run' && JSON.stringify(message.data).includes(text)) draft.sent = true;
+    if (draft.sent && message.data?.source === 'COMMIT')
+      this.addEventListener('message', ({ data }) => (draft.committed ||= data.id === message.id));
+    postMessage.call(this, message, ...rest);
+  };
+  return draft;
+}
+
 test('R5: a form that a kill interrupted returns with its first time and place', async ({
   app,
   page,
@@ -45,8 +58,9 @@ test('R5: a form that a kill interrupted returns with its first time and place',
 }) => {
   await app.press('Add point');
   const heading = await app.text(/· GPS ±4 m/).textContent();
+  const draft = await page.evaluateHandle(watchForCommitOf, 'half done');
   await app.describe({ notes: 'half done' });
-  await page.waitForTimeout(1200);
+  await page.waitForFunction(({ committed }) => committed, draft);
   await context.setGeolocation({ ...START, latitude: 56.3, accuracy: 9 });
   await page.goto('/');
   await expect(app.field('Notes')).toHaveValue('half done');
