@@ -96,12 +96,12 @@ test('splits a watch at the surveyor’s midnight, and never rounds a missed tar
     { targetHours: 3 },
   );
   expect(cellsOf(watchHoursTable(results))).toEqual([
-    'Apr 2027|–',
-    'May 2027|1.5',
-    'Jun 2027|1.5',
-    'Jul 2027|–',
-    'Aug 2027|–',
-    'Breeding 2027|2.9 of 3',
+    'Apr 2027|–|',
+    'May 2027|1.5|',
+    'Jun 2027|1.5|',
+    'Jul 2027|–|',
+    'Aug 2027|–|',
+    'Breeding 2027|2.9|3',
   ]);
   expect(
     hoursByTimeOfDay(results.stints).flatMap((hours, hour) =>

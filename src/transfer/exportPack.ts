@@ -17,6 +17,7 @@ import { publicCopyOf } from '../formats/pack/publicCopy';
 import { writeZip } from '../formats/zip';
 import type { Database } from '../store/database';
 import { loadSketches, type ExportRecord } from '../store/exports';
+import { loadDisputes } from '../store/log/conflicts';
 import { loadEvidence } from './evidence';
 import { exportFolder, keepExports } from './exportFiles';
 import type { ExportRequest } from './exportSurveys';
@@ -44,6 +45,13 @@ function countedIn(stints: readonly Stint[]): Counted {
     flights: new Map(stints.flatMap(({ flights }) => flights.map((each) => [each.flight.id, each] as const))),
     effort: new Map(bySurvey.map(([id, own]) => [id, effortOf(own)])),
   };
+}
+
+/** Only one of two people's lists is in use until then, and the other's species would be published. */
+async function requireAgreedSensitivity(db: Database, projectId: string): Promise<void> {
+  const disputes = await loadDisputes(db, projectId);
+  if (disputes.some(({ conflict }) => 'field' in conflict && conflict.field === 'sensitiveSpecies'))
+    throw new Error('Two people changed the sensitive species. Decide that in Backup and team first.');
 }
 
 async function loadEdition(
@@ -96,6 +104,7 @@ export async function exportPack(
   request: PackRequest,
 ): Promise<ExportRecord[]> {
   const { project, dialect, slowEngine } = request;
+  await requireAgreedSensitivity(db, project.id);
   const pacer = pacerOf(partOf(request, ANALYSED, 1));
   const edition = await loadEdition(db, request, pacer.step);
   const { surveys } = edition.data;

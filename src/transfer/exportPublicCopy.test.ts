@@ -3,11 +3,14 @@ import { sector } from '../domain/shapes';
 import { CATALOGUE } from '../domain/species/catalogue';
 import { toColumns } from '../domain/species/ref';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
+import { loadDisputes, settleDispute } from '../store/log/conflicts';
+import { changeProject, loadProject } from '../store/projects';
 import { aFlight, anObservation, aProject, aSurvey, aVantagePoint, aWatch, T0 } from '../testing/fixtures';
 import { quietly } from '../testing/gdal';
 import { scratchFolders } from '../testing/nodeFiles';
 import { aPackRequest, databaseWith, packIn } from '../testing/packs';
 import { aScenario } from '../testing/results';
+import { exchange, team } from '../testing/team';
 import { aFix } from '../testing/tracks';
 
 const newFolder = scratchFolders();
@@ -207,4 +210,17 @@ test('the confidential copy has it all, and says so in every name, page and GIS 
   const unmarked = Object.keys(contents).filter((path) => !contents[path].includes('CONFIDENTIAL'));
   expect(unmarked.filter((path) => !path.endsWith('.csv'))).toEqual([]);
   expect(confidential.text('.html')).toContain('@top-center { content: "CONFIDENTIAL"');
+});
+
+test('no pack is made while two people’s lists of sensitive species are in conflict', async () => {
+  const [a, b] = await team();
+  await changeProject(a.db, 'project', { sensitiveSpecies: [listed(/^Milvus milvus$/)] });
+  await changeProject(b.db, 'project', { sensitiveSpecies: [HARRIER] });
+  await exchange(a, b);
+  const pack = async () => packIn(newFolder(), a.db, aPackRequest(await loadProject(a.db, 'project')));
+  await expect(pack()).rejects.toThrow('Two people changed the sensitive species');
+
+  const [dispute] = await loadDisputes(a.db, 'project');
+  await settleDispute(a.db, dispute, dispute.united);
+  expect((await pack()).rows('points').map(({ lat }) => lat)).toEqual(['']);
 });

@@ -39,22 +39,23 @@ export function watchedSeasons({ stints, views, years }: Summary): SeasonHours[]
 
 /** Rounded down, so that a target that was missed never reads as met. */
 export const againstTarget = (hours: number, targetHours: number): string =>
-  `${formatHours(hours < targetHours ? Math.min(hours, targetHours - 0.1) : hours)} of ${targetHours}`;
+  formatHours(hours < targetHours ? Math.min(hours, targetHours - 0.1) : hours);
 
 export function watchHoursTable(results: Results): Table {
+  const { targetHours } = results.project;
   return {
     title: 'Hours watched',
-    columns: ['Period', ...results.views.map(({ point }) => point.name)],
+    columns: ['Period', ...results.views.map(({ point }) => point.name), 'Target'],
     rows: watchedSeasons(results).flatMap(({ name, hours, byMonth }) => [
       ...byMonth.map((each) => ({
-        cells: [nameOfMonth(each.month), ...each.hours.map((some) => (some ? formatHours(some) : NONE))],
+        cells: [nameOfMonth(each.month), ...each.hours.map((some) => (some ? formatHours(some) : NONE)), ''],
       })),
       {
         strong: true,
-        cells: [name, ...hours.map((some) => againstTarget(some, results.project.targetHours))],
+        cells: [name, ...hours.map((some) => againstTarget(some, targetHours)), String(targetHours)],
       },
     ]),
-    note: 'A dash is a month not surveyed. Each season is shown against its target.',
+    note: 'A dash is a month not surveyed. The target is for each vantage point.',
   };
 }
 

@@ -38,7 +38,9 @@ export function HoursCard({ results }: { results: Results }): ReactElement {
                   ]}
                 />
               </View>
-              <Hint style={styles.hours}>{againstTarget(hours, project.targetHours)}</Hint>
+              <Hint
+                style={styles.hours}
+              >{`${againstTarget(hours, project.targetHours)} of ${project.targetHours}`}</Hint>
             </View>
           ))}
         </View>

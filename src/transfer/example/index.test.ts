@@ -60,7 +60,7 @@ describe('the example project', () => {
     }
   });
 
-  test('estimates six species in both scenarios, three of them with an interval', () => {
+  test('estimates six species in both scenarios, the commoner ones with an interval', () => {
     const hasInterval = ({ bird, estimates }) => [
       bird.species.scientificName,
       estimates.map(({ mean }) => mean.transits.interval !== null),
@@ -68,9 +68,9 @@ describe('the example project', () => {
     expect(Object.fromEntries(results.collisions.map(hasInterval))).toEqual({
       'Milvus milvus': [true, true],
       'Anser anser': [true, true],
-      'Numenius arquata': [true, true],
+      'Numenius arquata': [true, false],
       'Circus cyaneus': [false, false],
-      'Aquila chrysaetos': [false, false],
+      'Aquila chrysaetos': [false, true],
       'Falco peregrinus': [false, false],
     });
   });
