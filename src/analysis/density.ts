@@ -1,4 +1,4 @@
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import type { SurveySeason, SurveyYear } from './calendar';
 import { addToBand, type BandAmount } from './heights';
 import type { Ledger, Stint, View } from './ledger';

@@ -1,4 +1,4 @@
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import { sumOf } from '../domain/numbers';
 import type { Survey } from '../domain/survey';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';

@@ -1,4 +1,4 @@
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 
 export type Range = readonly [low: number, high: number];
 

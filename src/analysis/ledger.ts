@@ -1,4 +1,5 @@
-import { groupBy, type CountedSurvey } from '../domain/findings';
+import { groupBy } from '../domain/collections';
+import type { CountedSurvey } from '../domain/findings';
 import type { Flight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { sumOf } from '../domain/numbers';

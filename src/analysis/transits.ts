@@ -1,4 +1,4 @@
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import { sumOf } from '../domain/numbers';
 import type { Flying, Sample } from './density';
 import { rotorOverlap, type Sweep } from './heights';

@@ -25,17 +25,3 @@ export interface Findings extends WatchRecords {
   /** Oldest first. */
   surveys: CountedSurvey[];
 }
-
-export function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
-export const byId = <Item extends { id: string }>(items: readonly Item[]): Map<string | null, Item> =>
-  new Map(items.map((item) => [item.id, item]));

@@ -1,5 +1,6 @@
 import { formatRange } from '../domain/bands';
-import { byId, type CountedSurvey } from '../domain/findings';
+import { byId } from '../domain/collections';
+import type { CountedSurvey } from '../domain/findings';
 import { directionOf, durationS, type BandTime, type Flight } from '../domain/flight';
 import { roundTo, sumOf } from '../domain/numbers';
 import { speciesName, type SpeciesColumns } from '../domain/species/ref';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { colourOf } from '../domain/bands';
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import type { MapFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { roundTo } from '../domain/numbers';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 
 import type { Coverage, Doubts, Undecided, Unsaved } from '../analysis/evidence';
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import type { Database } from './database';
 import type { Scope } from './exports';
 import { loadDisputes } from './log/conflicts';

@@ -2,11 +2,12 @@ import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { POINT_FIELDS, type Point } from '../analysis/evidence';
+import { inBatches } from '../domain/collections';
 import { reach, type Progress } from '../domain/progress';
 import type { Database } from './database';
 import type { Scope } from './exports';
 import { inScope } from './watchRecords';
-import { column, inBatches, listOf } from './wholeRows';
+import { column, listOf } from './wholeRows';
 
 const POINT = sql.raw(`json_object(${POINT_FIELDS.map((key) => `'${key}', ${toSnakeCase(key)}`).join()})`);
 

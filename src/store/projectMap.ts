@@ -1,5 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 
+import { inBatches } from '../domain/collections';
 import type { MapFlight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, type MapPoint } from '../domain/observation';
@@ -12,7 +13,7 @@ import type { Database, Queries } from './database';
 import { jsonRows } from './jsonRows';
 import { readMapFlights, readMapPoints } from './mapRows';
 import { flights, observations, surveys } from './schema';
-import { column, inBatches, listOf } from './wholeRows';
+import { column, listOf } from './wholeRows';
 
 export interface MapScope {
   speciesId?: string;

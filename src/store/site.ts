@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Turbine } from '../domain/bands';
+import { inBatches } from '../domain/collections';
 import { withTurbine } from '../domain/projectForm';
 import {
   byName,
@@ -52,8 +53,7 @@ export function importTurbines(db: Database, layout: Layout, updatedAt: number):
     const added = newTurbines(layout.turbines, present);
     if (present.length + added.length > MAX_TURBINES)
       throw new Error('A project can have at most 2,000 turbines.');
-    for (let start = 0; start < added.length; start += INSERT_ROWS)
-      await tx.insert(turbines).values(added.slice(start, start + INSERT_ROWS));
+    for (const batch of inBatches(added, INSERT_ROWS)) await tx.insert(turbines).values(batch);
     if (size)
       await tx
         .update(projects)

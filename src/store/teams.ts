@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import { speciesId } from '../domain/species/ref';
 import type { Database, Queries } from './database';
 import { rehome } from './log/changes';

@@ -1,6 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { HeightRange } from '../domain/bands';
+import { inBatches } from '../domain/collections';
 import type { WatchRecords } from '../domain/findings';
 import type { SpeciesRef } from '../domain/species/ref';
 import type { Database } from './database';
@@ -39,9 +40,8 @@ export async function* streamWatchRecords<Table extends typeof flights | typeof 
       sql`select rowid from ${table} where ${inScope(scope)} order by ${sql.raw(time)}, rowid`,
     ),
   );
-  for (let start = 0; start < rowIds.length; start += BATCH_ROWS) {
-    const batch = listOf(rowIds.slice(start, start + BATCH_ROWS));
-    const rows = await db.read((q) => wholeRows(q, table, sql`rowid in ${batch}`));
+  for (const batch of inBatches(rowIds, BATCH_ROWS)) {
+    const rows = await db.read((q) => wholeRows(q, table, sql`rowid in ${listOf(batch)}`));
     yield rows.sort((a, b) => timeOf(a) - timeOf(b));
   }
 }

@@ -2,6 +2,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { inBatches } from '../domain/collections';
 import type { Queries } from './database';
 
 /** For `in`: any number of values as one parameter. */
@@ -14,15 +15,6 @@ export async function column<Value>(q: Queries, select: SQL): Promise<Value[]> {
     sql`with found (value) as (${select}) select json_group_array(value) from found`,
   );
   return JSON.parse(row?.[0] ?? '[]') as Value[];
-}
-
-/** Few enough that a phone is through with a batch before the screen would stutter. */
-const BATCH_ROWS = 500;
-
-export function inBatches<Item>(items: readonly Item[], size = BATCH_ROWS): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
 }
 
 /**

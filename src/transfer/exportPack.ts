@@ -3,7 +3,7 @@ import { effortOf } from '../analysis/effort';
 import { buildLedger, type Stint } from '../analysis/ledger';
 import { resultsOf, summarise } from '../analysis/results';
 import { watchedSinceOf } from '../analysis/targets';
-import { groupBy } from '../domain/findings';
+import { groupBy } from '../domain/collections';
 import type { FileStore } from '../domain/platform';
 import { partOf } from '../domain/progress';
 import { sensitivityOf } from '../domain/species/sensitive';

@@ -1,4 +1,5 @@
 import type { Turbine } from '../domain/bands';
+import { groupBy } from '../domain/collections';
 import { distanceM, formatLength, fromLonLat, type Position } from '../domain/geo';
 import { countOf, sumOf } from '../domain/numbers';
 import { partOf, type Progress } from '../domain/progress';
@@ -55,10 +56,8 @@ async function lighten(shapes: Shape[], progress: Progress): Promise<number> {
 
 function commonest(sizes: Turbine[]): { size: Turbine | null; kinds: number } {
   const usable = sizes.filter((size) => size.hubHeightM && size.rotorDiameterM && clearsGround(size));
-  const counts = new Map<string, number>();
-  for (const key of usable.map((size) => JSON.stringify(size))) counts.set(key, (counts.get(key) ?? 0) + 1);
-  const [key = 'null'] = [...counts].sort((a, b) => b[1] - a[1])[0] ?? [];
-  return { size: JSON.parse(key) as Turbine | null, kinds: counts.size };
+  const groups = [...groupBy(usable, (size) => JSON.stringify(size)).values()];
+  return { size: groups.sort((a, b) => b.length - a.length)[0]?.[0] ?? null, kinds: groups.length };
 }
 
 function pointsOf({ features }: PlacedLayer): (Position & { name: string; size: Turbine })[] {

@@ -1,4 +1,4 @@
-import { byId, groupBy } from '../../domain/findings';
+import { byId, groupBy } from '../../domain/collections';
 import { durationS, type Flight } from '../../domain/flight';
 import { distanceM } from '../../domain/geo';
 import { normaliseName } from '../../domain/species/ref';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { formatLength } from '../../domain/geo';
 import { countOf, sumOf } from '../../domain/numbers';
 import { normaliseName } from '../../domain/species/ref';

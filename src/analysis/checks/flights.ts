@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { gapsIn } from '../../domain/flight';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';

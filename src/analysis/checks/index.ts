@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import type { Project } from '../../domain/project';
 import type { Survey } from '../../domain/survey';
 import type { Ledger } from '../ledger';

@@ -1,5 +1,5 @@
 import { bandForHeight, formatRange } from '../../domain/bands';
-import { byId, groupBy } from '../../domain/findings';
+import { byId, groupBy } from '../../domain/collections';
 import { countOf } from '../../domain/numbers';
 import type { SpeciesColumns } from '../../domain/species/ref';
 import { formatClock } from '../../domain/time';

@@ -1,4 +1,5 @@
-import { groupBy, type CountedSurvey } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
+import type { CountedSurvey } from '../../domain/findings';
 import type { Flight } from '../../domain/flight';
 import { titleOf } from '../../domain/observation';
 import { startOf, type Survey } from '../../domain/survey';

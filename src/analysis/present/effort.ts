@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { groupDigits } from '../../domain/numbers';
 import { formatExcluded, startOf, TRAVEL_MODES } from '../../domain/survey';
 import { formatDay } from '../../domain/time';

@@ -4,7 +4,7 @@ import type { Check } from '../../analysis/checks';
 import { useAction } from '../../data/useAction';
 import { useProject } from '../../data/useProject';
 import { useSurvey } from '../../data/useSurvey';
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { now } from '../../platform/device';

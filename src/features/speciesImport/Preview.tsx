@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { groupBy } from '../../domain/collections';
 import { countOf } from '../../domain/numbers';
 import type { Columns } from '../../formats/speciesList';
 import type { ImportPlan } from '../../transfer/speciesImport';
@@ -18,8 +19,8 @@ const ROLES: Record<keyof Columns, string> = {
 const EXAMPLES = 4;
 
 function describeSkipped(skipped: ImportPlan['skipped']): string[] {
-  return [...new Set(skipped.map(({ reason }) => reason))].map((reason) => {
-    const rows = skipped.filter((each) => each.reason === reason).map(({ row }) => row);
+  return [...groupBy(skipped, ({ reason }) => reason)].map(([reason, some]) => {
+    const rows = some.map(({ row }) => row);
     return `${countOf(rows.length, 'row')} skipped, ${reason}: ${rows.slice(0, EXAMPLES).join(', ')}${rows.length > EXAMPLES ? '…' : ''}`;
   });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { formatBandTimes, nameOfFlight, type Flight } from '../../domain/flight';
 import { sumOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';

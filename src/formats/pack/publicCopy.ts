@@ -2,7 +2,7 @@ import type { Check, CheckKind } from '../../analysis/checks';
 import type { SpeciesEstimates } from '../../analysis/estimate';
 import type { Evidence } from '../../analysis/evidence';
 import type { Results } from '../../analysis/results';
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { durationS } from '../../domain/flight';
 import { roundTo } from '../../domain/numbers';
 import type { Site } from '../../domain/site';

@@ -1,4 +1,4 @@
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { countOf, groupDigits } from '../../domain/numbers';
 import type { Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';

@@ -7,8 +7,8 @@ import {
   watchHoursTable,
 } from '../../analysis/present/effort';
 import { NONE, type Table } from '../../analysis/present/table';
+import { byId, groupBy } from '../../domain/collections';
 import { compassPoint } from '../../domain/direction';
-import { byId, groupBy } from '../../domain/findings';
 import { formatSpan, type Survey } from '../../domain/survey';
 import { describeWeather } from '../../domain/weather';
 import type { Context } from './context';

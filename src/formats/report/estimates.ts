@@ -9,7 +9,7 @@ import {
   UNCONFIRMED,
 } from '../../analysis/present/estimate';
 import { workingOf } from '../../analysis/present/working';
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { describeScenario } from '../../domain/modelInputs';
 import { speciesName } from '../../domain/species/ref';
 import { estimatesIn } from '../pack/edition';

@@ -1,7 +1,7 @@
 import type { Point } from '../../analysis/evidence';
 import { box, type Figure, type Mark } from '../../analysis/present/figure';
 import { markedRotor } from '../../analysis/results';
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { zoneOfFlight, type Flight } from '../../domain/flight';
 import { fromLonLat, type Position } from '../../domain/geo';
 import { zoneOfRecord } from '../../domain/observation';

@@ -11,7 +11,7 @@ import {
 import { heightChart, roseChart } from '../../analysis/present/charts';
 import { NONE, type Table } from '../../analysis/present/table';
 import { markedRotor, type Results } from '../../analysis/results';
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesName, type SpeciesRef } from '../../domain/species/ref';
 import { about, listed, type Context } from './context';

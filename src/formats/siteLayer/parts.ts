@@ -1,5 +1,6 @@
 import type { Geometry } from 'geojson';
 
+import { groupBy } from '../../domain/collections';
 import type { RawFeature, RawLayer } from './types';
 
 const MAX_PARTS = 30;
@@ -11,23 +12,14 @@ function classOf(geometry: Geometry): string {
   return types.includes('Polygon') ? 'Areas' : types.includes('Line') ? 'Lines' : 'Points';
 }
 
-function grouped(features: RawFeature[], keyOf: (feature: RawFeature) => string): [string, RawFeature[]][] {
-  const groups = new Map<string, RawFeature[]>();
-  for (const feature of features) {
-    const key = keyOf(feature);
-    if (!groups.get(key)?.push(feature)) groups.set(key, [feature]);
-  }
-  return [...groups];
-}
-
 /**
  * A developer's one file often holds turbines, masts, tracks and boundary. They are told apart by KML folder, then
  * as points, lines and areas. A file of one kind is a single part, with no name.
  */
 export function partsOf(raw: RawLayer): Map<string, RawLayer> {
-  const byClass = (some: RawFeature[]) => grouped(some, ({ geometry }) => classOf(geometry as Geometry));
+  const byClass = (some: RawFeature[]) => [...groupBy(some, ({ geometry }) => classOf(geometry as Geometry))];
   const placed = raw.features.filter((feature) => feature?.geometry);
-  const folders = grouped(placed, ({ folder }) => String(folder || 'Other'));
+  const folders = [...groupBy(placed, ({ folder }) => String(folder || 'Other'))];
   const byFolder = folders.flatMap(([folder, members]) =>
     byClass(members).map(
       ([name, features], _index, all) =>

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import { groupBy } from '../../domain/findings';
+import { groupBy } from '../../domain/collections';
 import { liveSaves, recordOf, revived, type Change, type Values } from '../../domain/log/changes';
 import { columnsOf, type SharedTable } from '../../domain/log/shared';
 import type { Flight } from '../../domain/flight';

@@ -1,10 +1,11 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
+import { inBatches } from '../../domain/collections';
 import { isOfSurvey, type SharedTable } from '../../domain/log/shared';
 import type { Database } from '../database';
 import { changes } from '../schema';
-import { inBatches, listOf } from '../wholeRows';
+import { listOf } from '../wholeRows';
 
 export type Counts = Record<'surveys' | 'records' | 'setUp', number>;
 

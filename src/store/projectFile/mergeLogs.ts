@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import { inBatches } from '../../domain/collections';
 import { isDelete, unseenBy, type Change } from '../../domain/log/changes';
 import { pass, type Progress } from '../../domain/progress';
 import type { Queries } from '../database';
 import { appendDecision, readChanges, revive } from '../log/changes';
-import { column, inBatches, listOf } from '../wholeRows';
+import { column, listOf } from '../wholeRows';
 import { changeColumns } from './backedUp';
 
 /** The changes that this transaction has added to the log. */

@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 
+import { inBatches } from '../../domain/collections';
 import { isDelete, isOwnDelete, recordOf, unseenBy, type Change } from '../../domain/log/changes';
 import { titleOfRecord } from '../../domain/log/describe';
 import { isOfSurvey, SHARED_TABLES, type SharedTable } from '../../domain/log/shared';
@@ -9,7 +10,7 @@ import type { Queries } from '../database';
 import { refill, writeRecords } from '../log/changes';
 import { disputesIn, type Dispute } from '../log/conflicts';
 import { ERASE } from '../log/triggers';
-import { column, inBatches, listOf } from '../wholeRows';
+import { column, listOf } from '../wholeRows';
 import { groupOf, noCounts, type Counts } from './backedUp';
 import { breaksRule } from './check';
 import { NEW_CHANGES, readFullLogs } from './mergeLogs';

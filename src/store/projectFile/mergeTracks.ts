@@ -1,9 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 
+import { inBatches } from '../../domain/collections';
 import { pass, type Progress } from '../../domain/progress';
 import type { Queries } from '../database';
 import { rebuildSummary } from '../tracks';
-import { column, inBatches, listOf } from '../wholeRows';
+import { column, listOf } from '../wholeRows';
 
 const PAIRED = sql`file.surveys as theirs join main.surveys as ours using (id)`;
 const TRACKS_AT_ONCE = 25;
