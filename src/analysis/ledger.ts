@@ -3,7 +3,7 @@ import type { CountedSurvey } from '../domain/findings';
 import type { Flight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { sumOf } from '../domain/numbers';
-import { reach, type Progress } from '../domain/progress';
+import { pacerOf, type Progress } from '../domain/progress';
 import { areaKm2, overlapOf, type Area } from '../domain/shapes';
 import { analysisAreaOf, type AnalysisArea } from '../domain/site';
 import { fromColumns, type SpeciesRef } from '../domain/species/ref';
@@ -129,9 +129,6 @@ function stintsOf(
   return stints;
 }
 
-/** As much clipping as a phone does between two frames or so. */
-const FLIGHTS_PER_SLICE = 500;
-
 export async function buildLedger(
   evidence: Evidence,
   choice: AnalysisArea | null,
@@ -149,8 +146,9 @@ export async function buildLedger(
   ];
 
   const stints: Stint[] = [];
-  let sinceYield = 0;
-  for (const [index, survey] of surveys.entries()) {
+  const pacer = pacerOf(progress);
+  pacer.total = surveys.length;
+  for (const survey of surveys) {
     const { id, vantagePointId } = survey;
     const records = {
       points: points.get(id) ?? [],
@@ -165,9 +163,7 @@ export async function buildLedger(
         evidence,
       ),
     );
-    if ((sinceYield += records.flights.length + 1) < FLIGHTS_PER_SLICE) continue;
-    sinceYield = 0;
-    await reach(progress, index / surveys.length);
+    await pacer.step(1);
   }
 
   const species = new Map<string, SpeciesRef>();

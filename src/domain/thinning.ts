@@ -1,6 +1,5 @@
-import type { Progress } from './progress';
+import { mapInSlices, type Progress } from './progress';
 import { linesOf, type Shape } from './shapes';
-import { mapInSlices } from './slices';
 
 const METRES_PER_DEGREE = 111_320;
 /** A long line is thinned in pieces, which bounds the method's worst case. */

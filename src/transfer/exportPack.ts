@@ -5,7 +5,7 @@ import { resultsOf, summarise } from '../analysis/results';
 import { watchedSinceOf } from '../analysis/targets';
 import { groupBy } from '../domain/collections';
 import type { FileStore } from '../domain/platform';
-import { partOf } from '../domain/progress';
+import { pacerOf, partOf } from '../domain/progress';
 import { sensitivityOf } from '../domain/species/sensitive';
 import type { Bytes } from '../formats/chunks';
 import type { Counted } from '../formats/fieldData';
@@ -22,7 +22,6 @@ import { loadEvidence } from './evidence';
 import { exportFolder, keepExports } from './exportFiles';
 import type { ExportRequest } from './exportSurveys';
 import { openFieldData, weightOf } from './fieldData';
-import { pacerOf } from './pacer';
 import { writeFile, writeGeoPackageFile } from './writeFile';
 
 export interface PackRequest extends Omit<ExportRequest, 'surveyId' | 'formats'> {

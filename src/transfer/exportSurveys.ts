@@ -1,6 +1,6 @@
 import { sumOf } from '../domain/numbers';
 import type { FileStore } from '../domain/platform';
-import type { Progress } from '../domain/progress';
+import { pacerOf, type Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
 import type { Moment } from '../domain/time';
 import type { Chunks } from '../formats/chunks';
@@ -13,7 +13,6 @@ import type { Database } from '../store/database';
 import type { ExportRecord } from '../store/exports';
 import { keepExports, type Output } from './exportFiles';
 import { openFieldData, recordsIn, weightOf } from './fieldData';
-import { pacerOf } from './pacer';
 import { writeFile, writeGeoPackageFile } from './writeFile';
 
 export type ExportFormat = Exclude<ExportRecord['format'], 'zip'>;

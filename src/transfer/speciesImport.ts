@@ -1,4 +1,4 @@
-import { mapInSlices } from '../domain/slices';
+import { mapInSlices } from '../domain/progress';
 import { toListed, type ListedSpecies } from '../domain/species/listed';
 import { readSpeciesList, type ReadOptions, type SpeciesList } from '../formats/speciesList';
 import type { Database } from '../store/database';

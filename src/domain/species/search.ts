@@ -1,5 +1,5 @@
+import { mapInSlices } from '../progress';
 import type { SpeciesLanguage } from '../settings';
-import { mapInSlices } from '../slices';
 import { CATALOGUE, commonNames, refOf, scientificNames, type CatalogueEntry } from './catalogue';
 import type { ListedSpecies } from './listed';
 import { normaliseName, speciesId, speciesName, type SpeciesRef } from './ref';

@@ -1,5 +1,4 @@
-import type { Progress } from '../../domain/progress';
-import { mapInSlices } from '../../domain/slices';
+import { mapInSlices, type Progress } from '../../domain/progress';
 import { isFurniture, LEAD_ROWS, readTable, type Row } from '../table';
 import { locatorsIn, type Locator } from './positionColumns';
 import { statedFrame } from './statedFrame';

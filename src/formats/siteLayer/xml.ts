@@ -1,8 +1,7 @@
 import { gpx, kml } from '@tmcw/togeojson';
 import { DOMParser, type Document, type Element, type Node } from '@xmldom/xmldom';
 
-import type { Progress } from '../../domain/progress';
-import { mapInSlices } from '../../domain/slices';
+import { mapInSlices, type Progress } from '../../domain/progress';
 import { decode } from '../text';
 import { inDegrees, orDamaged, type RawFeature, type RawLayer } from './types';
 

@@ -1,4 +1,4 @@
-import { mapInSlices } from '../../domain/slices';
+import { mapInSlices } from '../../domain/progress';
 import type { SpeciesNames } from '../../domain/species/listed';
 import { findBody, guessColumns, type Columns } from './layout';
 import { isFurniture, MAX_ROWS, readTable, tooManyRows, type Row } from '../table';

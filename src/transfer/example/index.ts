@@ -1,8 +1,7 @@
-import type { Progress } from '../../domain/progress';
+import { pacerOf, type Progress } from '../../domain/progress';
 import { seeded } from '../../domain/random';
 import type { Database } from '../../store/database';
 import { addExample, type WholeSurvey } from '../../store/example';
-import { pacerOf } from '../pacer';
 import { withMishap } from './mishaps';
 import { exampleProject } from './project';
 import { exampleSite } from './site';
