@@ -1,49 +1,32 @@
-import { toBytes, type Bytes } from './chunks';
+import type { Bytes } from './chunks';
 
-const FILLED_BYTES = 200_000;
-/** Up to these lengths, copying one by one is quicker than a call to the engine. */
-const FEW_BYTES = 5;
-const SHORT_TEXT = 40;
+const FILLED_BYTES = 500_000;
+/** Text is encoded while it is short, since a long chain of joined strings is slow to collect. */
+const HELD_CHARACTERS = 8000;
 
-/**
- * Gathers many small pieces into blocks of UTF-8, which is much quicker than joining strings and encoding those. Two
- * buffers take turns, so that one can be filled while the other is written.
- */
+const encoder = new TextEncoder();
+
+/** Gathers many small pieces into blocks of UTF-8. Two buffers take turns: one is filled while the other is written. */
 export class Blocks {
+  private held = '';
   private block = new Uint8Array(0);
   private spare = new Uint8Array(0);
   private length = 0;
 
-  private grow(count: number): void {
-    const larger = new Uint8Array(2 * (this.length + count));
-    larger.set(this.block.subarray(0, this.length));
-    this.block = larger;
-  }
-
-  bytes(bytes: Uint8Array): void {
-    const count = bytes.length;
-    if (this.length + count > this.block.length) this.grow(count);
-    const { block, length } = this;
-    if (count > FEW_BYTES) block.set(bytes, length);
-    else for (let index = 0; index < count; index++) block[length + index] = bytes[index] ?? 0;
-    this.length += count;
-  }
-
-  text(text: string): void {
-    const count = text.length;
-    if (count > SHORT_TEXT) return this.bytes(toBytes(text));
-    if (this.length + 2 * count > this.block.length) this.grow(2 * count);
-    const { block } = this;
-    let end = this.length;
-    for (let index = 0; index < count; index++) {
-      const code = text.charCodeAt(index);
-      if (code < 0x80) block[end++] = code;
-      else if (code < 0x800) {
-        block[end++] = 0xc0 | (code >> 6);
-        block[end++] = 0x80 | (code & 0x3f);
-      } else return this.bytes(toBytes(text));
+  private encode(): void {
+    const most = this.length + 3 * this.held.length;
+    if (most > this.block.length) {
+      const larger = new Uint8Array(2 * most);
+      larger.set(this.block.subarray(0, this.length));
+      this.block = larger;
     }
-    this.length = end;
+    this.length += encoder.encodeInto(this.held, this.block.subarray(this.length)).written;
+    this.held = '';
+  }
+
+  add(text: string): void {
+    this.held += text;
+    if (this.held.length > HELD_CHARACTERS) this.encode();
   }
 
   /** Nothing, until there is enough to be worth a write. */
@@ -52,6 +35,7 @@ export class Blocks {
   }
 
   takeAll(): Bytes {
+    this.encode();
     const { block, length } = this;
     [this.block, this.spare, this.length] = [this.spare, block, 0];
     return block.subarray(0, length);

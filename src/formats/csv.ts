@@ -1,5 +1,5 @@
 import { Blocks } from './blocks';
-import { toBytes, type Bytes } from './chunks';
+import type { Bytes } from './chunks';
 import { COLUMNS, plainNumber, POINT_CELLS } from './columns';
 import type { Cell, DataTable, Heading } from './dataTable';
 import { sharedCells, type FieldData } from './fieldData';
@@ -46,10 +46,10 @@ export async function* writeCsvTable(
   dialect: CsvDialect,
 ): AsyncGenerator<Bytes> {
   const [out, { header, fields, textOf }] = [new Blocks(), layoutOf(columns, dialect)];
-  const write = rowWriters(out, textOf)(fields);
-  out.text(header);
+  const write = rowWriters(textOf)(fields);
+  out.add(header);
   for await (const batch of rows()) {
-    batch.forEach(write);
+    batch.forEach((row) => out.add(write(row)));
     yield* out.takeFilled();
   }
   yield out.takeAll();
@@ -58,18 +58,12 @@ export async function* writeCsvTable(
 /** The table of points, with its fixed columns. */
 export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGenerator<Bytes> {
   const [out, { header, fields, textOf }] = [new Blocks(), layoutOf(COLUMNS, dialect)];
-  const write = rowWriters(
-    out,
-    textOf,
-  )(fields.slice(-POINT_CELLS).map((field, index) => ({ ...field, index })));
-  out.text(header);
+  const write = rowWriters(textOf)(fields.slice(-POINT_CELLS).map((field, index) => ({ ...field, index })));
+  out.add(header);
   for (const survey of data.surveys) {
-    const lead = toBytes(rowText(textOf, fields.slice(0, -POINT_CELLS), sharedCells(data, survey)));
+    const lead = rowText(textOf, fields.slice(0, -POINT_CELLS), sharedCells(data, survey));
     for await (const rows of data.points(survey)) {
-      rows.forEach((row) => {
-        out.bytes(lead);
-        write(row);
-      });
+      rows.forEach((row) => out.add(lead + write(row)));
       yield* out.takeFilled();
     }
   }

@@ -3,7 +3,7 @@ import { zoneOfFlight, type Flight } from '../domain/flight';
 import type { Position } from '../domain/geo';
 import { titleOf, zoneOfRecord } from '../domain/observation';
 import { Blocks } from './blocks';
-import { toBytes, type Bytes } from './chunks';
+import type { Bytes } from './chunks';
 import { COLUMNS, degrees, plainNumber, POINT, POINT_CELLS, type PointRow } from './columns';
 import { cellReader, headingsOf, type Cell, type Column, type Heading } from './dataTable';
 import { sharedCells, type FieldData } from './fieldData';
@@ -40,33 +40,29 @@ const attributesOf = (columns: readonly Heading[]): Field[] =>
   columns.map(([name], index) => ({ index, before: `<SimpleData name="${name}">`, after: '</SimpleData>' }));
 
 /** What stands before a placemark's own fields, in its description and among its attributes. */
-function leadOf(schemaId: string, shared: readonly Heading[] = [], cells: Cell[] = []): [Bytes, Bytes] {
+type Lead = [string, string];
+
+function leadOf(schemaId: string, shared: readonly Heading[] = [], cells: Cell[] = []): Lead {
   return [
-    toBytes(`<description><![CDATA[${rowText(textOf, descriptionOf(shared), cells)}`),
-    toBytes(
-      `<ExtendedData><SchemaData schemaUrl="#${schemaId}">${rowText(textOf, attributesOf(shared), cells)}`,
-    ),
+    `<description><![CDATA[${rowText(textOf, descriptionOf(shared), cells)}`,
+    `<ExtendedData><SchemaData schemaUrl="#${schemaId}">${rowText(textOf, attributesOf(shared), cells)}`,
   ];
 }
 
 const END = '</Placemark>\n';
 
 /** Writes a placemark as far as its geometry. Its name must not be blank. */
-function placemarkWriter(out: Blocks, columns: readonly Heading[], writerOf = rowWriters(out, textOf)) {
-  const lookWriter = rowWriters(out, textOf);
+function placemarkWriter(
+  columns: readonly Heading[],
+  writerOf = rowWriters(textOf),
+): (name: string, zone: Zone | null, lead: Lead, cells: readonly Cell[]) => string {
+  const lookWriter = rowWriters(textOf);
   const title = lookWriter([{ index: 0, before: '<Placemark><name>', after: '</name>' }]);
   const style = lookWriter([{ index: 1, before: ']]></description><styleUrl>#', after: '</styleUrl>' }]);
   const [description, attributes] = [writerOf(descriptionOf(columns)), writerOf(attributesOf(columns))];
-  const close = toBytes('</SchemaData></ExtendedData>');
-  return (name: string, zone: Zone | null, lead: [Bytes, Bytes], cells: readonly Cell[]): void => {
+  return (name, zone, lead, cells) => {
     const looks = [name, zone ?? 'none'];
-    title(looks);
-    out.bytes(lead[0]);
-    description(cells);
-    style(looks);
-    out.bytes(lead[1]);
-    attributes(cells);
-    out.bytes(close);
+    return `${title(looks)}${lead[0]}${description(cells)}${style(looks)}${lead[1]}${attributes(cells)}</SchemaData></ExtendedData>`;
   };
 }
 
@@ -74,8 +70,8 @@ const lineString = (line: readonly Position[]): string =>
   `<LineString><tessellate>1</tessellate><coordinates>${line.map(({ lon, lat }) => `${degrees(lon)},${degrees(lat)}`).join(' ')}</coordinates></LineString>`;
 
 async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Bytes> {
-  const writerOf = rowWriters(out, textOf);
-  const placemark = placemarkWriter(out, COLUMNS.slice(-POINT_CELLS), writerOf);
+  const writerOf = rowWriters(textOf);
+  const placemark = placemarkWriter(COLUMNS.slice(-POINT_CELLS), writerOf);
   const place = writerOf([
     { index: POINT.lon, before: '<Point><coordinates>' },
     { index: POINT.lat, before: ',', after: `</coordinates></Point>${END}` },
@@ -90,51 +86,52 @@ async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Byte
         count: row[POINT.count],
       };
       const band = { bandMinM: row[POINT.bandMinM], bandMaxM: row[POINT.bandMaxM] };
-      placemark(titleOf(bird), zoneOfRecord(band, data.project), lead, row);
-      place(row);
+      out.add(placemark(titleOf(bird), zoneOfRecord(band, data.project), lead, row) + place(row));
     };
-    out.text(`<Folder><name>${escape(survey.name)}</name>\n`);
+    out.add(`<Folder><name>${escape(survey.name)}</name>\n`);
     for await (const rows of data.points(survey)) {
       rows.forEach(write);
       yield* out.takeFilled();
     }
     for (const [index, line] of (await data.track(survey)).entries())
-      out.text(
+      out.add(
         `<Placemark><name>Track segment ${index + 1}</name><styleUrl>#track</styleUrl>${lineString(line)}${END}`,
       );
-    out.text('</Folder>\n');
+    out.add('</Folder>\n');
     yield* out.takeFilled();
   }
 }
 
 async function* flightFolder(out: Blocks, data: FieldData, columns: Column<Flight>[]): AsyncGenerator<Bytes> {
   const [cellsOf, lead] = [cellReader(columns), leadOf('flights')];
-  const placemark = placemarkWriter(out, headingsOf(columns));
-  out.text('<Folder><name>Flights</name>\n');
+  const placemark = placemarkWriter(headingsOf(columns));
+  out.add('<Folder><name>Flights</name>\n');
   for await (const flights of data.flights()) {
     for (const flight of flights) {
-      placemark(
-        flight.speciesId ? titleOf(flight) : 'Flight',
-        zoneOfFlight(flight, data.project),
-        lead,
-        cellsOf(flight),
+      out.add(
+        placemark(
+          flight.speciesId ? titleOf(flight) : 'Flight',
+          zoneOfFlight(flight, data.project),
+          lead,
+          cellsOf(flight),
+        ),
       );
-      out.text((flight.line.length > 1 ? lineString(flight.line) : '') + END);
+      out.add((flight.line.length > 1 ? lineString(flight.line) : '') + END);
     }
     yield* out.takeFilled();
   }
-  out.text('</Folder>\n');
+  out.add('</Folder>\n');
 }
 
 /** A folder for each survey, with its points and track, and one for all the flights. */
 export async function* writeKml(data: FieldData, title = data.project.name): AsyncGenerator<Bytes> {
   const hasFlights = data.surveys.some(({ flightCount }) => flightCount > 0);
   const [out, columns] = [new Blocks(), flightLineColumns(data)];
-  out.text(
+  out.add(
     `<?xml version="1.0" encoding="UTF-8"?>\n<kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>${escape(title)}</name>\n${STYLES}${schema('points', COLUMNS)}${hasFlights ? schema('flights', headingsOf(columns)) : ''}`,
   );
   yield* surveyFolders(out, data);
   if (hasFlights) yield* flightFolder(out, data, columns);
-  out.text('</Document></kml>\n');
+  out.add('</Document></kml>\n');
   yield out.takeAll();
 }

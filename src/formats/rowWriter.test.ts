@@ -18,9 +18,9 @@ test('rows come out as their plain text, whether values repeat or not, across ma
   rows.push(['longer than a block '.repeat(20_000), 1, 2], [null, null, null]);
 
   const out = new Blocks();
-  const writers = [FIRST, SECOND].map(rowWriters(out, textOf));
+  const writers = [FIRST, SECOND].map(rowWriters(textOf));
   const blocks = rows.flatMap((row) => {
-    for (const write of writers) write(row);
+    for (const write of writers) out.add(write(row));
     return out.takeFilled().map((block) => block.slice());
   });
   expect(blocks.length).toBeGreaterThan(1);

@@ -1,5 +1,3 @@
-import type { Blocks } from './blocks';
-import { toBytes } from './chunks';
 import type { Cell } from './dataTable';
 
 /** One cell of a row, by its place there, and what is written round it. */
@@ -11,10 +9,11 @@ export interface Field {
 
 /** Null leaves the whole field out. */
 type TextOf = (value: Cell) => string | null;
-type RowWriter = (row: readonly Cell[]) => void;
+type RowWriter = (row: readonly Cell[]) => string;
 
+/** `join` makes one flat string, which is quicker to copy each time that it is used. */
 const framed = ({ before = '', after = '' }: Field, text: string | null): string =>
-  text === null ? '' : before + text + after;
+  text === null ? '' : [before, text, after].join('');
 
 export const rowText = (textOf: TextOf, fields: readonly Field[], row: readonly Cell[]): string =>
   fields.map((field) => framed(field, textOf(row[field.index] ?? null))).join('');
@@ -23,7 +22,7 @@ export const rowText = (textOf: TextOf, fields: readonly Field[], row: readonly 
 const NUMBERED_VALUES = 300;
 const UNNUMBERED = -1;
 
-/** Numbers the first values of a column, so that their bytes can be used again. */
+/** Numbers the first values of a column, so that their text can be used again. */
 class Values {
   value: Cell | undefined = undefined;
   number = UNNUMBERED;
@@ -46,32 +45,26 @@ class Values {
 }
 
 /** Gives the way to make writers of the same rows. They look each value up once between them. */
-export function rowWriters(out: Blocks, textOf: TextOf): (fields: readonly Field[]) => RowWriter {
+export function rowWriters(textOf: TextOf): (fields: readonly Field[]) => RowWriter {
   const columns: Values[] = [];
   return (fields) => {
-    const parts = fields.map((field) => ({
-      field,
-      index: field.index,
-      column: (columns[field.index] ??= new Values()),
-      start: toBytes(field.before ?? ''),
-      end: toBytes(field.after ?? ''),
-      known: [] as Uint8Array[],
+    const parts = fields.map(({ index, before = '', after = '' }) => ({
+      index,
+      before,
+      after,
+      column: (columns[index] ??= new Values()),
+      known: [] as string[],
     }));
     return (row) => {
+      let text = '';
       for (const part of parts) {
         const { column } = part;
         const value = row[part.index] ?? null;
         if (value !== column.value) column.moveTo(value);
-        if (column.number !== UNNUMBERED) {
-          out.bytes((part.known[column.number] ??= toBytes(framed(part.field, textOf(value)))));
-          continue;
-        }
-        const text = (column.text ??= textOf(value));
-        if (text === null) continue;
-        out.bytes(part.start);
-        out.text(text);
-        out.bytes(part.end);
+        if (column.number !== UNNUMBERED) text += part.known[column.number] ??= framed(part, textOf(value));
+        else if ((column.text ??= textOf(value)) !== null) text += part.before + column.text + part.after;
       }
+      return text;
     };
   };
 }

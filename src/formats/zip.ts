@@ -1,7 +1,7 @@
+import { buf as crc32 } from 'crc-32';
 import { Deflate, Zip, type FlateStreamHandler, type ZipInputFile } from 'fflate';
 
 import { toBytes, type Bytes, type Chunks } from './chunks';
-import { crc32 } from './crc32';
 
 export interface ZipEntry {
   path: string;

@@ -1,5 +1,5 @@
 import { Blocks } from '../blocks';
-import { toBytes, type Bytes } from '../chunks';
+import type { Bytes } from '../chunks';
 import { degrees, plainNumber } from '../columns';
 import type { Cell } from '../dataTable';
 import { rowWriters } from '../rowWriter';
@@ -18,26 +18,19 @@ const textOf = (value: Cell): string =>
 export async function* writeGeoJson(layers: readonly Layer[]): AsyncGenerator<Bytes> {
   const out = new Blocks();
   let separator = '\n';
-  out.text('{"type":"FeatureCollection","features":[');
+  out.add('{"type":"FeatureCollection","features":[');
   for (const { name, type, columns, features } of layers) {
-    const start = toBytes(`{"type":"Feature","properties":{"layer":"${name}"`);
-    const properties = rowWriters(
-      out,
-      textOf,
-    )(columns.map(([key], index) => ({ index, before: `,"${key}":` })));
-    const geometry = toBytes(`},"geometry":{"type":"${type}","coordinates":`);
+    const start = `{"type":"Feature","properties":{"layer":"${name}"`;
+    const properties = rowWriters(textOf)(columns.map(([key], index) => ({ index, before: `,"${key}":` })));
     for await (const batch of features()) {
       for (const { cells, coordinates } of batch) {
-        out.text(separator);
-        out.bytes(start);
-        properties(cells);
-        if (coordinates) out.bytes(geometry);
-        out.text(coordinates ? `${nested(coordinates)}}}` : '},"geometry":null}');
+        const geometry = coordinates ? `{"type":"${type}","coordinates":${nested(coordinates)}}` : 'null';
+        out.add(`${separator}${start}${properties(cells)}},"geometry":${geometry}}`);
         separator = ',\n';
       }
       yield* out.takeFilled();
     }
   }
-  out.text('\n]}\n');
+  out.add('\n]}\n');
   yield out.takeAll();
 }
