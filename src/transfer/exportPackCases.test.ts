@@ -127,8 +127,8 @@ test('a survey with no birds is a result', async () => {
 });
 
 test.each([
-  ['VP', [6, 5]],
-  ['Beobachtungspunkt ', [4, 4, 3]],
+  ['VP', [6, 6]],
+  ['Beobachtungspunkt ', [4, 4, 4]],
 ])('a table too wide for the page goes on beneath itself, with names like %s1', async (prefix, widths) => {
   const vantagePoints = Array.from({ length: 11 }, (_, index) =>
     aVantagePoint({ id: `vp${index || ''}`, name: `${prefix}${index + 1}`, lat: 56.25 + index / 100 }),
@@ -136,7 +136,7 @@ test.each([
   const html = (await packOf({}, { vantagePoints }, [WATCH])).text('.html');
   const headings = html.match(/<th>Period<.*/g).map((row) => row.match(/(?<="n">)[^<]+/g));
   expect(headings.map(({ length }) => length)).toEqual(widths);
-  expect(headings.flat()).toEqual(vantagePoints.map(({ name }) => name));
+  expect(headings.flat()).toEqual([...vantagePoints.map(({ name }) => name), 'Target']);
 });
 
 describe('not surveyed is never zero', () => {

@@ -52,7 +52,7 @@ export function* flightsOutOfView({ stints, area }: Ledger): Generator<Finding> 
   }
 }
 
-export function* speciesOffList({ stints }: Ledger, { birds }: Project): Generator<Finding> {
+export function* speciesOffList({ stints }: Ledger, birds: Project['birds']): Generator<Finding> {
   const since = watchedSinceOf(birds);
   for (const [survey, own] of groupBy(stints, (stint) => stint.survey)) {
     const strays = own.flatMap(({ flights }) =>

@@ -29,14 +29,17 @@ export interface Check {
   accepted: boolean;
 }
 
-function findingsIn(ledger: Ledger, project: Project): Finding[] {
+/** All that the checks need of a project. */
+type Inputs = Pick<Project, 'birds'>;
+
+function findingsIn(ledger: Ledger, { birds }: Inputs): Finding[] {
   const subjects = subjectsOf(ledger);
   return [
     ...conflicts(ledger),
     ...drafts(ledger),
     ...faultyFlights(subjects, ledger),
     ...flightsOutOfView(ledger),
-    ...speciesOffList(ledger, project),
+    ...speciesOffList(ledger, birds),
     ...heightsOutOfBand(ledger),
     ...typedNames(ledger),
     ...overlappingSurveys(subjects),
@@ -51,7 +54,7 @@ function findingsIn(ledger: Ledger, project: Project): Finding[] {
 }
 
 /** Open and accepted alike, the most pressing kind first. */
-export function allChecks(ledger: Ledger, project: Project): Check[] {
+export function allChecks(ledger: Ledger, project: Inputs): Check[] {
   const keepers = new Map<string, string>();
   for (const { id, acceptedChecks } of ledger.evidence.surveys)
     for (const checkId of acceptedChecks) keepers.set(checkId, id);
@@ -79,6 +82,6 @@ export function allChecks(ledger: Ledger, project: Project): Check[] {
 }
 
 /** Those that are neither mended nor accepted. */
-export function findChecks(ledger: Ledger, project: Project): Check[] {
+export function findChecks(ledger: Ledger, project: Inputs): Check[] {
   return allChecks(ledger, project).filter(({ accepted }) => !accepted);
 }

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 
 import { allChecks, type Check } from '../../analysis/checks';
 import { useLedger } from '../../data/useLedger';
@@ -10,9 +10,11 @@ export function useChecks(
   surveyId?: string,
 ): { checks: Check[] | undefined; percent: number | null } {
   const { ledger, percent } = useLedger(project, surveyId);
+  // A changed estimate is drawn first.
+  const birds = useDeferredValue(project.birds);
   const checks = useMemo(
-    () => ledger && allChecks(ledger, project).filter(({ kind }) => !surveyId || kind !== 'twin'),
-    [ledger, project, surveyId],
+    () => ledger && allChecks(ledger, { birds }).filter(({ kind }) => !surveyId || kind !== 'twin'),
+    [ledger, birds, surveyId],
   );
   return { checks, percent };
 }
