@@ -7,8 +7,9 @@ import { NODE_DEVICE, nodeConnection, testDatabase } from '../testing/nodeDataba
 import { openDatabase } from './database';
 import { NewerDatabaseError } from './errors';
 import { migrate } from './migrate';
-import { loadProjects } from './projects';
+import { deleteProject, loadProjects } from './projects';
 import { projects } from './schema';
+import { deleteSurvey } from './surveys';
 
 const aPath = () => join(mkdtempSync(join(tmpdir(), 'store-')), 'surveys.db');
 
@@ -54,4 +55,18 @@ test('a write that fails leaves nothing and announces nothing', async () => {
   await expect(failing).rejects.toThrow('Halfway');
   expect(await reading).toMatchObject([{ name: 'Carn Ridge', transectCount: 1, active: true }]);
   expect(heard).not.toHaveBeenCalled();
+});
+
+test('a listener hears of the tables that a delete reaches by cascade, and an update reaches none', async () => {
+  const db = await testDatabase();
+  await seedSurvey(db);
+  let heard;
+  db.subscribe((tables) => (heard = [...tables]));
+  await db.write((tx) => tx.update(projects).set({ name: 'Renamed' }));
+  expect(heard).toEqual(['projects', 'changes']);
+  await deleteSurvey(db, 'survey');
+  expect(heard).toEqual(expect.arrayContaining(['observations', 'drafts', 'flight_drafts', 'tracks']));
+  expect(heard).not.toContain('basemaps');
+  await deleteProject(db, 'project');
+  expect(heard).toEqual(expect.arrayContaining(['basemaps', 'export_records', 'surveys', 'drafts']));
 });

@@ -1,12 +1,12 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { SHARED } from '../domain/log/shared';
 import type { Device, SqlConnection, SqlValue } from '../domain/platform';
 import { explainFailure } from './errors';
 import { refuseBreaches } from './log/guard';
 import { signSql, startLogSql } from './log/triggers';
 import { migrate } from './migrate';
 import { inTransaction } from './transaction';
+import { tablesWrittenBy } from './writtenTables';
 
 /** Drizzle's query builder. Raw `all()` and `values()` give rows as arrays. */
 export type Queries = SqliteRemoteDatabase;
@@ -34,17 +34,14 @@ export interface Database {
   write<T>(work: (tx: Queries) => Promise<T>, options?: WriteOptions): Promise<T>;
   /** Keeps a file attached, one at a time, while `work` takes its turns among other reads and writes. */
   withFile<T>(attach: Attach, work: () => Promise<T>): Promise<T>;
-  /** Hears which tables each committed write named; cascades are not listed. Returns the way to stop. */
+  /** Hears which tables each committed write may have changed. Returns the way to stop. */
   subscribe(listener: Listener): () => void;
 }
-
-const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from)\s+"?(\w+)/i;
 
 export function queriesOn(connection: SqlConnection, onWrite?: (table: string) => void): Queries {
   return drizzle(
     async (sql, params: SqlValue[], method) => {
-      const table = WRITTEN_TABLE.exec(sql)?.[1];
-      if (table) onWrite?.(table);
+      for (const table of tablesWrittenBy(sql)) onWrite?.(table);
       const rows = await connection.query(sql, params);
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
@@ -78,10 +75,7 @@ export async function openDatabase(connection: SqlConnection, device: Device): P
   const listeners = new Set<Listener>();
   let written = new Set<string>();
   const [enqueue, enqueueFile] = [newQueue(), newQueue()];
-  const queries = queriesOn(connection, (table) => {
-    written.add(table);
-    if (table in SHARED) written.add('changes');
-  });
+  const queries = queriesOn(connection, (table) => written.add(table));
 
   return {
     read: (work) => enqueue(() => work(queries)),

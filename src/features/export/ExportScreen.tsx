@@ -8,7 +8,7 @@ import { countOf } from '../../domain/numbers';
 import { files } from '../../platform/files';
 import { countDrafts } from '../../store/drafts';
 import { loadSurveysInScope } from '../../store/exports';
-import { drafts } from '../../store/schema';
+import { drafts, surveys } from '../../store/schema';
 import { exportSurveys, type ExportFormat } from '../../transfer/exportSurveys';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -47,11 +47,11 @@ export function ExportScreen({
   const [surveyId, setSurveyId] = useState(given);
   const [choice, setChoice] = useState<Choice>('CSV');
   const { run, task, nothingMade, fresh, earlier } = useExport(projectId);
-  const surveys =
+  const offered =
     useStoreQuery(['export-scope', projectId], [], (db) => loadSurveysInScope(db, { projectId }), {
       gcTime: 0,
     }).data ?? [];
-  const draftCount = useStoreQuery(['draft-count', projectId, surveyId], [drafts], (db) =>
+  const draftCount = useStoreQuery(['draft-count', projectId, surveyId], [surveys, drafts], (db) =>
     countDrafts(db, { projectId, surveyId }),
   ).data;
   if (!project) return <Missing what="project" loading={project === undefined} />;
@@ -90,7 +90,7 @@ export function ExportScreen({
         />
       )}
       <SensitiveNotice project={project} surveyId={surveyId} />
-      <ScopeChoice surveys={surveys} surveyId={surveyId} onChange={setSurveyId} />
+      <ScopeChoice surveys={offered} surveyId={surveyId} onChange={setSurveyId} />
       <Card title="Format">
         <ChipRow label="Format">
           {(Object.keys(CHOICES) as Choice[]).map((name) => (

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { readAccess, startFixes, stopFixes } from '../../platform/location';
-import { projects, surveys } from '../../store/schema';
+import { surveys } from '../../store/schema';
 import { isRecording } from '../../store/tracks';
 import { useGps } from './gpsState';
 
@@ -24,7 +24,7 @@ function agreeWith(recording: boolean): void {
 
 /** Makes the GPS agree with the database: at launch, on each change, and on return from the system's settings. */
 export function TrackingController(): null {
-  const recording = useStoreQuery(['recording'], [surveys, projects], isRecording).data;
+  const recording = useStoreQuery(['recording'], [surveys], isRecording).data;
   useEffect(() => {
     if (recording === undefined) return;
     agreeWith(recording);

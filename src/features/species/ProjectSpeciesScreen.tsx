@@ -7,7 +7,7 @@ import { countOf } from '../../domain/numbers';
 import { speciesName, type SpeciesRef } from '../../domain/species/ref';
 import { now } from '../../platform/device';
 import { assignSpecies, loadFreeText, type FreeText } from '../../store/recordedSpecies';
-import { flights, observations, tallies } from '../../store/schema';
+import { flights, observations, surveys, tallies } from '../../store/schema';
 import { Card } from '../../ui/Card';
 import { Missing } from '../../ui/Missing';
 import { confirm } from '../../ui/overlays';
@@ -43,7 +43,7 @@ export function ProjectSpeciesScreen({ projectId, typedId }: Props): ReactElemen
 }
 
 function TypedNames({ projectId, typedId }: Props): ReactElement {
-  const names = useStoreQuery(['free-text', projectId], [observations, flights, tallies], (db) =>
+  const names = useStoreQuery(['free-text', projectId], [surveys, observations, flights, tallies], (db) =>
     loadFreeText(db, projectId),
   ).data;
   const [openId, setOpen] = useState(typedId);

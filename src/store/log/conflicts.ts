@@ -14,7 +14,7 @@ import type { SharedTable } from '../../domain/log/shared';
 import type { Database, Queries } from '../database';
 import { disputes, drafts, projects, surveys, vantagePoints } from '../schema';
 import { rebuildSummary } from '../tracks';
-import { column } from '../wholeRows';
+import { column, listOf } from '../wholeRows';
 import { appendDecision, readChanges, readLog, rehome, writeRecords } from './changes';
 import { guessEnds } from './settleSurveys';
 
@@ -63,9 +63,19 @@ async function requireHome(tx: Queries, { record: { projectId, vantagePointId } 
     throw new Error('That project or vantage point is no longer on this device.');
 }
 
+export async function markDisputed(tx: Queries, recordIds: string[]): Promise<void> {
+  await tx.run(
+    sql`insert or ignore into disputes select record_id, project_id from main.changes where record_id in ${listOf(recordIds)}`,
+  );
+}
+
 /** After a decision has been logged. */
 async function applyLog(tx: Queries, table: SharedTable, recordId: string): Promise<void> {
-  await writeRecords(tx, table, [await readLog(tx, recordId)]);
+  const log = await readLog(tx, recordId);
+  await writeRecords(tx, table, [log]);
+  // Written either way, so that the checks are read again whatever the record's table.
+  await tx.delete(disputes).where(eq(disputes.recordId, recordId));
+  if (conflictsIn(log).length > 0) await markDisputed(tx, [recordId]);
   const [survey] = await tx.select({ key: surveys.key }).from(surveys).where(eq(surveys.id, recordId));
   if (!survey) return;
   await rebuildSummary(tx, survey.key);

@@ -8,7 +8,7 @@ import { sumOf } from '../../domain/numbers';
 import { pass, type Progress } from '../../domain/progress';
 import type { Queries } from '../database';
 import { refill, writeRecords } from '../log/changes';
-import { disputesIn, type Dispute } from '../log/conflicts';
+import { disputesIn, markDisputed, type Dispute } from '../log/conflicts';
 import { ERASE } from '../log/triggers';
 import { column, listOf } from '../wholeRows';
 import { groupOf, noCounts, type Counts } from './backedUp';
@@ -150,9 +150,7 @@ async function settleBatch(
 
   await refill(tx, regains);
   await writeRecords(tx, table, living);
-  await tx.run(
-    sql`insert or ignore into disputes select record_id, project_id from main.changes where record_id in ${listOf(disputed)}`,
-  );
+  await markDisputed(tx, disputed);
   if (dead.length === 0) return;
   await tx.run(sql`delete from ${sql.raw(table)} where id in ${listOf(dead)}`);
   await tx.run(sql`delete from drafts where id in ${listOf(dead)}`);
