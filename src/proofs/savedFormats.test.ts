@@ -12,14 +12,15 @@ import { aDevice } from '../testing/devices';
 import { T0 } from '../testing/fixtures';
 import { nodeConnection } from '../testing/nodeDatabase';
 import { aFile, scratchFolders } from '../testing/nodeFiles';
-import { loadFindings } from '../transfer/findings';
+import { loadEvidence } from '../transfer/evidence';
 
 const newFolder = scratchFolders();
 const saved = (name) => join('src/proofs/saved', name);
 
 async function expectWhole({ db, backUp }) {
-  const findings = await loadFindings(db, await loadProject(db, 'project'));
-  expect(findings).toMatchObject({
+  const project = await loadProject(db, 'project');
+  const findings = await loadEvidence(db, project);
+  expect({ project, ...findings }).toMatchObject({
     project: { name: 'Carn Ridge', hubHeightM: 100, bands: [{ maxM: 40 }, { maxM: 160 }, { maxM: null }] },
     site: {
       turbines: [{ name: 'T1' }],

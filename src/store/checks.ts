@@ -3,10 +3,9 @@ import { sql } from 'drizzle-orm';
 import type { Coverage, Doubts, Undecided, Unsaved } from '../analysis/evidence';
 import { groupBy } from '../domain/collections';
 import type { Database } from './database';
-import type { Scope } from './exports';
 import { loadDisputes } from './log/conflicts';
+import { inScope, type Scope } from './scope';
 import { changeSurvey, readSurvey } from './surveys';
-import { inScope } from './watchRecords';
 import { listOf } from './wholeRows';
 
 async function loadUnsaved(db: Database, scope: Scope): Promise<Unsaved[]> {

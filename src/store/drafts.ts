@@ -1,9 +1,10 @@
-import { and, count, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { Draft } from '../domain/draft';
 import type { Survey } from '../domain/survey';
 import type { Database, Queries } from './database';
 import { drafts, observations, surveys } from './schema';
+import { inScope, type Scope } from './scope';
 
 /** Does nothing once the record is saved, so a late keystroke cannot bring its draft back. */
 async function writeDraft(tx: Queries, draft: Draft): Promise<void> {
@@ -54,19 +55,8 @@ export function loadDrafts(db: Database, surveyId: string): Promise<Draft[]> {
 }
 
 /** Sightings that are not records yet, and so are in no export. */
-export async function countDrafts(
-  db: Database,
-  scope: { projectId: string; surveyId?: string },
-): Promise<number> {
-  const inScope = scope.surveyId ? eq(surveys.id, scope.surveyId) : eq(surveys.projectId, scope.projectId);
-  const [row] = await db.read((q) =>
-    q
-      .select({ total: count() })
-      .from(drafts)
-      .innerJoin(surveys, eq(surveys.id, drafts.surveyId))
-      .where(and(inScope, eq(drafts.editing, false))),
-  );
-  return row?.total ?? 0;
+export function countDrafts(db: Database, scope: Scope): Promise<number> {
+  return db.read((q) => q.$count(drafts, and(inScope(scope), eq(drafts.editing, false))));
 }
 
 /** The survey that the user was in the middle of, with a record form open or a flight being timed. */

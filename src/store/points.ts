@@ -5,8 +5,7 @@ import { POINT_FIELDS, type Point } from '../analysis/evidence';
 import { inBatches } from '../domain/collections';
 import { reach, type Progress } from '../domain/progress';
 import type { Database } from './database';
-import type { Scope } from './exports';
-import { inScope } from './watchRecords';
+import { inScope, type Scope } from './scope';
 import { column, listOf } from './wholeRows';
 
 const POINT = sql.raw(`json_object(${POINT_FIELDS.map((key) => `'${key}', ${toSnakeCase(key)}`).join()})`);

@@ -5,6 +5,7 @@ import type { ProjectDetails } from '../domain/projectForm';
 import { speciesId, type SpeciesRef } from '../domain/species/ref';
 import type { Database, Queries } from './database';
 import { projects, surveys } from './schema';
+import { inScope } from './scope';
 
 export interface ProjectSummary extends Pick<Project, 'id' | 'name' | 'site' | 'exampleSeed'> {
   transectCount: number;
@@ -48,7 +49,7 @@ export async function readProject(q: Queries, id: string): Promise<Project> {
 }
 
 export async function readBandsInUse(q: Queries, projectId: string): Promise<string[]> {
-  const here = sql`survey_id in (select id from surveys where project_id = ${projectId})`;
+  const here = inScope({ projectId });
   const rows = await q.values<[string | null]>(sql`select band_id from observations where ${here}
     union select value ->> '$.band.id' from flights, json_each(iif(ended_at is null, taps, band_times)) where ${here}`);
   return rows.flatMap(([id]) => id ?? []);

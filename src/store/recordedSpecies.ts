@@ -3,6 +3,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { toColumns, type SpeciesRef } from '../domain/species/ref';
 import type { Database } from './database';
 import { flights, observations, tallies } from './schema';
+import { inScope, type Scope } from './scope';
 
 const RECORDS = [
   [observations, observations.observedAt],
@@ -42,14 +43,11 @@ export function loadSurveySpecies(db: Database, surveyId: string): Promise<Speci
   return loadSpecies(db, recorded(sql`survey_id = ${surveyId}`), sql`min(place)`);
 }
 
-const inProject = (projectId: string): SQL =>
-  sql`survey_id in (select id from surveys where project_id = ${projectId})`;
-
 /** Those with a point or a flight, by name. A tally has no place on a map. */
 export function loadMappedSpecies(db: Database, projectId: string): Promise<SpeciesRef[]> {
   const placed = RECORDS.filter(([table]) => table !== tallies);
   const name = sql`iif(common_name = '', scientific_name, common_name) collate nocase`;
-  return loadSpecies(db, recorded(inProject(projectId), placed), name);
+  return loadSpecies(db, recorded(inScope({ projectId }), placed), name);
 }
 
 export interface FreeText {
@@ -59,7 +57,7 @@ export interface FreeText {
 }
 
 const freeTextIn = (projectId: string): SQL =>
-  sql`species_key is null and scientific_name = '' and ${inProject(projectId)}`;
+  sql`species_key is null and scientific_name = '' and ${inScope({ projectId })}`;
 
 export async function loadFreeText(db: Database, projectId: string): Promise<FreeText[]> {
   const rows = await db.read((q) =>
@@ -87,4 +85,15 @@ export function assignSpecies(
         .where(and(freeTextIn(projectId), eq(table.speciesId, freeTextId)));
     }
   });
+}
+
+/** Of points, flights and tallies alike. */
+export async function loadSpeciesInScope(db: Database, scope: Scope): Promise<SpeciesRef[]> {
+  const selects = [observations, flights, tallies].map(
+    (table) => sql`select species_key, scientific_name, common_name from ${table} where ${inScope(scope)}`,
+  );
+  const rows = await db.read((q) =>
+    q.values<[number | null, string, string]>(sql.join(selects, sql` union `)),
+  );
+  return rows.map(([key, scientificName, commonName]) => ({ key, scientificName, commonName }));
 }

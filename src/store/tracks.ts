@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 
+import type { Position } from '../domain/geo';
 import { periodHolding } from '../domain/survey';
 import { FRESH_MS, isDue, type Fix, type TrackFix } from '../domain/track';
 import { EMPTY_TRACK, extendTrack, type TrackSummary } from '../domain/trackSummary';
@@ -113,4 +114,12 @@ export function addFixes(db: Database, batch: readonly Fix[]): Promise<boolean> 
     else if (summary !== before) await writeSummary(tx, surveyKey, summary);
     return true;
   });
+}
+
+/** The outlines of the tracks, by survey key. */
+export async function loadSketches(db: Database, projectId: string): Promise<Map<number, Position[][]>> {
+  const select = sql`select key, summary from tracks join surveys on key = survey_key where project_id = ${projectId}`;
+  return new Map(
+    await db.read((q) => jsonRows<[number, Position[][]]>(q, sql`key, summary -> 'sketch'`, select)),
+  );
 }

@@ -1,19 +1,12 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { HeightRange } from '../domain/bands';
 import { inBatches } from '../domain/collections';
 import type { WatchRecords } from '../domain/findings';
-import type { SpeciesRef } from '../domain/species/ref';
 import type { Database } from './database';
-import type { Scope } from './exports';
-import { flights, observations, tallies, weather } from './schema';
+import { flights, tallies, weather } from './schema';
+import { inScope, type Scope } from './scope';
 import { column, listOf, wholeRows } from './wholeRows';
-
-export function inScope({ projectId, surveyId }: Scope): SQL {
-  return surveyId
-    ? sql`survey_id = ${surveyId}`
-    : sql`survey_id in (select id from surveys where project_id = ${projectId})`;
-}
 
 /** Each in time order. */
 export function loadWatchRecords(db: Database, scope: Scope): Promise<WatchRecords> {
@@ -55,15 +48,4 @@ export async function loadFlightBands(db: Database, scope: Scope): Promise<Heigh
       from flights, json_each(band_times) where ${inScope(scope)} and min_m is not null order by min_m, max_m nulls last`),
   );
   return rows.map(([minM, maxM]) => ({ minM, maxM }));
-}
-
-/** Of points, flights and tallies alike. */
-export async function loadSpeciesInScope(db: Database, scope: Scope): Promise<SpeciesRef[]> {
-  const selects = [observations, flights, tallies].map(
-    (table) => sql`select species_key, scientific_name, common_name from ${table} where ${inScope(scope)}`,
-  );
-  const rows = await db.read((q) =>
-    q.values<[number | null, string, string]>(sql.join(selects, sql` union `)),
-  );
-  return rows.map(([key, scientificName, commonName]) => ({ key, scientificName, commonName }));
 }

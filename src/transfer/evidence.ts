@@ -8,8 +8,10 @@ import type { Project } from '../domain/project';
 import { loadDoubts } from '../store/checks';
 import type { Database } from '../store/database';
 import { loadPoints } from '../store/points';
+import { loadSurveysInScope } from '../store/scope';
+import { loadSite } from '../store/site';
 import { readFixes } from '../store/tracks';
-import { loadFindings } from './findings';
+import { loadWatchRecords } from '../store/watchRecords';
 
 /** For a project, or one of its surveys. */
 export async function loadEvidence(
@@ -18,13 +20,18 @@ export async function loadEvidence(
   surveyId?: string,
   progress: Progress = {},
 ): Promise<Evidence> {
-  const { project: _settings, ...findings } = await loadFindings(db, project, surveyId);
+  const scope = { projectId: project.id, surveyId };
+  const findings = {
+    site: await loadSite(db, project.id),
+    surveys: await loadSurveysInScope(db, scope),
+    ...(await loadWatchRecords(db, scope)),
+  };
   await reach(progress, 0.5);
-  const points = await loadPoints(db, { projectId: project.id, surveyId }, partOf(progress, 0.5, 1));
+  const points = await loadPoints(db, scope, partOf(progress, 0.5, 1));
   const fixes: Evidence['fixes'] = new Map();
   for (const { id, key } of findings.surveys.filter((survey) => survey.trackM && isInParts(survey)))
     fixes.set(id, await db.read((q) => readFixes(q, key)));
-  return { ...findings, points, fixes, ...(await loadDoubts(db, { projectId: project.id, surveyId })) };
+  return { ...findings, points, fixes, ...(await loadDoubts(db, scope)) };
 }
 
 export async function loadLedger(

@@ -4,8 +4,9 @@ import type { Project } from '../domain/project';
 import { startsSegment, type TrackFix } from '../domain/track';
 import type { FieldData } from '../formats/fieldData';
 import type { Database } from '../store/database';
-import { loadSurveysInScope, streamFixes, streamPoints } from '../store/exports';
+import { streamFixes, streamPoints } from '../store/exportRows';
 import { flights, tallies, weather } from '../store/schema';
+import { loadSurveysInScope } from '../store/scope';
 import { loadSite } from '../store/site';
 import { loadFlightBands, streamWatchRecords } from '../store/watchRecords';
 

@@ -4,7 +4,7 @@ import { useStoreQuery } from '../../data/useStoreQuery';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
 import { sensitivityOf } from '../../domain/species/sensitive';
-import { loadSpeciesInScope } from '../../store/watchRecords';
+import { loadSpeciesInScope } from '../../store/recordedSpecies';
 import { Notice } from '../../ui/Notice';
 
 /** Export withholds nothing, so it says when that matters. */
