@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { byName } from '../domain/site';
+import { byName } from '../domain/names';
 import { dateText, optionalDateField } from '../domain/typedTime';
 import { nameOfRoute } from './effort';
 import type { Stint } from './ledger';

@@ -1,8 +1,5 @@
-import { z } from 'zod';
-
-import { distanceM, type Bounds } from './geo';
+import { distanceM, formatRoughly, type Bounds } from './geo';
 import { formatBytes } from './numbers';
-import { formatRoughly } from './place';
 
 /** What a tile file says of itself, once checked. */
 export interface TileSet {
@@ -53,20 +50,3 @@ export function describeBasemap({
     .join('\n')
     .trim();
 }
-
-const TILE_ADDRESS = /^(https:\/\/[\w.-]+|http:\/\/(127\.0\.0\.1|localhost))(:\d+)?\/\S*$/;
-
-export const tileServerSchema = z.object({
-  tileAddress: z
-    .string()
-    .trim()
-    .refine(
-      (address) => !address || TILE_ADDRESS.test(address),
-      'The address must start with https:// and a server’s name.',
-    )
-    .refine(
-      (address) => !address || ['{z}', '{x}', '{y}'].every((part) => address.includes(part)),
-      'The address must hold {z}, {x} and {y}.',
-    ),
-  tileCredit: z.string().trim(),
-});

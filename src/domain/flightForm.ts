@@ -4,13 +4,13 @@ import type { HeightBand } from './bands';
 import type { ChosenBand, RecordValues } from './draft';
 import { durationS, type BandTime, type Flight } from './flight';
 import type { Position } from './geo';
-import { optionalNumberField } from './numbers';
 import type { Behaviour } from './observation';
 import { bandChoices, countField, NO_SPECIES, sameBand } from './recordForm';
 import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
 import { periodHolding, startOf, type Period } from './survey';
 import { formatClock, HOUR_MS } from './time';
 import { clockText, momentWithin, outsideEffort } from './timesForm';
+import { optionalNumberField } from './typedNumber';
 import { clockField, nextShowing } from './typedTime';
 
 /** The flight form as the user left it. */

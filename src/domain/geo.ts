@@ -49,3 +49,8 @@ export function formatPosition({ lat, lon }: Position): string {
 export function formatLength(lengthM: number): string {
   return Math.round(lengthM) < 1000 ? `${Math.round(lengthM)} m` : `${(lengthM / 1000).toFixed(1)} km`;
 }
+
+/** `56.25°N, 3.50°W`: enough to tell the right hill from the wrong country. */
+export function formatRoughly({ lat, lon }: Position): string {
+  return `${Math.abs(lat).toFixed(2)}°${lat < 0 ? 'S' : 'N'}, ${Math.abs(lon).toFixed(2)}°${lon < 0 ? 'W' : 'E'}`;
+}

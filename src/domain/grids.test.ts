@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { distanceM, toLonLat } from './geo';
 import { formatInGrid, fromGrid, fromWkt, gridOf, GRIDS, searchGrids } from './grids';
-import { gridSchema } from './place';
+import { gridSchema } from './placeForms';
 
 /** Places on land in each national grid, as longitude and latitude. */
 const IRELAND = [

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { FLIGHT_TYPES, type BirdInputs, type Scenario } from './modelInputs';
-import { numberField, numberText, optionalNumberField } from './numbers';
+import { nextName } from './names';
 import type { Project } from './project';
 import { BLADES_REACH_GROUND, clearsGround, HUB_RULE, ROTOR_RULE } from './projectForm';
-import { MAX_TURBINES, nextName } from './site';
+import { MAX_TURBINES } from './site';
 import { measureOf, MEASURES, publishedFor, type Measure } from './species/measurements';
+import { numberField, numberText, optionalNumberField } from './typedNumber';
 import { dateText, optionalDateField } from './typedTime';
 
 export const scenarioSchema = z

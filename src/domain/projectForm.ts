@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { defaultBands, formatRange, type HeightBand, type Turbine } from './bands';
-import { numberField, numberText, optionalNumberField } from './numbers';
 import { MAX_HEIGHT_M } from './observation';
 import type { Project } from './project';
+import { numberField, numberText, optionalNumberField } from './typedNumber';
 
 const LIMIT = { min: 0, max: MAX_HEIGHT_M, message: 'Give a height from 0 to 2,000 m.' };
 

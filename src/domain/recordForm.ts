@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { HeightBand } from './bands';
 import type { ChosenBand, Draft, RecordValues } from './draft';
-import { numberField, numberText, optionalNumberField } from './numbers';
 import { MAX_COUNT, MAX_HEIGHT_M, type Observation } from './observation';
-import { DISTANCE_RULE } from './place';
+import { DISTANCE_RULE } from './placeForms';
 import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
+import { numberField, numberText, optionalNumberField } from './typedNumber';
 
 export const BLANK_VALUES: RecordValues = {
   speciesText: '',

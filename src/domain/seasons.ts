@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { numberField } from './numbers';
 import { MONTHS } from './time';
+import { numberField } from './typedNumber';
 
 /** It runs until the next one starts, so every month is in exactly one season. January is 0. */
 export interface Season {

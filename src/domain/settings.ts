@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const SPECIES_LANGUAGES = ['en', 'de', 'es', 'fr', 'pl'] as const;
 export type SpeciesLanguage = (typeof SPECIES_LANGUAGES)[number];
 
@@ -25,3 +27,20 @@ export const DEFAULT_SETTINGS: Settings = {
   speciesLanguage: 'en',
   csvStyle: 'standard',
 };
+
+const TILE_ADDRESS = /^(https:\/\/[\w.-]+|http:\/\/(127\.0\.0\.1|localhost))(:\d+)?\/\S*$/;
+
+export const tileServerSchema = z.object({
+  tileAddress: z
+    .string()
+    .trim()
+    .refine(
+      (address) => !address || TILE_ADDRESS.test(address),
+      'The address must start with https:// and a server’s name.',
+    )
+    .refine(
+      (address) => !address || ['{z}', '{x}', '{y}'].every((part) => address.includes(part)),
+      'The address must hold {z}, {x} and {y}.',
+    ),
+  tileCredit: z.string().trim(),
+});

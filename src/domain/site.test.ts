@@ -1,8 +1,9 @@
 import { LAYOUT } from '../testing/siteFiles';
-import { tileServerSchema } from './basemap';
 import { positionAt } from './geo';
+import { byName, nextName } from './names';
+import { tileServerSchema } from './settings';
 import { areaKm2, contains } from './shapes';
-import { analysisAreaOf, byName, nearestTurbine, nextName } from './site';
+import { analysisAreaOf, nearestTurbine } from './site';
 import { vantagePointSchema, viewshedValues } from './siteForms';
 import { viewshedOf, visibleKm2 } from './vantagePoint';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import type { Position } from './geo';
-import { numberField, numberText, optionalNumberField } from './numbers';
 import type { Area } from './shapes';
 import { LAYER_KINDS } from './site';
+import { numberField, numberText, optionalNumberField } from './typedNumber';
 import { arcKm2, isArc, type Arc, type Viewshed } from './vantagePoint';
 
 const DEFAULT_ARC: Arc = { bearingDeg: 0, widthDeg: 180, reachM: 2000, visibleKm2: null };

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { numberField, optionalNumberField } from './numbers';
 import type { SpeciesRef } from './species/ref';
 import { TRAVEL_MODES } from './survey';
+import { numberField, optionalNumberField } from './typedNumber';
 
 export const DEFAULT_WATCH_H = 3;
 

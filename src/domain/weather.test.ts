@@ -1,6 +1,7 @@
 import { aWatch, T0 } from '../testing/fixtures';
 import { HOUR_MS } from './time';
-import { nextWeather, salvageWeather, whenWeatherWasDue } from './weather';
+import { nextWeather, whenWeatherWasDue } from './weather';
+import { salvageWeather } from './weatherForm';
 
 const noteAt = (hours) => nextWeather('note', 'watch', { at: T0 + hours * HOUR_MS, offsetMin: 120 });
 

@@ -13,7 +13,7 @@ import { formatLength } from '../domain/geo';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { space, themedStyles, useTheme } from '../ui/theme';
-import { gridAt, gridFeatures } from './features';
+import { gridAt, gridFeatures } from './grid';
 import { labelsInView } from './labels';
 import { mapLayers } from './layers';
 import { MapCanvas } from './MapCanvas';

@@ -2,15 +2,9 @@ import { eq } from 'drizzle-orm';
 
 import type { Turbine } from '../domain/bands';
 import { inBatches } from '../domain/collections';
+import { byName } from '../domain/names';
 import { withTurbine } from '../domain/projectForm';
-import {
-  byName,
-  MAX_TURBINES,
-  newTurbines,
-  type Site,
-  type SiteLayer,
-  type SiteTurbine,
-} from '../domain/site';
+import { MAX_TURBINES, newTurbines, type Site, type SiteLayer, type SiteTurbine } from '../domain/site';
 import type { VantagePoint } from '../domain/vantagePoint';
 import type { Database, Queries } from './database';
 import { readProject } from './projects';

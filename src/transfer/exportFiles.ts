@@ -4,9 +4,6 @@ import type { Moment } from '../domain/time';
 import { fileName } from '../formats/fileName';
 import type { Database } from '../store/database';
 import { addExports, deleteExportRecord, loadExports, type ExportRecord } from '../store/exports';
-import { deleteProject } from '../store/projects';
-import { basemapFolder } from './basemaps';
-import { INCOMING, OUTGOING } from './projectFiles';
 
 export const exportFolder = (projectId: string): string => `exports/${projectId}`;
 
@@ -65,15 +62,4 @@ export async function keepExports(
 export async function deleteExport(db: Database, files: FileStore, record: ExportRecord): Promise<void> {
   await files.remove(record.filePath);
   await deleteExportRecord(db, record.id);
-}
-
-/** The files go second: were the delete to fail, they might be the only copy left. */
-export async function deleteProjectAndFiles(
-  db: Database,
-  files: FileStore,
-  projectId: string,
-): Promise<void> {
-  await deleteProject(db, projectId);
-  for (const folder of [exportFolder(projectId), basemapFolder(projectId), OUTGOING, INCOMING])
-    await files.remove(folder);
 }

@@ -14,7 +14,7 @@ import { testDatabase } from '../testing/nodeDatabase';
 import { nodeFiles } from '../testing/nodeFiles';
 import { describeSamples, samplePath } from '../testing/samples';
 import { aFix } from '../testing/tracks';
-import { deleteProjectAndFiles } from './exportFiles';
+import { deleteProjectAndFiles } from './deleteProject';
 import { exportSurveys } from './exportSurveys';
 
 let db, root;

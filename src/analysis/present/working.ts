@@ -1,7 +1,7 @@
 import { formatRange, rotorSweep } from '../../domain/bands';
+import { byName } from '../../domain/names';
 import { countOf, sumOf } from '../../domain/numbers';
 import { formatMonths } from '../../domain/seasons';
-import { byName } from '../../domain/site';
 import { measureOf, type Measure } from '../../domain/species/measurements';
 import { collisionsOf, type Estimate, type SeasonEstimate, type SpeciesEstimates } from '../estimate';
 import type { Sample } from '../density';

@@ -12,7 +12,7 @@ import {
   type Position,
 } from '../../domain/geo';
 import { formatInGrid, gridOf } from '../../domain/grids';
-import { coordinatesSchema, gridSchema, sightLineSchema } from '../../domain/place';
+import { coordinatesSchema, gridSchema, sightLineSchema } from '../../domain/placeForms';
 import type { Project } from '../../domain/project';
 import { FAR_M } from '../../domain/site';
 import { PlacePicker } from '../../map/PlacePicker';

@@ -11,7 +11,7 @@ import { now } from '../../platform/device';
 import { files } from '../../platform/files';
 import { loadProjects, type ProjectSummary } from '../../store/projects';
 import { projects, surveys } from '../../store/schema';
-import { deleteProjectAndFiles } from '../../transfer/exportFiles';
+import { deleteProjectAndFiles } from '../../transfer/deleteProject';
 import { Badge } from '../../ui/Badge';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { bandForHeight, type HeightBand } from '../../domain/bands';
-import { parseDecimal } from '../../domain/numbers';
+import { parseDecimal } from '../../domain/typedNumber';
 import { layout } from '../../ui/layout';
 import { TextField } from '../../ui/TextField';
 import { RemarkFields } from './RemarkFields';

@@ -3,13 +3,13 @@ import type { ScrollView } from 'react-native';
 
 import type { Draft } from '../../domain/draft';
 import type { Position } from '../../domain/geo';
-import { numberText } from '../../domain/numbers';
 import { formatSource, observerOf, placeByHand } from '../../domain/place';
 import type { Project } from '../../domain/project';
 import { isBlank } from '../../domain/recordForm';
 import type { SpeciesRef } from '../../domain/species/ref';
 import type { SpeciesFinder } from '../../domain/species/search';
 import { formatClock } from '../../domain/time';
+import { numberText } from '../../domain/typedNumber';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { densitySchema } from '../../domain/modelForms';
-import { numberText } from '../../domain/numbers';
 import { speciesName } from '../../domain/species/ref';
+import { numberText } from '../../domain/typedNumber';
 import { FormSheet } from '../../ui/FormSheet';
 import { confirmDelete } from '../../ui/overlays';
 import { Hint } from '../../ui/Text';

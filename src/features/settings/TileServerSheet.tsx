@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
-import { tileServerSchema } from '../../domain/basemap';
-import type { Settings } from '../../domain/settings';
+import { tileServerSchema, type Settings } from '../../domain/settings';
 import { saveSettings } from '../../store/settings';
 import { FormSheet } from '../../ui/FormSheet';
 import { Hint } from '../../ui/Text';

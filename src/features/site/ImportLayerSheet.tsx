@@ -1,8 +1,8 @@
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
+import { formatRoughly } from '../../domain/geo';
 import { countOf } from '../../domain/numbers';
-import { formatRoughly } from '../../domain/place';
 import type { PickedFile } from '../../domain/platform';
 import type { Project } from '../../domain/project';
 import type { Site } from '../../domain/site';

@@ -2,10 +2,11 @@ import { useState, type ReactElement } from 'react';
 
 import { useAction } from '../../data/useAction';
 import type { Position } from '../../domain/geo';
-import { numberText } from '../../domain/numbers';
+import { nextName } from '../../domain/names';
 import type { Project } from '../../domain/project';
-import { nextName, type Site } from '../../domain/site';
+import type { Site } from '../../domain/site';
 import { turbineSchema } from '../../domain/siteForms';
+import { numberText } from '../../domain/typedNumber';
 import { deleteTurbine, saveTurbine } from '../../store/site';
 import { FormSheet } from '../../ui/FormSheet';
 import { confirmDelete } from '../../ui/overlays';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { useSite } from '../../data/useSite';
-import { numberText, roundTo } from '../../domain/numbers';
+import { roundTo } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { speciesName } from '../../domain/species/ref';
 import { TRAVEL_MODES, type Survey } from '../../domain/survey';
@@ -13,6 +13,7 @@ import {
   watchName,
   type SurveyDetails,
 } from '../../domain/surveyForm';
+import { numberText } from '../../domain/typedNumber';
 import { now } from '../../platform/device';
 import { saveSurveyDetails } from '../../store/surveys';
 import { Button } from '../../ui/Button';

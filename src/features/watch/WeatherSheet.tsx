@@ -2,18 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
-import { numberText } from '../../domain/numbers';
 import { closed, type Survey } from '../../domain/survey';
 import { clockText } from '../../domain/timesForm';
-import {
-  describeWeather,
-  RAINS,
-  salvageWeather,
-  spanOfWeather,
-  weatherSchema,
-  WINDS,
-  type Weather,
-} from '../../domain/weather';
+import { numberText } from '../../domain/typedNumber';
+import { describeWeather, RAINS, spanOfWeather, WINDS, type Weather } from '../../domain/weather';
+import { salvageWeather, weatherSchema } from '../../domain/weatherForm';
 import { now } from '../../platform/device';
 import { deleteWeather, saveWeather } from '../../store/watchNotes';
 import { Choices } from '../../ui/Choices';

@@ -3,9 +3,10 @@ import { roundTo } from '../../domain/numbers';
 import { formatIso } from '../../domain/time';
 import { TIME } from '../columns';
 import { dataTable, mapBatches, type DataTable } from '../dataTable';
+import { effortTable } from '../effortTable';
 import type { FieldData } from '../fieldData';
 import { layersOf, pointLayer, type Layer } from '../gis/layers';
-import { effortTable, flightBandTable, surveyColumns, tallyTable, weatherTable } from '../watchTables';
+import { flightBandTable, surveyColumns, tallyTable, weatherTable } from '../watchTables';
 import type { BareRecord, Edition } from './edition';
 
 /** So that a table's totals are still those of the results. */

@@ -1,6 +1,6 @@
 import type { Evidence } from '../../analysis/evidence';
+import { nextName } from '../../domain/names';
 import type { Project } from '../../domain/project';
-import { nextName } from '../../domain/site';
 import {
   fromColumns,
   speciesId,

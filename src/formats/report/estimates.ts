@@ -14,9 +14,10 @@ import { describeScenario } from '../../domain/modelInputs';
 import { speciesName } from '../../domain/species/ref';
 import { estimatesIn } from '../pack/edition';
 import { about, listed, type Context } from './context';
-import { markup, paragraphs, sideBySide, tableMarkup, type Markup } from './markup';
+import { markup, paragraphs, sideBySide, type Markup } from './markup';
 import { speciesHeading } from './species';
 import { PRINT } from './svg';
+import { tableMarkup } from './table';
 
 function estimateMarkup({ table, figure }: Context, found: SpeciesEstimates, estimate: Estimate): Markup {
   const { species, conduct } = found.bird;

@@ -3,16 +3,18 @@ import { formatDay } from '../../domain/time';
 import { estimatesIn, stamped, stampsOf, type Edition } from '../pack/edition';
 import { openChecks } from './checks';
 import { listed, type Context, type Section } from './context';
-import { effort, surveyLog } from './effort';
+import { effort } from './effort';
 import { estimates, working } from './estimates';
 import { atlasesOf } from './maps';
-import { markup, tableMarkup, type Markup } from './markup';
+import { markup, type Markup } from './markup';
 import { methods } from './methods';
 import { noticesOf } from './notices';
 import { accountedIn, routedIn, routeTables, speciesAccounts, speciesRecorded } from './species';
 import { styleSheet } from './style';
 import { datesOf, keyFigures, summary } from './summary';
+import { surveyLog } from './surveyLog';
 import { svgOf, type Plate } from './svg';
+import { tableMarkup } from './table';
 import { weather } from './weather';
 
 function contextOf(edition: Edition, figures: Plate[]): Context {

@@ -1,6 +1,6 @@
 import type { Feature, GeoJsonProperties } from 'geojson';
 
-import { parseDecimal } from '../../domain/numbers';
+import { parseDecimal } from '../../domain/typedNumber';
 import { wordsOf } from '../table';
 
 const NAME = /\b(name|title|label|id|turbine|wtg|wea|vp|ref|no|nr|number|nom|nombre|nazwa|bezeichnung)\b/;

@@ -1,6 +1,6 @@
 import type { Geometry } from 'geojson';
 
-import { parseDecimal } from '../../domain/numbers';
+import { parseDecimal } from '../../domain/typedNumber';
 
 const SEXAGESIMAL =
   /^(\d{1,3})\s*[°º:d\s]\s*(\d{1,2}(?:[.,]\d+)?)\s*['′’:m]?\s*(?:(\d{1,2}(?:[.,]\d+)?)\s*(?:["″”]|'')?)?$/;

@@ -2,9 +2,10 @@ import type { Feature, Geometry } from 'geojson';
 
 import { isOnEarth, isWithin } from '../../domain/geo';
 import { gridOf } from '../../domain/grids';
-import { parseDecimal, roundTo } from '../../domain/numbers';
+import { roundTo } from '../../domain/numbers';
 import { mapInSlices, partOf, type Progress } from '../../domain/progress';
 import type { Shape } from '../../domain/shapes';
+import { parseDecimal } from '../../domain/typedNumber';
 import { namesOf } from './attributes';
 import { frameOf, type Frame, type RawFeature, type RawLayer } from './types';
 
