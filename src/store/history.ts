@@ -46,7 +46,7 @@ export async function loadHistory(db: Database, project: Project, page: Page): P
   return rows.map(({ track, points, flights, ...row }) => ({
     ...row,
     flights: toFlights(JSON.parse(flights) as FlightRow[], project),
-    lengthM: track?.lengthM ?? 0,
+    lengthM: row.survey.typedLengthM ?? track?.lengthM ?? 0,
     sketch: track?.sketch ?? [],
     points: toPoints(JSON.parse(points) as PointRow[], project),
   }));

@@ -64,10 +64,11 @@ function Totals({ survey, pointCount }: Pick<Props, 'survey' | 'pointCount'>): R
   const track = useStoreQuery(['track-summary', survey.id], [tracks], (db) =>
     loadTrackSummary(db, survey.key),
   ).data;
+  const lengthM = survey.typedLengthM ?? (track?.fixCount ? track.lengthM : null);
   const parts = [
     countOf(pointCount, 'point'),
     `${formatElapsed(effortMs(survey.periods, 0))} effort`,
-    track?.fixCount ? formatLength(track.lengthM) : 'no track',
+    lengthM === null ? 'no track' : formatLength(lengthM),
   ];
   return <Notice message={parts.join(' · ')} kind="info" />;
 }

@@ -5,7 +5,7 @@ import { defineTask } from 'expo-task-manager';
 import { database } from '../../platform/database';
 import { loadObservations } from '../../store/observations';
 import { loadTrack } from '../../store/tracks';
-import { aSurvey, seedSurvey } from '../../testing/fixtures';
+import { aSurvey, seedSurvey, T0 } from '../../testing/fixtures';
 import { fillDisk, testDatabase } from '../../testing/nodeDatabase';
 import { PATIENT, press, renderApp } from '../../testing/renderApp';
 import '../location/receiveFixes';
@@ -76,6 +76,21 @@ test('a full disk shows the banner and keeps the form, which then saves', async 
   await act(freeSpace);
   await press('button', 'Save');
   await screen.findByText('Red Kite ×1 saved');
+});
+
+test('a typed length is the one shown, on the transect and in the history', async () => {
+  const typed = aSurvey({
+    id: 'typed',
+    key: 2,
+    status: 'finished',
+    finishedAt: T0 + 60_000,
+    typedLengthM: 3200,
+  });
+  await seedSurvey(db, typed);
+  await renderApp('/transect/typed');
+  expect(await screen.findByText(/effort · 3\.2 km$/, {}, PATIENT)).toBeOnTheScreen();
+  await press('button', 'Back');
+  expect(await screen.findByText('0 points · 3.2 km', {}, PATIENT)).toBeOnTheScreen();
 });
 
 test('R14: pointing the phone gives a bearing from true north', async () => {
