@@ -39,6 +39,8 @@ export interface Exposure {
   linelessCount: number;
   /** Flights of watches that were not timing it. They are left out. */
   offListCount: number;
+  /** Watched vantage points that see none of the analysis area. They are left out. */
+  blindCount: number;
   years: { name: string; seasons: SeasonSample[] }[];
 }
 
@@ -86,7 +88,8 @@ export function exposuresOf(
 ): Map<string, Exposure> {
   // A vantage point that sees none of the analysis area says nothing of it.
   const watches = stints.filter(({ view }) => view?.km2);
-  const found = new Map<string, Omit<Exposure, 'years'> & { seen: Map<Stint, Flying> }>();
+  const blindCount = new Set(stints.flatMap(({ view }) => (view?.km2 === 0 ? view : []))).size;
+  const found = new Map<string, Omit<Exposure, 'years' | 'blindCount'> & { seen: Map<Stint, Flying> }>();
   for (const stint of stints) {
     for (const { flight, timeShare, areaShare } of stint.flights) {
       let species = found.get(flight.speciesId);
@@ -127,6 +130,7 @@ export function exposuresOf(
         id,
         {
           ...counts,
+          blindCount,
           years: years.map(({ name, seasons }) => ({ name, seasons: seasons.map(sampleSeason) })),
         },
       ];

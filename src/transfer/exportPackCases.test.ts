@@ -119,6 +119,23 @@ test('a project with only transects gets its rates, and meets no watch or model'
   expect(gdalCounts(pack.extract('.gpkg'))).toMatchObject({ points: 1, flights: 0 });
 });
 
+test('a short transect’s hours are fine enough to give its rate', async () => {
+  const pack = await packOf({}, {}, [
+    { survey: aWalk({ finishedAt: T0 + HOUR_MS / 4 }), observations: [anObservation({ count: 6 })] },
+  ]);
+  expect(pack.text('.html')).toContain('1 walked transect (0.25 h)');
+});
+
+test('the report names bands that the project has given up, and each season that fell short', async () => {
+  const band = { id: 'old', label: 'low', minM: 10, maxM: 30 };
+  const pack = await packOf({}, SITE, [
+    { survey: aWatch(), flights: [aFlight({ bandTimes: [{ band, seconds: 60 }] })] },
+    { survey: aWatch({ id: 'autumn', startedAt: Date.UTC(2027, 9, 12) }) },
+  ]);
+  expect(pack.text('.html')).toContain('160+ m; records also have 10–30 m.');
+  expect(pack.text('.html')).toContain('not reached at VP1 in Breeding 2027 and Non-breeding 2027–28.');
+});
+
 test('a survey with no birds is a result', async () => {
   const pack = await packOf({}, SITE, [{ survey: aWatch({ targetSpecies: [KITE] }) }]);
   expect(pack.text('.html')).toMatch(/No birds were recorded[^]*never recorded: Red Kite/);

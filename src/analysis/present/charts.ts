@@ -25,8 +25,9 @@ function columnChart(
   columns: Column[],
   format: (value: number) => string,
   palette: Palette,
+  scaledTo = columns,
 ): Figure {
-  const most = Math.max(...columns.map(({ value }) => value ?? 0)) || 1;
+  const most = Math.max(...scaledTo.map(({ value }) => value ?? 0)) || 1;
   const unit = 10 ** Math.floor(Math.log10(most));
   const top = unit * ([1, 2, 4, 6, 8].find((step) => step * unit >= most) ?? 10);
   const levels = [0, top / 2, top].map((value) => ({ value, label: significant(value, 1) }));
@@ -69,27 +70,39 @@ export function timeOfDayChart(title: string, stints: readonly Stint[], palette:
   return columnChart(title, columns, formatHours, palette);
 }
 
-/** Where the figure is a range, its upper end. */
+type Year = Estimate['years'][number];
+
+/** All the years of an estimate share one scale, so that they can be compared by eye. */
 export function monthlyChart(
   estimate: Estimate,
-  year: Estimate['years'][number],
+  year: Year,
   avoidancePercent: number,
   palette: Palette,
 ): Figure {
-  const columns = year.seasons
-    .flatMap(({ byMonth }) => byMonth)
-    .map(({ name, months: [month = 0], step }) => ({
-      name,
-      tick: MONTHS[month % 12]?.[0] ?? '',
-      value: step && collisionsOf(estimate, step.count, avoidancePercent)[1],
-    }));
-  return columnChart(
-    `Estimated collisions by month, ${year.name.toLowerCase()}`,
-    columns,
-    significant,
-    palette,
-  );
+  const columnsOf = ({ seasons }: Year): Column[] =>
+    seasons
+      .flatMap(({ byMonth }) => byMonth)
+      .map(({ name, months: [month = 0], step }) => ({
+        name,
+        tick: MONTHS[month % 12]?.[0] ?? '',
+        value: step && collisionsOf(estimate, step.count, avoidancePercent)[1],
+      }));
+  const title = `Estimated collisions by month, ${year.name.toLowerCase()}`;
+  return columnChart(title, columnsOf(year), significant, palette, estimate.years.flatMap(columnsOf));
 }
+
+export function monthlyCaption({ seasons, transits }: Year): string {
+  return [
+    seasons.some(({ byMonth }) => byMonth.some(({ step }) => !step)) && 'A dash is not surveyed.',
+    transits && transits.count[0] < transits.count[1] && 'A range is drawn at its upper end.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Those that have a column to draw. */
+export const chartedYears = ({ years }: Estimate): Year[] =>
+  years.filter(({ transits }) => transits?.count[1]);
 
 /** A bar for each band, highest first, on a tinted ground where the rotor reaches it. */
 export function heightChart({ title, bands }: HeightSample, sweep: Sweep, palette: Palette): Figure {

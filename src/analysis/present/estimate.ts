@@ -120,6 +120,14 @@ export function periodTable({ bird }: SpeciesEstimates, estimate: Estimate): Tab
   };
 }
 
+/** Two figures in a cell would otherwise be taken for the 95% interval. */
+function rangeNote(estimates: readonly (Estimate | Lack)[]): string | undefined {
+  const counts = estimates.map((each) => (typeof each === 'string' ? null : each.mean.transits?.count));
+  return counts.some((count) => count && count[0] < count[1])
+    ? 'A range is not an interval: it runs from none to all of the flight time that may have been at rotor height.'
+    : undefined;
+}
+
 /** Scenarios side by side. */
 export function scenarioTable({ project, collisions }: Pick<Results, 'project' | 'collisions'>): Table {
   const cellOf = (species: SpeciesEstimates, estimate: Estimate | Lack): string =>
@@ -143,6 +151,7 @@ export function scenarioTable({ project, collisions }: Pick<Results, 'project' |
         ...species.estimates.map((estimate) => cellOf(species, estimate)),
       ],
     })),
+    note: rangeNote(collisions.flatMap(({ estimates }) => estimates)),
   };
 }
 
@@ -179,17 +188,17 @@ export function cautionsOf({ bird, exposure }: SpeciesEstimates, estimate: Estim
     bandsWhere((overlap) => overlap === null),
   ];
   const samples = seasonsOf(estimate).flatMap(({ step }) => step?.sample ?? []);
+  const gaps = seasonsOf(estimate).flatMap(({ name, step, byMonth }) => {
+    const missed = byMonth.flatMap((month) => (month.step ? [] : month.months));
+    return step && missed.length > 0 ? `${formatMonths(missed)} (${name})` : [];
+  });
   return [
     arcs &&
       `Provisional: all the ground in the arc of ${arcs} is taken to be visible, which understates density. Give the visible area or a viewshed.`,
-    ...seasonsOf(estimate).map(({ name, step, byMonth }) => {
-      const missed = byMonth.flatMap((month) => (month.step ? [] : month.months));
-      return (
-        step &&
-        missed.length > 0 &&
-        `${name}: ${formatMonths(missed)} not surveyed, and given the density of the season’s other months.`
-      );
-    }),
+    exposure.blindCount > 0 &&
+      `${countOf(exposure.blindCount, 'vantage point sees', 'vantage points see')} none of the analysis area, so the hours and flights there are left out.`,
+    gaps.length > 0 &&
+      `Not surveyed, and given the density of the season’s other months: ${gaps.join('; ')}.`,
     estimate.mean.transits?.hitCount === 0 &&
       'None was seen at rotor height. That gives zero, but does not show that there is no risk.',
     open &&
@@ -214,5 +223,6 @@ export function sideBySideTable(species: SpeciesEstimates): Table {
       strong: own,
       cells: [rate, ...rows.map((row) => row[index]?.figure ?? '')],
     })),
+    note: rangeNote(estimates),
   };
 }

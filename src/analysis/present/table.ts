@@ -22,8 +22,11 @@ export function significant(value: number, digits = 2): string {
   return groupDigits(value.toFixed(Math.max(0, Math.min(20, decimals))));
 }
 
-export const formatHours = (hours: number): string =>
-  hours > 0 && hours < 0.05 ? '<0.1' : groupDigits(String(Math.round(hours * 10) / 10));
+/** Under an hour, tenths are too coarse to work a rate out from. */
+export function formatHours(hours: number): string {
+  const parts = hours < 1 ? 100 : 10;
+  return hours > 0 && hours < 0.005 ? '<0.01' : groupDigits(String(Math.round(hours * parts) / parts));
+}
 
 export const formatShare = (share: number): string =>
   share > 0 && share < 0.005 ? '<1%' : `${Math.round(share * 100)}%`;

@@ -1,5 +1,5 @@
 import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
-import { monthlyChart } from '../../analysis/present/charts';
+import { chartedYears, monthlyCaption, monthlyChart } from '../../analysis/present/charts';
 import {
   avoidanceTable,
   cautionsOf,
@@ -31,17 +31,14 @@ function estimateMarkup({ table, figure }: Context, found: SpeciesEstimates, est
     cautions.length > 0 && markup`<ul>${cautions.map((caution) => markup`<li>${caution}</li>`)}</ul>`,
     table(avoidanceTable(found, estimate)),
   ];
-  const charts = estimate.years.map((year) => {
-    if (!conduct || !year.transits?.count[1]) return null;
-    const notes = [
-      year.seasons.some(({ byMonth }) => byMonth.some(({ step }) => !step)) && 'A dash is not surveyed.',
-      year.transits.count[0] < year.transits.count[1] && 'A range is drawn at its upper end.',
-    ];
-    return figure(
-      about(name, monthlyChart(estimate, year, conduct.avoidancePercent, PRINT)),
-      notes.filter(Boolean).join(' '),
+  const charts =
+    conduct &&
+    chartedYears(estimate).map((year) =>
+      figure(
+        about(name, monthlyChart(estimate, year, conduct.avoidancePercent, PRINT)),
+        monthlyCaption(year),
+      ),
     );
-  });
   const periods = table(periodTable(found, estimate));
   return markup`<article class="estimate small whole">${speciesHeading(species, estimate.scenario.name)}${sideBySide([verdict, charts], periods)}</article>`;
 }

@@ -39,6 +39,19 @@ function targetSentence({ watches }: Context): string {
   return `The target ${names.length > 1 ? 'species were' : 'species was'} ${listed(names)}${varied ? ', though the list was not the same at every watch' : ''}.`;
 }
 
+/** A record keeps the limits that its band had, so the project's list may not be all that were used. */
+function bandSentence({ results: { project, activity } }: Context): string {
+  const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
+  const used = activity
+    .flatMap(({ flightHeights, pointHeights }) => [...flightHeights.bands, ...pointHeights.bands])
+    .sort((a, b) => a.minM - b.minM)
+    .map(formatRange);
+  const others = [...new Set(used)].filter((band) => !bands.includes(band));
+  return others.length > 0
+    ? `Heights were judged in bands, which changed during the work. The latest are ${listed(bands)}; records also have ${listed(others)}.`
+    : `Heights were judged in bands: ${listed(bands)}.`;
+}
+
 function* watchMethods(context: Context): Generator<Markup> {
   yield markup`<h3>Vantage-point watches</h3>`;
   yield paragraphs(
@@ -68,13 +81,12 @@ Forsythe, W. C. and others (1995). A model comparison for daylength as a functio
 export function* methods(context: Context): Generator<Markup> {
   const { results, watches, transects } = context;
   const { project } = results;
-  const bands = project.bands.filter(({ retired }) => !retired).map(formatRange);
   const seasons = project.seasons.map(
     (season) => `${season.name} (${formatMonths(monthsOf(season, project.seasons))})`,
   );
   const assumed = !(project.hubHeightM && project.rotorDiameterM) && project.scenarios.length === 0;
   yield paragraphs([
-    `Heights were judged in bands: ${listed(bands)}. Maps and height charts mark a rotor that sweeps ${formatRange(markedRotor(project))}${assumed ? ', which is assumed, since no turbine size was given' : ''}.`,
+    `${bandSentence(context)} Maps and height charts mark a rotor that sweeps ${formatRange(markedRotor(project))}${assumed ? ', which is assumed, since no turbine size was given' : ''}.`,
     watches.length > 0 && ` The year is divided into ${listed(seasons)}.`,
     ' Heights and directions are those of flying birds, wherever they flew. Times are local, and positions are in WGS84.',
   ]);

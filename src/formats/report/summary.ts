@@ -1,7 +1,8 @@
 import { effortOf, transectsIn } from '../../analysis/effort';
 import { effortCells, leftOutTable, watchedSeasons } from '../../analysis/present/effort';
 import { assumedViews, scenarioTable } from '../../analysis/present/estimate';
-import { formatHours, NONE } from '../../analysis/present/table';
+import { formatHours, NONE, type Table } from '../../analysis/present/table';
+import { groupBy } from '../../domain/collections';
 import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesName } from '../../domain/species/ref';
 import { TRAVEL_MODES } from '../../domain/survey';
@@ -57,18 +58,21 @@ function targetSentence({ results }: Context): string {
     views,
     project: { targetHours },
   } = results;
-  const short = watchedSeasons(results).flatMap(({ name, hours }) => {
+  const missed = watchedSeasons(results).flatMap(({ name, hours }) => {
     const points = views.filter((_, index) => (hours[index] ?? 0) < targetHours);
     const where =
       points.length > MOST_NAMED
         ? `${points.length} of the ${views.length}`
         : listed(points.map(({ point }) => point.name));
-    return points.length > 0 ? `at ${where} in ${name}` : [];
+    return points.length > 0 ? { name, where } : [];
   });
+  const short = [...groupBy(missed, ({ where }) => where)].map(
+    ([where, seasons]) => `at ${where} in ${listed(seasons.map(({ name }) => name))}`,
+  );
   return `The target of ${targetHours} h a season at each vantage point was ${short.length > 0 ? `not reached ${short.join('; ')}` : 'met'}.`;
 }
 
-function estimateNote({ results }: Context): string {
+function estimateNote({ results }: Context, { note }: Table): string {
   const made = estimatesIn(results);
   return [
     'These are a model’s estimates, and depend heavily on the avoidance rate. Read them with the intervals and cautions under “Collision estimates”.',
@@ -77,6 +81,7 @@ function estimateNote({ results }: Context): string {
     made.some(({ estimate }) => estimate.mean.transits?.count[1] === 0) &&
       'A zero does not show that there is no risk.',
     made.some(({ found }) => !found.bird.conduct) && 'An unconfirmed species has no avoidance rate yet.',
+    note,
   ]
     .filter(Boolean)
     .join(' ');
@@ -98,10 +103,8 @@ export function* summary(context: Context): Generator<Markup> {
       : 'No birds were recorded.';
   yield paragraphs([effortSentence(context), stints.length > 0 && ` ${found}`]);
 
-  yield table({
-    ...scenarioTable(results),
-    note: estimateNote(context),
-  });
+  const scenarios = scenarioTable(results);
+  yield table({ ...scenarios, note: estimateNote(context, scenarios) });
 
   const leftOut = leftOutTable(results).rows.length;
   yield paragraphs([
