@@ -4,7 +4,7 @@ const MAX_STEM = 50;
 
 /** Users' text as part of a file name: valid on Windows and in an address, and never a path. */
 export function slugOf(title: string, maxLength = MAX_STEM): string {
-  const words = title.replace(/[\x00-\x20<>:"/\\|?*.#%^`{}[\]]+/g, '-');
+  const words = title.replace(/[\x00-\x20<>:"/\\|?*.#%^`{}[\]–—-]+/g, '-');
   return (
     [...words]
       .slice(0, maxLength)

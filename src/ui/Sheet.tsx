@@ -66,7 +66,7 @@ export function Sheet({
             <View style={styles.header}>
               {header ?? (
                 <>
-                  <Text variant="title" role="heading" numberOfLines={2} style={layout.fill}>
+                  <Text variant="title" role="heading" numberOfLines={2} style={styles.title}>
                     {title}
                   </Text>
                   <IconButton icon="close" label="Close" onPress={onClose} />
@@ -115,6 +115,7 @@ const useStyles = themedStyles((theme) => ({
     paddingLeft: space.md,
     paddingRight: space.xs,
   },
+  title: { flex: 1, marginVertical: space.sm },
   scroll: { flexGrow: 0 },
   content: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },
   footer: { flexDirection: 'row', gap: 10, padding: space.md, paddingTop: space.sm },

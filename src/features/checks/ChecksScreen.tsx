@@ -80,6 +80,7 @@ function Checks({ project, surveyId }: { project: Project; surveyId?: string }):
           projectId={project.id}
           kind={kind}
           checks={own}
+          ofSurvey={surveyId !== undefined}
           verb={verb}
           onTurn={turn}
         />

@@ -18,12 +18,14 @@ interface Props {
   projectId: string;
   kind: CheckKind;
   checks: Check[];
+  /** They are all of one survey, which then needs no naming. */
+  ofSurvey: boolean;
   /** What turns these checks: `Accept` or `Reopen`. */
   verb: string;
   onTurn: (checks: Check[]) => void;
 }
 
-export function KindCard({ projectId, kind, checks, verb, onTurn }: Props): ReactElement {
+export function KindCard({ projectId, kind, checks, ofSurvey, verb, onTurn }: Props): ReactElement {
   const styles = useStyles();
   const [shown, setShown] = useState(AT_FIRST);
   const turnable = checks.filter(({ surveyId }) => surveyId !== null);
@@ -35,7 +37,7 @@ export function KindCard({ projectId, kind, checks, verb, onTurn }: Props): Reac
           <View key={check.id} role="listitem" style={[layout.centredRow, styles.line]}>
             <Row
               label={check.detail}
-              detail={check.heading}
+              detail={ofSurvey ? undefined : check.heading}
               onPress={() => router.push(placeOf(check, projectId))}
               style={layout.fill}
             />

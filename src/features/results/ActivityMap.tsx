@@ -31,7 +31,11 @@ export function ActivityMap({
       scene && {
         scene,
         data: { points: pointFeatures(points), flights: flightFeatures(flights) },
-        focus: [...scene.extent, ...points, ...flights.flatMap(({ line }) => line.slice(-1))],
+        focus: [
+          ...scene.extent,
+          ...points,
+          ...flights.flatMap(({ line }) => [...line.slice(0, 1), ...line.slice(-1)]),
+        ],
       }
     );
   }, [project, scene, stints, speciesId]);

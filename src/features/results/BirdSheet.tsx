@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Results } from '../../analysis/results';
 import { useAction } from '../../data/useAction';
 import { birdSchema, birdValues } from '../../domain/modelForms';
 import { FLIGHT_TYPES, type BirdInputs } from '../../domain/modelInputs';
-import { publishedFor } from '../../domain/species/measurements';
+import { measurementsOf, publishedFor } from '../../domain/species/measurements';
 import { speciesId, speciesName } from '../../domain/species/ref';
 import { now } from '../../platform/device';
 import { changeBird } from '../../store/modelInputs';
@@ -36,21 +36,8 @@ export function BirdSheet(props: BirdProps): ReactElement {
   const published = publishedFor(bird.species);
   const offList =
     bird.watchedSince !== null || !!results.exposures.get(speciesId(bird.species))?.offListCount;
-  return (
-    <FormSheet title={speciesName(bird.species)} form={form} onClose={onClose}>
-      {offList && (
-        <>
-          <TextField
-            label="Watched for since"
-            placeholder="such as 12 May 2027"
-            {...form.field('watchedSince')}
-          />
-          <Hint>
-            It was timed off the target list. Every watch from this date on counts for it, as do those that
-            listed it.
-          </Hint>
-        </>
-      )}
+  const habits = (
+    <>
       <Text variant="heading">Avoidance and habits</Text>
       <Hint>
         These can move the result tenfold, so the app has no defaults. Take them from the guidance that
@@ -72,7 +59,10 @@ export function BirdSheet(props: BirdProps): ReactElement {
       />
       <FieldError message={form.errors.flightType} />
       <TextField label="Source" {...form.field('source')} />
-
+    </>
+  );
+  const size = (
+    <>
       <Text variant="heading">Size and speed</Text>
       <View style={layout.row}>
         <NumberField label="Length (m)" {...form.field('lengthM')} />
@@ -92,6 +82,27 @@ export function BirdSheet(props: BirdProps): ReactElement {
           {`Published length ${published.lengthM.value} m: ${published.lengthM.source}. Wingspan ${published.wingspanM.value} m and speed ${published.speedMs.value} m/s: ${published.speedMs.source}.`}
         </Hint>
       )}
+    </>
+  );
+  // What holds up the estimate comes first.
+  const [measured] = useState(measurementsOf(bird) !== null);
+  return (
+    <FormSheet title={speciesName(bird.species)} form={form} onClose={onClose}>
+      {offList && (
+        <>
+          <TextField
+            label="Watched for since"
+            placeholder="such as 12 May 2027"
+            {...form.field('watchedSince')}
+          />
+          <Hint>
+            It was timed off the target list. Every watch from this date on counts for it, as do those that
+            listed it.
+          </Hint>
+        </>
+      )}
+      {measured ? habits : size}
+      {measured ? size : habits}
     </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Estimate, SpeciesEstimates } from '../../analysis/estimate';
-import { monthlyChart } from '../../analysis/present/charts';
+import { chartedYears, monthlyCaption, monthlyChart } from '../../analysis/present/charts';
 import { cautionsOf, LACKS, periodTable, sideBySideTable } from '../../analysis/present/estimate';
 import { workingOf } from '../../analysis/present/working';
 import type { Results } from '../../analysis/results';
@@ -51,9 +51,9 @@ function Periods({ species, estimate }: Subject): ReactElement {
   return (
     <>
       <Card title={periods.title}>
-        {estimate.years.map((year) => (
+        {chartedYears(estimate).map((year) => (
           <View key={year.name}>
-            <Hint>{year.name}</Hint>
+            <Hint>{`${year.name}. ${monthlyCaption(year)}`}</Hint>
             <FigureView draw={(palette) => monthlyChart(estimate, year, avoidancePercent, palette)} />
           </View>
         ))}
@@ -64,16 +64,17 @@ function Periods({ species, estimate }: Subject): ReactElement {
   );
 }
 
-function Working({ results, frame, asked }: ResultsProps): ReactElement {
+function Working({ results, updating, frame, asked }: ResultsProps): ReactElement {
   const { scenarios } = results.project;
   const wide = useWide();
   const [tab, setTab] = useState<(typeof TABS)[number]>('Working');
   const [chosenId, setChosenId] = useState<string>();
   const species = results.collisions.find(({ id }) => id === asked.species);
-  const [input, setInput] = useState<Input | null>(
-    species && asked.open === 'bird' ? { of: 'bird', species: species.bird.species } : null,
-  );
-  if (!species) return <Missing what="estimate" loading={false} />;
+  // The first results may be from before the species was timed, so the sheet that was asked for waits for it.
+  const askedFor: Input | null =
+    species && asked.open === 'bird' ? { of: 'bird', species: species.bird.species } : null;
+  const [input = askedFor, setInput] = useState<Input | null>();
+  if (!species) return <Missing what="estimate" loading={updating} />;
 
   const index = Math.max(
     0,
@@ -119,7 +120,7 @@ function Working({ results, frame, asked }: ResultsProps): ReactElement {
             <Notice
               message={LACKS[estimate]}
               action={{
-                label: 'Give it',
+                label: estimate === 'scenario' ? 'Add scenario' : 'Give it',
                 onPress: () => setInput(inputFor(species, estimate, scenarios[index])),
               }}
             />

@@ -14,11 +14,13 @@ import { radius, space, themedStyles } from '../../ui/theme';
 import { CardLink } from './CardLink';
 
 const LATEST_SEASONS = 2;
+const SHORT_NAME = 5;
 
 export function HoursCard({ results }: { results: Results }): ReactElement {
   const styles = useStyles();
   const { project, views, stints } = results;
   const seasons = watchedSeasons(results).slice(-LATEST_SEASONS);
+  const nameWidth = views.some(({ point }) => point.name.length > SHORT_NAME) ? '40%' : '16%';
   return (
     <Card title={seasons.length > 0 ? 'Hours watched' : 'Effort'}>
       {seasons.map(({ name, hours: byView }) => (
@@ -26,7 +28,7 @@ export function HoursCard({ results }: { results: Results }): ReactElement {
           <Hint>{name}</Hint>
           {byView.map((hours, index) => (
             <View key={index} style={layout.centredRow}>
-              <Text variant="small" numberOfLines={2} style={styles.name}>
+              <Text variant="small" numberOfLines={2} style={{ width: nameWidth }}>
                 {views[index]?.point.name}
               </Text>
               <View style={styles.track}>
@@ -64,7 +66,6 @@ export function HoursCard({ results }: { results: Results }): ReactElement {
 
 const useStyles = themedStyles((theme) => ({
   season: { gap: space.xs },
-  name: { width: '16%' },
   hours: { minWidth: 72, textAlign: 'right', fontVariant: ['tabular-nums'] },
   track: { flex: 1, height: 10, borderRadius: radius.round, backgroundColor: theme.tint },
   done: { height: 10, borderRadius: radius.round, backgroundColor: theme.action },

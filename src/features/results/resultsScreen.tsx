@@ -14,6 +14,8 @@ type Asked = Partial<Record<'species' | 'open' | keyof Filter, string>>;
 
 export interface ResultsProps {
   results: Results;
+  /** Newer results are on their way. */
+  updating: boolean;
   frame: ScreenProps;
   asked: Asked;
 }
@@ -39,7 +41,7 @@ export function resultsScreen(
       back: `/project/${project.id}?tab=results`,
       layout: 'fill',
     };
-    if (results) return <Body results={results} frame={frame} asked={asked} />;
+    if (results) return <Body results={results} updating={percent !== null} frame={frame} asked={asked} />;
     return (
       <Screen {...frame}>
         <Adding percent={percent} />

@@ -101,7 +101,11 @@ export function VantagePointSheet({ id, at, project, site, onClose }: LandmarkPr
       )}
       <Button kind="outline" label="Import a viewshed" onPress={() => chooseFile(setFile)} />
       {form.values.polygon && (
-        <Button kind="plain" label="Use an arc instead" onPress={() => form.change({ polygon: null })} />
+        <Button
+          kind="plain"
+          label="Use an arc instead"
+          onPress={() => form.change({ polygon: null, ...facingTurbines(form.values.position) })}
+        />
       )}
       {point && site.vantagePoints.length > 1 && (
         <Button kind="plain" label="Combine with another" onPress={() => askToCombine(point)} />
