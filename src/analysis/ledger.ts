@@ -9,11 +9,12 @@ import { analysisAreaOf, type AnalysisArea } from '../domain/site';
 import { fromColumns, type SpeciesRef } from '../domain/species/ref';
 import { effortMs } from '../domain/survey';
 import type { Tally } from '../domain/tally';
+import { dateOf } from '../domain/time';
 import { EMPTY_TRACK, extendTrack } from '../domain/trackSummary';
 import { viewshedOf, visibleKm2, type VantagePoint } from '../domain/vantagePoint';
 import { clipperFor } from './clip';
 import type { Evidence, Point } from './evidence';
-import { countedSpans, dateOf, isExcludedAt, overlapMs, type Span } from './spans';
+import { countedSpans, isExcludedAt, overlapMs, type Span } from './spans';
 
 /** What a vantage point sees of the analysis area. */
 export interface View {

@@ -1,5 +1,5 @@
 import type { Survey } from '../domain/survey';
-import { DAY_MS, MINUTE_MS } from '../domain/time';
+import { dateOf, DAY_MS, MINUTE_MS } from '../domain/time';
 
 /** A stretch of time that counts. It never crosses a midnight of the surveyor's clock. */
 export interface Span {
@@ -9,9 +9,6 @@ export interface Span {
   /** Its date, as the UTC milliseconds of that date's midnight. */
   date: number;
 }
-
-export const dateOf = (at: number, offsetMin: number): number =>
-  Math.floor((at + offsetMin * MINUTE_MS) / DAY_MS) * DAY_MS;
 
 export function isExcludedAt({ exclusions }: Survey, at: number): boolean {
   return exclusions.length > 0 && exclusions.some(({ span }) => !span || (span[0] <= at && at < span[1]));

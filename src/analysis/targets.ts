@@ -1,7 +1,7 @@
 import type { BirdInputs } from '../domain/modelInputs';
 import { speciesId } from '../domain/species/ref';
 import type { Survey } from '../domain/survey';
-import { dateOf } from './spans';
+import { dateOf } from '../domain/time';
 
 /** The date from which each species was watched for, by species id. */
 export type WatchedSince = Readonly<Record<string, number>>;

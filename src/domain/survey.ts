@@ -1,6 +1,6 @@
 import { sumOf } from './numbers';
 import type { SpeciesRef } from './species/ref';
-import { formatClock, formatDay, type Moment } from './time';
+import { formatClock, formatDay, formatMoment, type Moment } from './time';
 
 export const TRAVEL_MODES = ['walked', 'driven'] as const;
 type Travel = (typeof TRAVEL_MODES)[number];
@@ -124,7 +124,7 @@ export function endOf({ finishedAt, periods, offsetMin }: Timing): Moment | null
 /** `Today 06:40 – now`, `12 May 05:30 – 08:30` */
 export function formatSpan(timing: Timing, present?: Moment): string {
   const [start, end] = [startOf(timing), endOf(timing)];
-  const from = `${formatDay(start, present)} ${formatClock(start)}`;
+  const from = formatMoment(start, present);
   if (!end) return `${from} – now`;
   return `${from} – ${formatDay(end) === formatDay(start) ? '' : `${formatDay(end, present)} `}${formatClock(end)}`;
 }

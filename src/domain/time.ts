@@ -56,6 +56,11 @@ export function formatDay(moment: Moment, present?: Moment): string {
   return formatIso(present).slice(0, 10) === formatIso(moment).slice(0, 10) ? 'Today' : dayAndMonth;
 }
 
+/** `12 May 2027 08:00`; given the present, as short as `Today 08:00`. */
+export function formatMoment(moment: Moment, present?: Moment): string {
+  return `${formatDay(moment, present)} ${formatClock(moment)}`;
+}
+
 /** `1:12:08` */
 export function formatElapsed(durationMs: number): string {
   const seconds = Math.max(0, Math.floor(durationMs / 1000));
@@ -67,3 +72,13 @@ export function formatSixtieths(count: number): string {
   const whole = Math.max(0, Math.floor(count));
   return `${Math.floor(whole / 60)}:${pad(whole % 60)}`;
 }
+
+/** `3:00 h` */
+export const formatDuration = (durationMs: number): string => `${formatSixtieths(durationMs / MINUTE_MS)} h`;
+
+/** The date by the surveyor's clock, as the UTC milliseconds of its midnight. */
+export const dateOf = (at: number, offsetMin: number): number =>
+  Math.floor((at + offsetMin * MINUTE_MS) / DAY_MS) * DAY_MS;
+
+export const midnightsBetween = (from: Moment, to: Moment): number =>
+  (dateOf(to.at, to.offsetMin) - dateOf(from.at, from.offsetMin)) / DAY_MS;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { periodHolding, type Period } from './survey';
-import { DAY_MS, formatClock, formatDay, MINUTE_MS, wallClock, type Moment } from './time';
-import { clockField, dateField, nextShowing } from './typedTime';
+import { DAY_MS, formatClock, formatDay, midnightsBetween, MINUTE_MS, wallClock, type Moment } from './time';
+import { clockField, dateField, dateText, nextShowing } from './typedTime';
 
 /** One period as typed. Breaks are the gaps between them. */
 export interface Stretch {
@@ -17,8 +17,6 @@ export interface Stretch {
 
 /** The device's UTC offset when its clock showed this, given as if it were UTC. */
 export type OffsetAt = (wallMs: number) => number;
-
-export const dayNumber = (moment: Moment): number => Math.floor(wallClock(moment).getTime() / DAY_MS);
 
 function endsOf({ startedAt, startOffsetMin, endedAt, endOffsetMin }: Period): [Moment, Moment] {
   return [
@@ -36,7 +34,7 @@ export function toStretch(stored: Period): Stretch {
     date: formatDay(start),
     from: clockText(start),
     to: clockText(end),
-    nights: dayNumber(end) - dayNumber(start),
+    nights: midnightsBetween(start, end),
     stored,
   };
 }
@@ -44,7 +42,7 @@ export function toStretch(stored: Period): Stretch {
 /** A blank one, on the day on which the last ends. */
 export function stretchAfter({ date, nights, stored }: Stretch): Stretch {
   const midnight = dateField.safeParse(date).data;
-  const day = midnight === undefined ? date : formatDay({ at: midnight + nights * DAY_MS, offsetMin: 0 });
+  const day = midnight === undefined ? date : dateText(midnight + nights * DAY_MS);
   return { date: day, from: '', to: '', nights: 0, stored };
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { effortMs, type Survey } from '../domain/survey';
-import { HOUR_MS, type Moment } from '../domain/time';
+import { HOUR_MS, MINUTE_MS, type Moment } from '../domain/time';
 import type { Database, Queries } from './database';
 import { drafts, surveys } from './schema';
 import { readSummary } from './tracks';
@@ -40,7 +40,7 @@ export function loadLooseEnds(db: Database, now: Moment): Promise<Loose | null> 
     if (period?.endedAt !== null) return { survey, draftCount, idleSince: null };
     // An empty sky is still being watched, so a watch is not idle before its planned end.
     const plannedEnd = survey.plannedMin
-      ? now.at + survey.plannedMin * 60_000 - effortMs(survey.periods, now.at)
+      ? now.at + survey.plannedMin * MINUTE_MS - effortMs(survey.periods, now.at)
       : 0;
     const at = Math.max(period.startedAt, plannedEnd, await readLastActivity(q, survey));
     return {

@@ -3,8 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { shifted } from '../domain/flight';
 import { finishedTiming, periodHolding, startOf, type Exclusion, type Period } from '../domain/survey';
 import { TALLY_MS } from '../domain/tally';
-import { DAY_MS, formatClock, MINUTE_MS } from '../domain/time';
-import { dayNumber } from '../domain/timesForm';
+import { DAY_MS, formatClock, midnightsBetween, MINUTE_MS } from '../domain/time';
 import { WEATHER_SLACK_MS } from '../domain/weather';
 import type { Database, Queries } from './database';
 import { changeFlights } from './flights';
@@ -12,25 +11,17 @@ import { flights } from './schema';
 import { changeSurvey, readSurvey } from './surveys';
 import { rebuildSummary } from './tracks';
 
-const TIME_COLUMNS = {
-  observations: ['observed_at'],
-  drafts: ['observed_at'],
-  tallies: ['at'],
-  weather: ['at'],
-};
+const TIME_COLUMNS = { observations: 'observed_at', drafts: 'observed_at', tallies: 'at', weather: 'at' };
 
 async function shiftContents(tx: Queries, id: string, byMs: number, offsetByMin: number): Promise<void> {
   await changeFlights(tx, eq(flights.surveyId, id), (flight) => ({
     ...shifted(flight, byMs),
     offsetMin: flight.offsetMin + offsetByMin,
   }));
-  for (const [table, columns] of Object.entries(TIME_COLUMNS)) {
-    const shifts = sql.join(
-      columns.map((column) => sql`${sql.raw(column)} = ${sql.raw(column)} + ${byMs}`),
-      sql`, `,
-    );
+  for (const [table, column] of Object.entries(TIME_COLUMNS)) {
+    const time = sql.raw(column);
     await tx.run(
-      sql`update ${sql.raw(table)} set ${shifts}, offset_min = offset_min + ${offsetByMin} where survey_id = ${id}`,
+      sql`update ${sql.raw(table)} set ${time} = ${time} + ${byMs}, offset_min = offset_min + ${offsetByMin} where survey_id = ${id}`,
     );
   }
 }
@@ -46,7 +37,7 @@ export function correctTimes(db: Database, id: string, periods: Period[], update
     const survey = await readSurvey(tx, id);
     if (survey.status === 'active') throw new Error('Finish the survey before correcting its times.');
     const timing = finishedTiming(periods);
-    const days = survey.kind === 'watch' ? dayNumber(startOf(timing)) - dayNumber(startOf(survey)) : 0;
+    const days = survey.kind === 'watch' ? midnightsBetween(startOf(survey), startOf(timing)) : 0;
     const offsetByMin = days && timing.offsetMin - survey.offsetMin;
     const byMs = days * DAY_MS - offsetByMin * MINUTE_MS;
 

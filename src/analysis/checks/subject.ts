@@ -3,7 +3,7 @@ import type { CountedSurvey } from '../../domain/findings';
 import type { Flight } from '../../domain/flight';
 import { titleOf } from '../../domain/observation';
 import { startOf, type Survey } from '../../domain/survey';
-import { formatClock, formatDay, formatSixtieths, MINUTE_MS } from '../../domain/time';
+import { formatClock, formatDay } from '../../domain/time';
 import type { Weather } from '../../domain/weather';
 import type { Point } from '../evidence';
 import type { Ledger } from '../ledger';
@@ -67,6 +67,3 @@ export const nameFlight = (flight: Flight): string =>
 
 export const namePoint = (point: Point): string =>
   `${titleOf(point)} at ${formatClock({ at: point.observedAt, offsetMin: point.offsetMin })}`;
-
-/** `3:00 h` */
-export const hoursOf = (durationMs: number): string => `${formatSixtieths(durationMs / MINUTE_MS)} h`;

@@ -1,10 +1,10 @@
 import { formatLength } from '../../domain/geo';
-import { formatClock, MINUTE_MS } from '../../domain/time';
+import { formatClock, formatDuration, MINUTE_MS } from '../../domain/time';
 import { reachOf } from '../../domain/vantagePoint';
 import { spanOfWeather } from '../../domain/weather';
 import type { Ledger } from '../ledger';
 import { isExcludedAt, overlapMs } from '../spans';
-import { hoursOf, inSurvey, type Finding, type Subject } from './subject';
+import { inSurvey, type Finding, type Subject } from './subject';
 
 /** A note is due each hour, and may wait for a flight to end. */
 const LONGEST_GAP_MS = 90 * MINUTE_MS;
@@ -21,7 +21,7 @@ export function* missingWeather(subjects: readonly Subject[]): Generator<Finding
     const gapMs = Math.max(...times.map((at, index) => overlapMs(spans, at, times[index + 1])));
     if (weather.length === 0) yield inSurvey('weather', survey, 'weather', 'No weather was noted', id);
     else if (gapMs > LONGEST_GAP_MS)
-      yield inSurvey('weather', survey, 'weather', `No weather was noted for ${hoursOf(gapMs)}`, id);
+      yield inSurvey('weather', survey, 'weather', `No weather was noted for ${formatDuration(gapMs)}`, id);
   }
 }
 

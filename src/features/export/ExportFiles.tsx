@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useAction } from '../../data/useAction';
 import { formatBytes } from '../../domain/numbers';
-import { formatClock, formatDay } from '../../domain/time';
+import { formatMoment } from '../../domain/time';
 import { files } from '../../platform/files';
 import { sharing } from '../../platform/sharing';
 import type { ExportRecord } from '../../store/exports';
@@ -47,7 +47,7 @@ export function ExportFiles({
             <Text variant="label">{nameOf(record)}</Text>
             <View style={layout.centredRow}>
               <Text variant="caption" tone="muted" style={layout.fill}>
-                {`${formatDay(made)} ${formatClock(made)} · ${formatBytes(record.sizeBytes)}`}
+                {`${formatMoment(made)} · ${formatBytes(record.sizeBytes)}`}
               </Text>
               <Button
                 kind="plain"

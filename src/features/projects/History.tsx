@@ -9,7 +9,7 @@ import { countOf } from '../../domain/numbers';
 import type { Project } from '../../domain/project';
 import { positionsOf } from '../../domain/shapes';
 import { effortMs, formatSpan, stateOf } from '../../domain/survey';
-import { formatSixtieths, MINUTE_MS } from '../../domain/time';
+import { formatDuration } from '../../domain/time';
 import { isArc, viewshedOf, type VantagePoint } from '../../domain/vantagePoint';
 import { MiniMap } from '../../map/MiniMap';
 import { now } from '../../platform/device';
@@ -78,7 +78,7 @@ const SurveyCard = memo(function SurveyCard({
     survey.kind === 'watch'
       ? [
           countOf(flightCount, 'flight'),
-          `${formatSixtieths(effortMs(survey.periods, now().at) / MINUTE_MS)} h`,
+          formatDuration(effortMs(survey.periods, now().at)),
           unfinishedCount > 0 && `${unfinishedCount} unfinished`,
         ]
       : [countOf(pointCount, 'point'), lengthM > 0 && formatLength(lengthM)];

@@ -6,7 +6,7 @@ import { useDatabase } from '../../data/DataProvider';
 import { useAction } from '../../data/useAction';
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
-import { formatClock, formatDay } from '../../domain/time';
+import { formatMoment } from '../../domain/time';
 import { now } from '../../platform/device';
 import { files } from '../../platform/files';
 import { loadProjects, type ProjectSummary } from '../../store/projects';
@@ -122,10 +122,7 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
               {project.site}
             </Text>
           ) : null}
-          <Text
-            variant="small"
-            tone="muted"
-          >{`${transects} · ${formatDay(last, present)} ${formatClock(last)}`}</Text>
+          <Text variant="small" tone="muted">{`${transects} · ${formatMoment(last, present)}`}</Text>
         </Touchable>
         <IconButton
           icon="trash"

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { effortMs } from '../../domain/survey';
-import { formatSixtieths, MINUTE_MS } from '../../domain/time';
+import { formatDuration } from '../../domain/time';
 import { stretchAfter, stretchesSchema, type Stretch } from '../../domain/timesForm';
 import { clockField } from '../../domain/typedTime';
 import { offsetAt } from '../../platform/device';
@@ -88,7 +88,7 @@ export function StretchFields({
           label="Add a break"
           onPress={() => change({ stretches: [...stretches, ...stretches.slice(-1).map(stretchAfter)] })}
         />
-        {periods && <Hint>{`Effort ${formatSixtieths(effortMs(periods, 0) / MINUTE_MS)} h`}</Hint>}
+        {periods && <Hint>{`Effort ${formatDuration(effortMs(periods, 0))}`}</Hint>}
       </View>
     </>
   );

@@ -1,5 +1,5 @@
 import { countOf } from '../../domain/numbers';
-import { formatClock, formatDay } from '../../domain/time';
+import { formatMoment } from '../../domain/time';
 import { now } from '../../platform/device';
 import type { Loose } from '../../store/looseEnds';
 import type { Ending } from '../../store/surveys';
@@ -11,7 +11,7 @@ export async function askToFinish(
   title: string,
   lead: string,
 ): Promise<Ending | null> {
-  const since = idleSince && `${formatDay(idleSince, now())} ${formatClock(idleSince)}`;
+  const since = idleSince && formatMoment(idleSince, now());
   const lines = [
     lead,
     draftCount > 0 && `${countOf(draftCount, 'parked sighting')} will be in no export until completed.`,

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 
 import { useAction } from '../../data/useAction';
 import { endOf, type Survey } from '../../domain/survey';
-import { formatClock, formatDay, HOUR_MS } from '../../domain/time';
+import { formatMoment, HOUR_MS } from '../../domain/time';
 import { newId, now } from '../../platform/device';
 import type { Database } from '../../store/database';
 import { loadLooseEnds } from '../../store/looseEnds';
@@ -74,7 +74,7 @@ async function meansToContinue(survey: Survey): Promise<boolean> {
   if (survey.kind !== 'watch' || !end || now().at - end.at < LONGEST_BREAK_MS) return true;
   return confirm({
     title: 'Continue this old watch?',
-    message: `Its end was ${formatDay(end, now())} ${formatClock(end)}. Time from now on would count as its effort. Its records can be added to and corrected without that.`,
+    message: `Its end was ${formatMoment(end, now())}. Time from now on would count as its effort. Its records can be added to and corrected without that.`,
     label: 'Continue',
   });
 }

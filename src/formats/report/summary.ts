@@ -6,7 +6,7 @@ import { groupBy } from '../../domain/collections';
 import { countOf, groupDigits, sumOf } from '../../domain/numbers';
 import { speciesName } from '../../domain/species/ref';
 import { TRAVEL_MODES } from '../../domain/survey';
-import { formatDay } from '../../domain/time';
+import { dateText } from '../../domain/typedTime';
 import { estimatesIn } from '../pack/edition';
 import { listed, type Context } from './context';
 import { markup, paragraphs, type Markup } from './markup';
@@ -16,7 +16,7 @@ const MOST_NAMED = 3;
 /** `3 Apr 2027 to 28 Mar 2028`. Empty if no survey counts. */
 export function datesOf({ results: { stints } }: Context): string {
   const ends = [...stints.slice(0, 1), ...stints.slice(-1)];
-  return [...new Set(ends.map(({ date }) => formatDay({ at: date, offsetMin: 0 })))].join(' to ');
+  return [...new Set(ends.map(({ date }) => dateText(date)))].join(' to ');
 }
 
 /** The figures on the cover. */
