@@ -1,4 +1,4 @@
-import type { Position } from '../domain/geo';
+import { eastScaleAt, type Position } from '../domain/geo';
 import type { Area } from '../domain/shapes';
 
 interface Edge {
@@ -66,7 +66,7 @@ export function clipperFor({ coordinates }: Area): (line: readonly Position[]) =
   return (line) => {
     let from = line[0];
     if (!from) return 0;
-    const eastScale = Math.cos((from.lat * Math.PI) / 180);
+    const eastScale = eastScaleAt(from.lat);
     let length = 0;
     let inside = 0;
     /** Known while the line keeps clear of the outline. */

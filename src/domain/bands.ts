@@ -1,3 +1,5 @@
+import { roundTo } from './numbers';
+
 export interface HeightRange {
   minM: number;
   /** Null is open-ended. */
@@ -25,12 +27,10 @@ export const NO_ZONE_COLOUR = '#59635d';
 
 export const colourOf = (zone: Zone | null): string => (zone ? ZONE_COLOURS[zone] : NO_ZONE_COLOUR);
 
-const toCentimetre = (heightM: number): number => Math.round(heightM * 100) / 100;
-
 export function rotorSweep({ hubHeightM, rotorDiameterM }: Turbine): { minM: number; maxM: number } {
   if (hubHeightM === null || rotorDiameterM === null) return { minM: 20, maxM: 200 };
   const radiusM = rotorDiameterM / 2;
-  return { minM: toCentimetre(hubHeightM - radiusM), maxM: toCentimetre(hubHeightM + radiusM) };
+  return { minM: roundTo(hubHeightM - radiusM, 2), maxM: roundTo(hubHeightM + radiusM, 2) };
 }
 
 /** Lowest first. */

@@ -1,4 +1,4 @@
-import { fromLonLat, toLonLat, type Position } from './geo';
+import { eastScaleAt, fromLonLat, toLonLat, type Position } from './geo';
 import { sector, unionOf, type Area } from './shapes';
 
 /** A little short, so that no neighbour is missed. */
@@ -9,7 +9,7 @@ const METRES_PER_DEGREE = 110_000;
  * disc of its nearest centre, so the union is the same, and has several times fewer edges to cross.
  */
 function ownPart(centre: Position, centres: readonly Position[], radiusM: number): Area {
-  const eastScale = Math.cos((centre.lat * Math.PI) / 180);
+  const eastScale = eastScaleAt(centre.lat);
   const squareApart = (a: Position, b: Position): number => {
     const east = (a.lon - b.lon) * eastScale;
     const north = a.lat - b.lat;

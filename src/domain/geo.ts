@@ -20,6 +20,20 @@ export function isWithin({ lat, lon }: Position, [west, south, east, north]: Bou
   return west <= lon && lon <= east && south <= lat && lat <= north;
 }
 
+export function boundsAround(positions: readonly Position[]): Bounds {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lon } of positions) {
+    if (lon < west) west = lon;
+    if (lon > east) east = lon;
+    if (lat < south) south = lat;
+    if (lat > north) north = lat;
+  }
+  return [west, south, east, north];
+}
+
+/** The length of a degree of longitude, as a share of one of latitude. */
+export const eastScaleAt = (lat: number): number => Math.cos((lat * Math.PI) / 180);
+
 export function distanceM(from: Position, to: Position): number {
   return distance(toLonLat(from), toLonLat(to), { units: 'meters' });
 }

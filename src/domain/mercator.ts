@@ -1,4 +1,4 @@
-import type { Position } from './geo';
+import { boundsAround, type Position } from './geo';
 
 export interface Camera {
   centre: Position;
@@ -28,13 +28,7 @@ export function metresPerPixel(lat: number, zoom: number): number {
 /** The camera that shows them all within this many pixels, no closer than suits a walk. */
 export function fit(positions: readonly Position[], widthPx: number, heightPx = widthPx): Camera | null {
   if (positions.length === 0) return null;
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lat, lon } of positions) {
-    if (lon < west) west = lon;
-    if (lon > east) east = lon;
-    if (lat < south) south = lat;
-    if (lat > north) north = lat;
-  }
+  const [west, south, east, north] = boundsAround(positions);
   const [left, top] = project({ lon: west, lat: north });
   const [right, bottom] = project({ lon: east, lat: south });
   const zoom = Math.log2(Math.min(widthPx / (right - left), heightPx / (bottom - top)) / WORLD_PX);

@@ -21,3 +21,9 @@ export function groupDigits(value: number | string): string {
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${groupDigits(count)} ${count === 1 ? one : many}`;
 }
+
+/** The largest of 1, 2, 5, 10, 20, … that is no more than this. */
+export function roundStep(value: number): number {
+  const unit = 10 ** Math.floor(Math.log10(value));
+  return unit * ([5, 2].find((step) => step * unit <= value) ?? 1);
+}

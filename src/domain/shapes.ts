@@ -3,7 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import type { Geometry, MultiPolygon } from 'geojson';
 import clipping from 'polygon-clipping';
 
-import { distanceM, fromLonLat, positionAt, toLonLat, type Bounds, type Position } from './geo';
+import { boundsAround, distanceM, fromLonLat, positionAt, toLonLat, type Bounds, type Position } from './geo';
 
 /** Any piece of ground. */
 export type Area = MultiPolygon;
@@ -21,16 +21,7 @@ export function linesOf(shape: Shape): number[][][] {
 
 export const positionsOf = (shape: Shape): Position[] => linesOf(shape).flat().map(fromLonLat);
 
-export function boundsOf(shapes: readonly Shape[]): Bounds {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-  for (const { lon, lat } of shapes.flatMap(positionsOf)) {
-    west = Math.min(west, lon);
-    south = Math.min(south, lat);
-    east = Math.max(east, lon);
-    north = Math.max(north, lat);
-  }
-  return [west, south, east, north];
-}
+export const boundsOf = (shapes: readonly Shape[]): Bounds => boundsAround(shapes.flatMap(positionsOf));
 
 /** Zero within them. */
 export function distanceToBoundsM(from: Position, [west, south, east, north]: Bounds): number {
@@ -41,6 +32,8 @@ export function distanceToBoundsM(from: Position, [west, south, east, north]: Bo
 }
 
 export const isArea = ({ type }: Shape): boolean => type.endsWith('Polygon');
+
+export const isPoints = ({ type }: Shape): boolean => type.endsWith('Point');
 
 /** Where they overlap, the ground counts once. Points and lines add nothing. */
 export function unionOf(shapes: readonly Shape[]): Area | null {

@@ -1,5 +1,6 @@
+import { eastScaleAt } from './geo';
 import { mapInSlices, type Progress } from './progress';
-import { linesOf, type Shape } from './shapes';
+import { isPoints, linesOf, type Shape } from './shapes';
 
 const METRES_PER_DEGREE = 111_320;
 /** A long line is thinned in pieces, which bounds the method's worst case. */
@@ -7,7 +8,7 @@ const PIECE = 500;
 
 /** Douglas and Peucker's method. A ring too small to survive it stays as it is. */
 function thinLine(line: number[][], toleranceM: number): number[][] {
-  const squeeze = Math.cos(((line[0]?.[1] ?? 0) * Math.PI) / 180);
+  const squeeze = eastScaleAt(line[0]?.[1] ?? 0);
   const xs = line.map((pair) => (pair[0] ?? 0) * squeeze * METRES_PER_DEGREE);
   const ys = line.map((pair) => (pair[1] ?? 0) * METRES_PER_DEGREE);
   const kept = new Set([0, line.length - 1]);
@@ -41,7 +42,7 @@ function piecesOf(line: number[][]): number[][][] {
 
 /** Drops, in place, the corners that move no line or outline by more than the tolerance. */
 export async function thin(shapes: readonly Shape[], toleranceM: number, progress?: Progress): Promise<void> {
-  const lines = shapes.filter(({ type }) => !type.endsWith('Point')).flatMap(linesOf);
+  const lines = shapes.filter((shape) => !isPoints(shape)).flatMap(linesOf);
   const pieces = lines.flatMap((line) => piecesOf(line).map((piece) => ({ line, piece })));
   for (const line of lines) line.length = 1;
   await mapInSlices(

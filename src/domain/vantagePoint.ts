@@ -1,4 +1,4 @@
-import { distanceM, fromLonLat, type Position } from './geo';
+import { distanceM, eastScaleAt, fromLonLat, type Position } from './geo';
 import { areaKm2, formatArea, sector, type Area } from './shapes';
 
 export interface Arc {
@@ -32,7 +32,7 @@ export function reachOf(view: View): number {
   const { lat, lon, viewshed } = view;
   if (isArc(viewshed)) return viewshed.reachM;
   // Picked on a flat map, since an imported outline can have thousands of corners.
-  const eastScale = Math.cos((lat * Math.PI) / 180);
+  const eastScale = eastScaleAt(lat);
   let farthest = { corner: [lon, lat], square: 0 };
   for (const corner of viewshed.coordinates.flatMap(([outline = []]) => outline)) {
     const square = (((corner[0] ?? lon) - lon) * eastScale) ** 2 + ((corner[1] ?? lat) - lat) ** 2;

@@ -10,6 +10,7 @@ import {
 import { View } from 'react-native';
 
 import { formatLength } from '../domain/geo';
+import { roundStep } from '../domain/numbers';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
 import { space, themedStyles, useTheme } from '../ui/theme';
@@ -55,8 +56,7 @@ export function MapFrame({
   const grid = useMemo(() => gridFeatures(gridStep, gridX, gridY), [gridStep, gridX, gridY]);
 
   const perPixel = metresPerPixel(camera.centre.lat, camera.zoom);
-  const magnitude = 10 ** Math.floor(Math.log10(perPixel * SCALE_PX));
-  const scaleM = magnitude * ([5, 2].find((step) => step * magnitude <= perPixel * SCALE_PX) ?? 1);
+  const scaleM = roundStep(perPixel * SCALE_PX);
 
   const report = useEffectEvent((settled: Camera) => onSettle?.(settled));
   useEffect(() => void report(camera), [camera]);

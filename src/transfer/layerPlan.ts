@@ -4,7 +4,7 @@ import { distanceM, formatLength, fromLonLat, type Position } from '../domain/ge
 import { countOf, sumOf } from '../domain/numbers';
 import { partOf, type Progress } from '../domain/progress';
 import { clearsGround } from '../domain/projectForm';
-import { boundsOf, distanceToBoundsM, linesOf, type Shape } from '../domain/shapes';
+import { boundsOf, distanceToBoundsM, isPoints, linesOf, type Shape } from '../domain/shapes';
 import { FAR_M, MAX_TURBINES, type SiteLayer, type SiteTurbine } from '../domain/site';
 import { thin } from '../domain/thinning';
 import {
@@ -62,7 +62,7 @@ function commonest(sizes: Turbine[]): { size: Turbine | null; kinds: number } {
 
 function pointsOf({ features }: PlacedLayer): (Position & { name: string; size: Turbine })[] {
   const points = features.flatMap((feature) =>
-    feature.geometry.type.endsWith('Point')
+    isPoints(feature.geometry)
       ? linesOf(feature.geometry)
           .flat()
           .map((pair) => ({ feature, pair }))

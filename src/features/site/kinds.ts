@@ -1,4 +1,4 @@
-import { isArea } from '../../domain/shapes';
+import { isArea, isPoints } from '../../domain/shapes';
 import { LAYER_KINDS } from '../../domain/site';
 import type { LayerPlan } from '../../transfer/layerPlan';
 
@@ -12,7 +12,7 @@ export type Kind = keyof typeof KIND_NAMES;
 
 /** What its shapes could be. */
 export function kindsFor({ turbines, features }: LayerPlan): Kind[] {
-  if (features.some(({ shape }) => !shape.type.endsWith('Point'))) return [...LAYER_KINDS];
+  if (features.some(({ shape }) => !isPoints(shape))) return [...LAYER_KINDS];
   return turbines.length > 0 ? ['turbines', 'route', 'other'] : ['other'];
 }
 

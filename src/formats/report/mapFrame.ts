@@ -1,6 +1,7 @@
 import { box, outline, words, type Mark } from '../../analysis/present/figure';
 import type { Position } from '../../domain/geo';
 import { fit, metresPerPixel, project, unproject, worldPx } from '../../domain/mercator';
+import { roundStep } from '../../domain/numbers';
 import { PRINT } from './svg';
 
 export type Pixel = [x: number, y: number];
@@ -55,12 +56,6 @@ export function frameAround(
   };
 }
 
-/** The largest of 1, 2, 5, 10, 20, … that is no more than this. */
-function roundDown(value: number): number {
-  const unit = 10 ** Math.floor(Math.log10(value));
-  return unit * ([5, 2].find((step) => step * unit <= value) ?? 1);
-}
-
 export function smallWords(...given: Parameters<typeof words>): Mark {
   const mark = words(...given);
   return { ...mark, attributes: { ...mark.attributes, fontSize: 10 } };
@@ -71,7 +66,7 @@ export function graticule({ width, height, pixelOf, positionAt }: Frame): Mark[]
   // The corners are kept for the scale bar and the north arrow.
   const [from, to] = [positionAt(30, height - 44), positionAt(width - 60, 30)];
   function ticks(low: number, high: number, sides: string): { deg: number; label: string }[] {
-    const step = roundDown((high - low) / (width > 400 ? 2.5 : 1.5));
+    const step = roundStep((high - low) / (width > 400 ? 2.5 : 1.5));
     const first = Math.ceil(low / step);
     return Array.from({ length: Math.floor(high / step) - first + 1 }, (_, index) => {
       const deg = (first + index) * step;
@@ -111,7 +106,7 @@ export function graticule({ width, height, pixelOf, positionAt }: Frame): Mark[]
 }
 
 export function scaleBar({ width, height, metresPerPx }: Frame): Mark[] {
-  const lengthM = roundDown((metresPerPx * width) / 4);
+  const lengthM = roundStep((metresPerPx * width) / 4);
   const [left, top, length] = [12, height - 17, lengthM / metresPerPx];
   return [
     box(4, top - 7, length + 50, 19, GROUND, { fillOpacity: 0.85 }),

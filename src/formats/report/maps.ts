@@ -5,7 +5,7 @@ import { groupBy } from '../../domain/collections';
 import { zoneOfFlight, type Flight } from '../../domain/flight';
 import { fromLonLat, type Position } from '../../domain/geo';
 import { zoneOfRecord } from '../../domain/observation';
-import { positionsOf, type Shape } from '../../domain/shapes';
+import { isPoints, linesOf, positionsOf, type Shape } from '../../domain/shapes';
 import { extentOf, type SiteLayer } from '../../domain/site';
 import { viewshedOf } from '../../domain/vantagePoint';
 import { stampsOf, type Edition } from '../pack/edition';
@@ -21,15 +21,8 @@ export interface Records {
 /** Turbines beyond this many are drawn without their names. */
 const NAMED_TURBINES = 40;
 
-function linesOf(shape: Shape): Position[][] {
-  if (shape.type === 'Point' || shape.type === 'MultiPoint') return [];
-  const lines =
-    shape.type === 'LineString'
-      ? [shape.coordinates]
-      : shape.type === 'MultiPolygon'
-        ? shape.coordinates.flat()
-        : shape.coordinates;
-  return lines.map((line) => line.map(fromLonLat));
+function outlinesOf(shape: Shape): Position[][] {
+  return isPoints(shape) ? [] : linesOf(shape).map((line) => line.map(fromLonLat));
 }
 
 /** Each on a white edge, so that it reads over the lines. */
@@ -98,10 +91,10 @@ function atlasOf(edition: Edition, frame: Frame): Atlas {
       kinds.includes(kind) ? features.map(({ shape }) => shape) : [],
     );
   const layer = (kind: SiteLayer['kind']): Drawn =>
-    drawLines(frame, SITE_SYMBOLS[kind], shapesOf(kind).flatMap(linesOf));
-  const views = viewsheds.map((viewshed) => drawLines(frame, SITE_SYMBOLS.viewshed, linesOf(viewshed)));
+    drawLines(frame, SITE_SYMBOLS[kind], shapesOf(kind).flatMap(outlinesOf));
+  const views = viewsheds.map((viewshed) => drawLines(frame, SITE_SYMBOLS.viewshed, outlinesOf(viewshed)));
   const [boundary, routes] = [layer('boundary'), layer('route')];
-  const limits = [drawLines(frame, SITE_SYMBOLS.area, area ? linesOf(area) : []), boundary];
+  const limits = [drawLines(frame, SITE_SYMBOLS.area, area ? outlinesOf(area) : []), boundary];
   const turbines = drawPlaces(frame, SITE_SYMBOLS.turbine, site.turbines);
   const vantagePoints = drawPlaces(frame, SITE_SYMBOLS.vantagePoint, site.vantagePoints);
   const { minM, maxM } = markedRotor(project);
@@ -109,7 +102,7 @@ function atlasOf(edition: Edition, frame: Frame): Atlas {
 
   return {
     site() {
-      const places = shapesOf('other', 'route', 'boundary').filter(({ type }) => type.endsWith('Point'));
+      const places = shapesOf('other', 'route', 'boundary').filter(isPoints);
       const ground = [layer('other'), drawPlaces(frame, SITE_SYMBOLS.place, places.flatMap(positionsOf))];
       const walks = [routes, drawLines(frame, SITE_SYMBOLS.track, sketches)];
       const named = [...(site.turbines.length <= NAMED_TURBINES ? site.turbines : []), ...site.vantagePoints];
