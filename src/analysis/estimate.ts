@@ -190,3 +190,5 @@ export function estimatesOf(
         (speciesName(a.bird.species) < speciesName(b.bird.species) ? -1 : 1),
     );
 }
+
+export const seasonsOf = ({ years }: Estimate): SeasonEstimate[] => years.flatMap(({ seasons }) => seasons);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { refuse } from './refuse';
 import { momentIn, type Exclusion, type Period, type Survey } from './survey';
 import { formatDay, MINUTE_MS } from './time';
 import { clockText, momentWithin, outsideEffort } from './timesForm';
@@ -42,16 +43,13 @@ export function exclusionSchema({ kind, periods, offsetMin }: Survey): z.ZodType
       z.object({ whole: z.literal(false), date: dateField, from: clockField, to: clockField, reason }),
     ])
     .transform((values, context): Exclusion => {
-      function refuse(path: string, message: string): never {
-        context.addIssue({ code: 'custom', path: [path], message });
-        return z.NEVER;
-      }
       if (values.whole) return { span: null, reason: values.reason };
       const fromMs = firstShowing(values.from, values.date - offsetMin * MINUTE_MS);
-      if (fromMs === undefined) return refuse('from', outsideEffort(periods, kind));
-      if (firstShowing(values.to, 0) === undefined) return refuse('to', outsideEffort(periods, kind));
+      if (fromMs === undefined) return refuse(context, outsideEffort(periods, kind), 'from');
+      if (firstShowing(values.to, 0) === undefined)
+        return refuse(context, outsideEffort(periods, kind), 'to');
       const toMs = firstShowing(values.to, fromMs + 1000);
-      if (toMs === undefined) return refuse('to', 'The end must be after the start.');
+      if (toMs === undefined) return refuse(context, 'The end must be after the start.', 'to');
       return { span: [fromMs, toMs], reason: values.reason };
     });
 }

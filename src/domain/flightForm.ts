@@ -6,6 +6,7 @@ import { durationS, type BandTime, type Flight } from './flight';
 import type { Position } from './geo';
 import type { Behaviour } from './observation';
 import { bandChoices, countField, NO_SPECIES, sameBand } from './recordForm';
+import { refuse } from './refuse';
 import { fromColumns, speciesName, toColumns, type SpeciesRef } from './species/ref';
 import { periodHolding, startOf, type Period } from './survey';
 import { formatClock, HOUR_MS } from './time';
@@ -71,25 +72,21 @@ export function flightSchema(
   resolve: (text: string) => SpeciesRef,
 ): z.ZodType<Flight, FlightValues> {
   return fields.transform(({ speciesText, species, start, times, ...details }, context) => {
-    function refuse(path: string, message: string): never {
-      context.addIssue({ code: 'custom', path: [path], message });
-      return z.NEVER;
-    }
     const typed = times.flatMap(({ band, seconds }) => (seconds ? [{ band, seconds }] : [])).reverse();
     // Nobody should have to make up a height in order to save the species.
     const bandTimes = typed.length > 0 ? typed : flight.bandTimes.filter(({ band }) => !band);
     const seconds = durationS({ bandTimes });
     if (bandTimes.length === 0)
-      return refuse('times', 'Give the seconds that it spent in at least one band.');
+      return refuse(context, 'Give the seconds that it spent in at least one band.', 'times');
     const described = { ...flight, ...details, ...toColumns(species ?? resolve(speciesText)), bandTimes };
     const sameStart = flight.endedAt !== null && start === clockField.parse(clockText(startOf(flight)));
     if (sameStart && seconds === durationS(flight)) return described;
 
     const moment = sameStart ? startOf(flight) : momentWithin(periods, start, flight.startedAt);
-    if (!moment) return refuse('start', outsideEffort(periods));
+    if (!moment) return refuse(context, outsideEffort(periods), 'start');
     const endedAt = moment.at + seconds * 1000;
     if (!periodHolding(periods, moment.at, endedAt))
-      return refuse('times', 'These seconds run past the end of the watch, or into a break.');
+      return refuse(context, 'These seconds run past the end of the watch, or into a break.', 'times');
     return { ...described, startedAt: moment.at, offsetMin: moment.offsetMin, endedAt };
   });
 }

@@ -145,3 +145,9 @@ export function exclusionMark({
   if (exclusions.length === 0) return null;
   return exclusions.some(({ span }) => !span) ? 'excluded' : 'part excluded';
 }
+
+/** Of a transect. A watch has notes instead. */
+export const hasWeather = ({ weather, windDirDeg, windSpeedMs }: Survey): boolean =>
+  weather !== '' || windDirDeg !== null || windSpeedMs !== null;
+
+export const nameSurvey = (survey: Survey): string => `${survey.name}, ${formatDay(startOf(survey))}`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { refuse } from './refuse';
 import { DAY_MS, formatDay, MINUTE_MS, MONTHS, type Moment } from './time';
 
 /** `6:30`, `06.30`, `0630`, `6h30` or `06:30:15`, as milliseconds after midnight. */
@@ -10,8 +11,7 @@ export const clockField = z.string().transform((text, context) => {
       ?.slice(1)
       .map((part) => Number(part ?? 0)) ?? [];
   if (hours < 24 && minutes < 60 && seconds < 60) return ((hours * 60 + minutes) * 60 + seconds) * 1000;
-  context.addIssue({ code: 'custom', message: 'Give a 24-hour time, such as 06:30.' });
-  return z.NEVER;
+  return refuse(context, 'Give a 24-hour time, such as 06:30.');
 });
 
 function yearMonthDay(text: string): number[] | 'ambiguous' {
@@ -35,8 +35,7 @@ export const dateField = z.string().transform((text, context) => {
     parts === 'ambiguous'
       ? 'That can be read two ways. Name the month, as in 12 May 2027.'
       : 'Give a date, such as 12 May 2027.';
-  context.addIssue({ code: 'custom', message });
-  return z.NEVER;
+  return refuse(context, message);
 });
 
 /** The first moment from `earliest` on at which the clock showed this time, in the same offset. */

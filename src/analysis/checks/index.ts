@@ -1,13 +1,13 @@
 import { groupBy } from '../../domain/collections';
 import type { Project } from '../../domain/project';
-import type { Survey } from '../../domain/survey';
+import { nameSurvey, type Survey } from '../../domain/survey';
 import type { Ledger } from '../ledger';
 import { duplicateFlights, duplicatePoints, twinVantagePoints } from './duplicates';
 import { implausibleLengths, missingTracks, overlappingSurveys } from './effort';
 import { faultyFlights, flightsOutOfView, speciesOffList } from './flights';
 import { countChecks, KINDS, type CheckKind } from './kinds';
 import { conflicts, drafts, heightsOutOfBand, typedNames } from './records';
-import { nameSurvey, subjectsOf, type Finding, type Remedy } from './subject';
+import { subjectsOf, type Finding, type Remedy } from './subject';
 import { missingWeather, poorVisibility } from './weather';
 
 export { countChecks, KINDS, type CheckKind };

@@ -3,7 +3,7 @@ import type { CountedSurvey } from '../../domain/findings';
 import type { Flight } from '../../domain/flight';
 import { titleOf } from '../../domain/observation';
 import { startOf, type Survey } from '../../domain/survey';
-import { formatClock, formatDay } from '../../domain/time';
+import { formatClock } from '../../domain/time';
 import type { Weather } from '../../domain/weather';
 import type { Point } from '../evidence';
 import type { Ledger } from '../ledger';
@@ -59,8 +59,6 @@ export function subjectsOf({ evidence }: Ledger): Subject[] {
 export function inSurvey(kind: CheckKind, survey: Survey, open: string, detail: string, key = open): Finding {
   return { kind, key, survey, detail, remedy: { in: survey.kind, id: survey.id, open } };
 }
-
-export const nameSurvey = (survey: Survey): string => `${survey.name}, ${formatDay(startOf(survey))}`;
 
 export const nameFlight = (flight: Flight): string =>
   `${flight.speciesId ? titleOf(flight) : 'Flight'} at ${formatClock(startOf(flight))}`;

@@ -1,4 +1,5 @@
 import { formatLength } from '../../domain/geo';
+import { hasWeather } from '../../domain/survey';
 import { formatClock, formatDuration, MINUTE_MS } from '../../domain/time';
 import { reachOf } from '../../domain/vantagePoint';
 import { spanOfWeather } from '../../domain/weather';
@@ -13,8 +14,7 @@ export function* missingWeather(subjects: readonly Subject[]): Generator<Finding
   for (const { survey, spans, weather } of subjects) {
     const { id, kind } = survey;
     if (kind === 'transect') {
-      if (!survey.weather && survey.windDirDeg === null && survey.windSpeedMs === null)
-        yield inSurvey('weather', survey, 'details', 'No weather was noted', id);
+      if (!hasWeather(survey)) yield inSurvey('weather', survey, 'details', 'No weather was noted', id);
       continue;
     }
     const times = [-Infinity, ...weather.map(({ at }) => at)];

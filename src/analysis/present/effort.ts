@@ -1,7 +1,6 @@
 import { groupBy } from '../../domain/collections';
 import { groupDigits } from '../../domain/numbers';
-import { formatExcluded, startOf, TRAVEL_MODES } from '../../domain/survey';
-import { formatDay } from '../../domain/time';
+import { formatExcluded, nameSurvey, TRAVEL_MODES } from '../../domain/survey';
 import { nameOfMonth } from '../calendar';
 import { effortOf, nameOfRoute, routeMonths, transectsIn, watchesIn } from '../effort';
 import type { Stint } from '../ledger';
@@ -101,11 +100,7 @@ export function leftOutTable({ evidence }: Summary): Table {
     rows: evidence.surveys.flatMap((survey) =>
       (survey.status === 'active' ? [{ span: null, reason: 'Not finished yet' }] : survey.exclusions).map(
         (exclusion) => ({
-          cells: [
-            `${survey.name}, ${formatDay(startOf(survey))}`,
-            formatExcluded(exclusion, survey),
-            exclusion.reason,
-          ],
+          cells: [nameSurvey(survey), formatExcluded(exclusion, survey), exclusion.reason],
         }),
       ),
     ),

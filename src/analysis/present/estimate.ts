@@ -3,7 +3,7 @@ import { countOf } from '../../domain/numbers';
 import { formatMonths } from '../../domain/seasons';
 import { speciesName } from '../../domain/species/ref';
 import { isAssumed } from '../../domain/vantagePoint';
-import { collisionsOf, type Estimate, type Lack, type SpeciesEstimates } from '../estimate';
+import { collisionsOf, seasonsOf, type Estimate, type Lack, type SpeciesEstimates } from '../estimate';
 import { addToBand, rotorOverlap, type BandAmount } from '../heights';
 import { MIN_HITS } from '../interval';
 import type { Results } from '../results';
@@ -154,8 +154,6 @@ export function scenarioTable({ project, collisions }: Pick<Results, 'project' |
     note: rangeNote(collisions.flatMap(({ estimates }) => estimates)),
   };
 }
-
-const seasonsOf = ({ years }: Estimate) => years.flatMap(({ seasons }) => seasons);
 
 /** The bird-seconds that an estimate rests on. */
 export function countedBands(estimate: Estimate): BandAmount[] {

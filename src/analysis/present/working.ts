@@ -3,7 +3,13 @@ import { byName } from '../../domain/names';
 import { countOf, sumOf } from '../../domain/numbers';
 import { formatMonths } from '../../domain/seasons';
 import { measureOf, type Measure } from '../../domain/species/measurements';
-import { collisionsOf, type Estimate, type SeasonEstimate, type SpeciesEstimates } from '../estimate';
+import {
+  collisionsOf,
+  seasonsOf,
+  type Estimate,
+  type SeasonEstimate,
+  type SpeciesEstimates,
+} from '../estimate';
 import type { Sample } from '../density';
 import { rotorOverlap } from '../heights';
 import type { Range } from '../interval';
@@ -158,16 +164,14 @@ export function workingOf(results: Results, species: SpeciesEstimates, estimate:
   return [
     tableOf('Inputs', ['Input', 'Value', 'Source'], inputLines(results, species, estimate)),
     tableOf('One flight through the rotor', STEPS, strikeLines(estimate)),
-    ...estimate.years
-      .flatMap(({ seasons }) => seasons)
-      .flatMap((season) =>
-        season.step
-          ? tableOf(
-              `${season.name}, ${formatMonths(season.months)}`,
-              STEPS,
-              seasonLines(species, estimate, season, season.step),
-            )
-          : [],
-      ),
+    ...seasonsOf(estimate).flatMap((season) =>
+      season.step
+        ? tableOf(
+            `${season.name}, ${formatMonths(season.months)}`,
+            STEPS,
+            seasonLines(species, estimate, season, season.step),
+          )
+        : [],
+    ),
   ];
 }

@@ -5,7 +5,7 @@ import { isExcludedAt } from '../../analysis/spans';
 import { groupBy } from '../../domain/collections';
 import { compassPoint } from '../../domain/direction';
 import { groupDigits } from '../../domain/numbers';
-import type { Survey } from '../../domain/survey';
+import { hasWeather, type Survey } from '../../domain/survey';
 import type { Context } from './context';
 import { paragraphs, type Markup } from './markup';
 
@@ -33,9 +33,6 @@ function monthRows(stints: readonly Stint[], cellsOf: (surveys: Survey[]) => str
   }));
   return months.length > 1 ? [...months, { strong: true, cells: row('All months', firsts) }] : months;
 }
-
-const hasWeather = ({ weather, windDirDeg, windSpeedMs }: Survey): boolean =>
-  weather !== '' || windDirDeg !== null || windSpeedMs !== null;
 
 export function* weather({ results, watches, transects, table }: Context): Generator<Markup> {
   const bySurvey = groupBy(results.evidence.weather, ({ surveyId }) => surveyId);

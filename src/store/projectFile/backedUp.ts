@@ -25,12 +25,12 @@ export function changeColumns(backedUp: SQL): SQL {
 const MARKED_AT_ONCE = 5000;
 
 /** In several writes, so that a Save need not wait for all. If one fails, the reminder only says too much. */
-export async function markBackedUp(db: Database, changeIds: string[], backedUp = true): Promise<void> {
+export async function markBackedUp(db: Database, changeIds: string[]): Promise<void> {
   for (const ids of inBatches(changeIds, MARKED_AT_ONCE))
     await db.write((tx) =>
       tx
         .update(changes)
-        .set({ backedUp })
+        .set({ backedUp: true })
         .where(sql`id in ${listOf(ids)}`),
     );
 }

@@ -1,6 +1,7 @@
 import { newFlight } from '../../domain/flight';
 import type { Project } from '../../domain/project';
 import type { Random } from '../../domain/random';
+import { watchName } from '../../domain/surveyForm';
 import { tallyBlocks } from '../../domain/tally';
 import { DAY_MS, HOUR_MS, type Moment } from '../../domain/time';
 import { viewshedOf, type VantagePoint } from '../../domain/vantagePoint';
@@ -71,7 +72,7 @@ function aWatch(random: Random, project: Project, point: VantagePoint, date: num
     survey: aVisit(project, periods, {
       id,
       kind: 'watch',
-      name: `${point.name} watch`,
+      name: watchName(point.name),
       observer: random.pick(['Observer A', 'Observer B']),
       vantagePointId: point.id,
       plannedMin: WATCH_MIN,
