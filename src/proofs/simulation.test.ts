@@ -5,7 +5,7 @@ import { seeded } from '../domain/random';
 import { insertRows } from '../store/insertRows';
 import * as schema from '../store/schema';
 import { testDatabase } from '../testing/nodeDatabase';
-import { loadResults } from '../transfer/evidence';
+import { loadResults } from '../testing/results';
 import { keepWatch, POSTS, PROJECT, SITE } from './simulation/fieldwork';
 import { countCrossings, fly, SEASON } from './simulation/sky';
 

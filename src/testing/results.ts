@@ -3,9 +3,12 @@ import { buildLedger } from '../analysis/ledger';
 import { resultsOf, summarise, type Results } from '../analysis/results';
 import { watchedSinceOf } from '../analysis/targets';
 import type { Scenario } from '../domain/modelInputs';
+import type { Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
 import type { Site } from '../domain/site';
 import type { Survey } from '../domain/survey';
+import type { Database } from '../store/database';
+import { loadLedger } from '../transfer/evidence';
 import { aProject, aVantagePoint } from './fixtures';
 
 type Given = Partial<Omit<Evidence, 'site' | 'surveys'> & Site> & { surveys?: Survey[] };
@@ -42,4 +45,9 @@ export function aScenario(changes: Partial<Scenario> = {}): Scenario {
     latitudeDeg: null,
     ...changes,
   };
+}
+
+export async function loadResults(db: Database, project: Project, progress?: Progress): Promise<Results> {
+  const ledger = await loadLedger(db, project, undefined, progress);
+  return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
 }

@@ -1,8 +1,6 @@
 import type { Evidence } from '../analysis/evidence';
 import { buildLedger, type Ledger } from '../analysis/ledger';
-import { resultsOf, summarise, type Results } from '../analysis/results';
 import { isInParts } from '../analysis/spans';
-import { watchedSinceOf } from '../analysis/targets';
 import { partOf, reach, type Progress } from '../domain/progress';
 import type { Project } from '../domain/project';
 import { loadDoubts } from '../store/checks';
@@ -42,9 +40,4 @@ export async function loadLedger(
 ): Promise<Ledger> {
   const evidence = await loadEvidence(db, project, surveyId, partOf(progress, 0, 0.7));
   return buildLedger(evidence, project.analysisArea, partOf(progress, 0.7, 1));
-}
-
-export async function loadResults(db: Database, project: Project, progress?: Progress): Promise<Results> {
-  const ledger = await loadLedger(db, project, undefined, progress);
-  return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
 }

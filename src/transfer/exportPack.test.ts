@@ -12,7 +12,7 @@ import { gdalCounts, quietly, validateGeoPackage } from '../testing/gdal';
 import { testDatabase } from '../testing/nodeDatabase';
 import { scratchFolders } from '../testing/nodeFiles';
 import { aPackRequest, packIn, reportTable } from '../testing/packs';
-import { loadResults } from './evidence';
+import { loadResults } from '../testing/results';
 import { makeExampleProject } from './example';
 
 const newFolder = scratchFolders();

@@ -1,5 +1,3 @@
-import { useIsFocused } from 'expo-router';
-
 import { useStoreQuery } from '../../data/useStoreQuery';
 import { countOf } from '../../domain/numbers';
 import type { Database } from '../../store/database';
@@ -21,7 +19,6 @@ export function describeCounts({ surveys, records, setUp }: Counts): string {
 export function useNotBackedUp(projectId: string): Counts | undefined {
   // Drafts count too, but are written at each keystroke. Their share is read when the screen comes back.
   return useStoreQuery(['not-backed-up', projectId], [changes], (db) => countNotBackedUp(db, projectId), {
-    enabled: useIsFocused(),
     staleTime: 0,
   }).data;
 }

@@ -48,8 +48,7 @@ export function PointSheet({ observationId, project, recorder, onClose }: Props)
 
   const edit = (): void => {
     onClose();
-    // iOS will not present a sheet in the same frame as it dismisses one.
-    requestAnimationFrame(() => recorder.edit(record));
+    recorder.edit(record);
   };
 
   return (

@@ -9,8 +9,8 @@ import { addFixes } from '../../store/tracks';
 import { aDevice, everything, sharedData } from '../../testing/devices';
 import { seedSurvey, T0 } from '../../testing/fixtures';
 import { scratchFolders } from '../../testing/nodeFiles';
+import { loadResults } from '../../testing/results';
 import { aFix } from '../../testing/tracks';
-import { loadResults } from '../evidence';
 import { makeExampleProject } from '.';
 
 const newFolder = scratchFolders();
