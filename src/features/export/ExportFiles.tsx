@@ -11,7 +11,7 @@ import { deleteExport, nameOf } from '../../transfer/exportFiles';
 import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layout } from '../../ui/layout';
-import { confirm, showBanner } from '../../ui/overlays';
+import { confirmDelete, showBanner } from '../../ui/overlays';
 import { Text } from '../../ui/Text';
 
 const report = (error: Error): void => showBanner(`Not shared. ${error.message}`);
@@ -27,15 +27,7 @@ export function ExportFiles({
   const remove = useAction((db, record: ExportRecord) => deleteExport(db, files, record)).mutate;
 
   async function askToDelete(record: ExportRecord): Promise<void> {
-    if (
-      await confirm({
-        title: 'Delete this file?',
-        message: 'The records in it stay in the project.',
-        label: 'Delete',
-        danger: true,
-      })
-    )
-      remove(record);
+    if (await confirmDelete('this file', 'The records in it stay in the project.')) remove(record);
   }
 
   return (

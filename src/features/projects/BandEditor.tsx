@@ -17,8 +17,8 @@ import { Card } from '../../ui/Card';
 import { ChipRow } from '../../ui/Chip';
 import { layout } from '../../ui/layout';
 import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
-import { FieldError, TextField } from '../../ui/TextField';
+import { Hint } from '../../ui/Text';
+import { FieldError, NumberField, TextField } from '../../ui/TextField';
 import type { ProjectForm } from './useProjectForm';
 
 export function BandEditor({ form, projectId }: { form: ProjectForm; projectId?: string }): ReactElement {
@@ -51,9 +51,9 @@ export function BandEditor({ form, projectId }: { form: ProjectForm; projectId?:
     <form.Field name="bands">
       {() => (
         <Card title="Height bands">
-          <Text variant="small" tone="muted">
+          <Hint>
             They follow the rotor until you change one. Saved records keep the limits that they had.
-          </Text>
+          </Hint>
           {bands.map((band, index) => {
             const change = (changes: Partial<BandValues>): void =>
               setBands(bands.map((each) => (each === band ? { ...band, ...changes } : each)));
@@ -102,20 +102,12 @@ function BandFields({
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
-        <TextField
-          label="From (m)"
-          inputMode="decimal"
-          value={band.minM}
-          onChangeText={(minM) => onChange({ minM })}
-          containerStyle={layout.fill}
-        />
-        <TextField
+        <NumberField label="From (m)" value={band.minM} onChangeText={(minM) => onChange({ minM })} />
+        <NumberField
           label="To (m)"
-          inputMode="decimal"
           placeholder="no limit"
           value={band.maxM}
           onChangeText={(maxM) => onChange({ maxM })}
-          containerStyle={layout.fill}
         />
       </View>
       <TextField
@@ -126,9 +118,7 @@ function BandFields({
         onChangeText={(label) => onChange({ label })}
       />
       {!onDelete && (
-        <Text variant="small" tone="muted">
-          This band has records, so it cannot be deleted. Retiring takes it off the record form.
-        </Text>
+        <Hint>This band has records, so it cannot be deleted. Retiring takes it off the record form.</Hint>
       )}
       {onDelete ? (
         <Button kind="danger" label="Delete band" onPress={onDelete} />

@@ -20,7 +20,7 @@ import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
 import { LongList } from '../../ui/LongList';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -101,12 +101,8 @@ const SurveyCard = memo(function SurveyCard({
             </Text>
             <Badge label={state} strong={state !== 'finished'} />
           </View>
-          <Text variant="small" tone="muted">
-            {span}
-          </Text>
-          <Text variant="small" tone="muted">
-            {totals}
-          </Text>
+          <Hint>{span}</Hint>
+          <Hint>{totals}</Hint>
         </View>
       </Card>
     </Touchable>

@@ -20,7 +20,7 @@ import { layout } from '../../ui/layout';
 import { confirmDelete } from '../../ui/overlays';
 import { Screen } from '../../ui/Screen';
 import { SwipeToDelete } from '../../ui/SwipeToDelete';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { BackupStatus, describeLoss, useBackup, useOpenFile } from '../backup';
 import { ExampleButton } from './ExampleButton';
@@ -117,12 +117,8 @@ function ProjectCard({ project }: { project: ProjectSummary }): ReactElement {
             </Text>
             {project.active && <Badge strong label="active" />}
           </View>
-          {project.site ? (
-            <Text variant="small" tone="muted" numberOfLines={2}>
-              {project.site}
-            </Text>
-          ) : null}
-          <Text variant="small" tone="muted">{`${transects} · ${formatMoment(last, present)}`}</Text>
+          {project.site ? <Hint numberOfLines={2}>{project.site}</Hint> : null}
+          <Hint>{`${transects} · ${formatMoment(last, present)}`}</Hint>
         </Touchable>
         <IconButton
           icon="trash"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { bandForHeight, type HeightBand } from '../../domain/bands';
 import { parseDecimal } from '../../domain/typedNumber';
 import { layout } from '../../ui/layout';
-import { TextField } from '../../ui/TextField';
+import { NumberField } from '../../ui/TextField';
 import { RemarkFields } from './RemarkFields';
 import type { FormPart } from './useRecordForm';
 
@@ -23,21 +23,17 @@ export function DetailFields({
   return (
     <>
       <View style={layout.row}>
-        <TextField
+        <NumberField
           label="Height (m)"
-          inputMode="decimal"
           value={values.heightM}
           onChangeText={changeHeight}
           error={errors.heightM}
-          containerStyle={layout.fill}
         />
-        <TextField
+        <NumberField
           label="Distance (m)"
-          inputMode="decimal"
           value={values.distanceM}
           onChangeText={(distanceM) => change({ distanceM })}
           error={errors.distanceM}
-          containerStyle={layout.fill}
         />
       </View>
       <RemarkFields values={values} change={change} />

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 
 import { useDatabase } from '../../data/DataProvider';
@@ -30,7 +30,7 @@ export function useLayerPlan(file: PickedFile, projectId: string, site: Site): L
       ),
     gcTime: 0,
     structuralSharing: false,
-    placeholderData: (last) => last,
+    placeholderData: keepPreviousData,
   });
   return {
     ...data,

@@ -14,7 +14,7 @@ import { confirm } from '../../ui/overlays';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { Hint } from '../../ui/Text';
 import { ProjectList } from './ProjectList';
 import { SpeciesPicker } from './SpeciesPicker';
 
@@ -31,10 +31,10 @@ export function ProjectSpeciesScreen({ projectId, typedId }: Props): ReactElemen
   return (
     <Screen title="Species" subtitle={project.name} back={`/project/${projectId}`}>
       <Card title="Target species">
-        <Text variant="small" tone="muted">
+        <Hint>
           They come first on the record form, in this order. A new watch times these; with none listed it
           times all.
-        </Text>
+        </Hint>
         <ProjectList project={project} list="targetSpecies" />
       </Card>
       <TypedNames projectId={projectId} typedId={typedId} />
@@ -60,11 +60,11 @@ function TypedNames({ projectId, typedId }: Props): ReactElement {
 
   return (
     <Card title="Typed names">
-      <Text variant="small" tone="muted">
+      <Hint>
         {names?.length
           ? 'Tap one to give all its records a species.'
           : 'Names saved as free text appear here, to be given a species.'}
-      </Text>
+      </Hint>
       {names?.map((typed) => (
         <Row
           key={typed.id}

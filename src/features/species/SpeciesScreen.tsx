@@ -12,7 +12,7 @@ import { species } from '../../store/schema';
 import { loadSpeciesList } from '../../store/species';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Chip, ChipRow } from '../../ui/Chip';
+import { Choices } from '../../ui/Choices';
 import { EmptyState } from '../../ui/EmptyState';
 import { layout } from '../../ui/layout';
 import { LongList } from '../../ui/LongList';
@@ -70,16 +70,14 @@ export function SpeciesScreen(): ReactElement {
         contentContainerStyle={layout.list}
         ListHeaderComponent={
           <Card title="Language of names">
-            <ChipRow label="Language of names">
-              {SPECIES_LANGUAGES.map((code) => (
-                <Chip
-                  key={code}
-                  label={LANGUAGES[code]}
-                  selected={code === speciesLanguage}
-                  onPress={() => saveSettings({ speciesLanguage: code })}
-                />
-              ))}
-            </ChipRow>
+            <Choices
+              hideLabel
+              label="Language of names"
+              options={SPECIES_LANGUAGES}
+              nameOf={(code) => LANGUAGES[code]}
+              value={speciesLanguage}
+              onChange={(code) => saveSettings({ speciesLanguage: code })}
+            />
             {!!list?.length && (
               <TextField label="Search your list" autoCorrect={false} value={query} onChangeText={setQuery} />
             )}

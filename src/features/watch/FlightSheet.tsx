@@ -13,10 +13,9 @@ import { deleteFlight, keepFlightDraft, saveFlight, type DraftedFlight } from '.
 import { undoDelete } from '../../store/log/undo';
 import { Button } from '../../ui/Button';
 import { Choices } from '../../ui/Choices';
+import { FormSheet } from '../../ui/FormSheet';
 import { layout } from '../../ui/layout';
-import { confirmDelete, confirmDiscard, showToast } from '../../ui/overlays';
-import { Sheet } from '../../ui/Sheet';
-import { FieldError } from '../../ui/TextField';
+import { confirmDelete, showToast } from '../../ui/overlays';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { HistoryRow } from '../backup';
 import { RemarkFields, SpeciesFields } from '../record';
@@ -78,27 +77,16 @@ export function FlightSheet({
   }
   const startFlight = isStored ? onStartFlight && saveAndStart : null;
 
-  async function leave(): Promise<void> {
-    if (isStored || !form.changed || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={leave}
-      footer={
-        <View style={[layout.fill, layout.stack]}>
-          <FieldError
-            message={
-              errors.times ?? (Object.keys(errors).length > 0 ? 'Correct what is marked in red.' : undefined)
-            }
-          />
-          <View style={layout.row}>
-            <StartFlightButton onStartFlight={startFlight} />
-            <Button large label="Save" onPress={form.submit} style={layout.fill} />
-          </View>
-        </View>
-      }
+      form={{
+        submit: form.submit,
+        changed: form.changed && !isStored,
+        errors: errors.times ? { '': errors.times } : errors,
+      }}
+      beside={<StartFlightButton onStartFlight={startFlight} />}
+      onClose={onClose}
     >
       <SpeciesFields values={values} errors={errors} change={change} {...species} />
       {!isStored && timing}
@@ -142,6 +130,6 @@ export function FlightSheet({
           onClose={() => setDrawing(false)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
