@@ -1,5 +1,4 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
-
 import { Asset } from 'expo-asset';
 import {
   Map,
@@ -16,7 +15,6 @@ import { createPortal } from 'react-dom';
 import { toLonLat } from '../domain/geo';
 import { NOTHING } from './features';
 import { MAP_IMAGES } from './images';
-
 import { listenForLongPress } from './longPress';
 import { MapLabel } from './MapLabel';
 import { MAX_ZOOM, PRESSABLE_LAYERS, SOURCE_IDS, TILE_BUFFER_PX } from './styling';

@@ -2,7 +2,6 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { FileStore } from '../domain/platform';
-
 import { toConnection } from './sqlConnection';
 
 export const fileAt = (path: string): File => new File(Paths.document, path);

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { csvParse } from 'd3-dsv';
 
 import catalogue from '../../../assets/species.json';

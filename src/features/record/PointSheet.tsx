@@ -14,7 +14,6 @@ import { Facts } from '../../ui/Facts';
 import { layout } from '../../ui/layout';
 import { confirmDelete, showToast } from '../../ui/overlays';
 import { Sheet } from '../../ui/Sheet';
-
 import { HistoryRow } from '../backup';
 import { pointFacts } from './pointFacts';
 import type { Recorder } from './useRecorder';

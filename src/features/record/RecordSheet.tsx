@@ -18,7 +18,6 @@ import { PlaceSheet } from '../place';
 import { DetailFields } from './DetailFields';
 import { FlightFields } from './FlightFields';
 import { PlaceNotice } from './PlaceNotice';
-
 import { SpeciesFields } from './SpeciesFields';
 import type { Recorder } from './useRecorder';
 import { useRecordForm } from './useRecordForm';

@@ -9,7 +9,6 @@ import type { PickedFile } from '../../domain/platform';
 import type { ListedSpecies } from '../../domain/species/listed';
 import { refuseIfTooLarge, type Columns } from '../../formats/speciesList';
 import { newId, now } from '../../platform/device';
-
 import { importSpecies } from '../../store/species';
 import { planSpeciesImport } from '../../transfer/speciesImport';
 import { Button } from '../../ui/Button';
