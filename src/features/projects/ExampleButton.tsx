@@ -8,8 +8,8 @@ import { Button } from '../../ui/Button';
 export function ExampleButton(): ReactElement {
   const { run, percent } = useTask();
   const open = (): void =>
-    run('The example was not made.', async (db, { signal }) => {
-      router.push(`/project/${await makeExampleProject(db, { signal })}?tab=results`);
+    run('The example was not made.', async (db, progress) => {
+      router.push(`/project/${await makeExampleProject(db, progress)}?tab=results`);
     });
   return (
     <Button
