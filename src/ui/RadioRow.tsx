@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 import { radius, space, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -51,11 +51,7 @@ export function RadioRow({ label, detail, hint, selected, onPress, colour }: Pro
             </Text>
           )}
         </View>
-        {hint !== undefined && (
-          <Text variant="small" tone="muted">
-            {hint}
-          </Text>
-        )}
+        {hint !== undefined && <Hint>{hint}</Hint>}
       </View>
     </Touchable>
   );

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 import { space, target, themedStyles } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -21,11 +21,7 @@ export function Row({ detail, leading, trailing, style, ...rest }: Props): React
       {leading}
       <View style={styles.words}>
         <Text style={styles.label}>{rest.label}</Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        {detail ? <Hint>{detail}</Hint> : null}
       </View>
       {trailing ?? <Icon name="forward" tone="muted" size={18} />}
     </Touchable>

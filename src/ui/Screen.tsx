@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout as shared } from './layout';
 import { IconButton } from './Button';
-import { Text } from './Text';
+import { Hint, Text } from './Text';
 import { COLUMN_WIDTH, space, themedStyles } from './theme';
 
 /** A page that was opened by its address has nothing behind it, so it goes to its parent. */
@@ -64,9 +64,9 @@ export function Screen({
                 {title}
               </Text>
               {subtitle ? (
-                <Text variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+                <Hint numberOfLines={1} maxFontSizeMultiplier={1.5}>
                   {subtitle}
-                </Text>
+                </Hint>
               ) : null}
             </View>
           )}

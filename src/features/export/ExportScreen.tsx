@@ -19,7 +19,7 @@ import { Notice } from '../../ui/Notice';
 import { RadioRow } from '../../ui/RadioRow';
 import { Screen } from '../../ui/Screen';
 import { TaskNotice } from '../../ui/TaskNotice';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { ExportFiles } from './ExportFiles';
 import { ScopeChoice } from './ScopeChoice';
 import { SensitiveNotice } from './SensitiveNotice';
@@ -103,9 +103,7 @@ export function ExportScreen({
             />
           ))}
         </ChipRow>
-        <Text variant="small" tone="muted">
-          {CHOICES[choice].hint}
-        </Text>
+        <Hint>{CHOICES[choice].hint}</Hint>
         {formats.includes('csv') && (
           <View role="radiogroup" aria-label="Table style">
             <RadioRow

@@ -11,7 +11,7 @@ import { Notice } from '../../ui/Notice';
 import { RadioRow } from '../../ui/RadioRow';
 import { Sheet } from '../../ui/Sheet';
 import { TaskNotice } from '../../ui/TaskNotice';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { ExportFiles } from './ExportFiles';
 import { useExport } from './useExport';
 
@@ -78,10 +78,10 @@ export function ReportPackButton({ project }: { project: Project }): ReactElemen
       {fresh.length > 0 && (
         <Sheet title="The report pack is ready" onClose={forget}>
           <ExportFiles records={fresh} subject={project.name} />
-          <Text variant="small" tone="muted">
+          <Hint>
             Unzip it, and open the report in a browser to read or print it. The pack stays under Export, with
             the past exports.
-          </Text>
+          </Hint>
         </Sheet>
       )}
     </View>

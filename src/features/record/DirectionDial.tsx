@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent, type ViewStyle } from 're
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { compassPoint, formatDirection, snapDirection } from '../../domain/direction';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { useHeading } from '../location';
 
@@ -98,9 +98,7 @@ export function DirectionDial({
             {compassPoint(value)}
           </Text>
         )}
-        <Text variant="small" tone="muted" allowFontScaling={false}>
-          {value === null ? 'flying to' : `${value}°`}
-        </Text>
+        <Hint allowFontScaling={false}>{value === null ? 'flying to' : `${value}°`}</Hint>
       </View>
     </View>
   );

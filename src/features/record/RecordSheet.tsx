@@ -13,7 +13,7 @@ import { numberText } from '../../domain/typedNumber';
 import { Button } from '../../ui/Button';
 import { layout } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
-import { Text } from '../../ui/Text';
+import { Hint } from '../../ui/Text';
 import { PlaceSheet } from '../place';
 import { DetailFields } from './DetailFields';
 import { FlightFields } from './FlightFields';
@@ -63,11 +63,9 @@ export function RecordSheet({ draft: opened, recorder, project, finder, chips }:
       onClose={draft.editing && nothingToLose ? discard : askToLeave}
       header={
         <>
-          <Text
-            variant="small"
-            tone="muted"
+          <Hint
             style={layout.fill}
-          >{`${time} · ${values.place ? formatSource(values.place) : 'no position'}`}</Text>
+          >{`${time} · ${values.place ? formatSource(values.place) : 'no position'}`}</Hint>
           <Button kind="plain" label="Place bird" onPress={() => setPlacing(true)} />
           <Button kind="plain" label="Cancel" onPress={nothingToLose ? discard : askToLeave} />
         </>

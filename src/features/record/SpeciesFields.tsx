@@ -8,7 +8,7 @@ import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/re
 import type { SpeciesFinder } from '../../domain/species/search';
 import { Chip } from '../../ui/Chip';
 import { Stepper } from '../../ui/Stepper';
-import { Text } from '../../ui/Text';
+import { Hint } from '../../ui/Text';
 import { FieldError, TextField } from '../../ui/TextField';
 import { space, target } from '../../ui/theme';
 
@@ -77,9 +77,9 @@ export function SpeciesFields({ values, errors, change, finder, chips }: Props):
           />
         ))}
         {offered.length === 0 && (
-          <Text variant="small" tone="muted">
+          <Hint>
             {query ? 'No match. It will be saved as typed.' : 'Type a name, or initials such as “rk”.'}
-          </Text>
+          </Hint>
         )}
       </ScrollView>
     </>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
+import { Hint, Text } from '../../ui/Text';
 
 /** Retrying restarts the app, since the browser's SQLite cannot recover from a failed start. */
 export function DatabaseTrouble({ error }: { error: Error }): ReactElement {
@@ -27,9 +27,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
         title="This screen stopped working"
         message="Your records are safe, and an active transect is still being tracked."
       >
-        <Text variant="small" tone="muted" selectable>
-          {error.message}
-        </Text>
+        <Hint selectable>{error.message}</Hint>
         <Button large label="Try again" onPress={retry} />
       </EmptyState>
     </Screen>

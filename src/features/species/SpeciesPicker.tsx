@@ -5,7 +5,7 @@ import { speciesId, speciesName, type SpeciesRef } from '../../domain/species/re
 import { speciesFinder } from '../../domain/species/search';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
-import { Text } from '../../ui/Text';
+import { Hint } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useSpeciesIndex } from './useSpecies';
 
@@ -34,9 +34,7 @@ export function SpeciesPicker({ onPick }: { onPick: (species: SpeciesRef) => voi
         />
       ))}
       {query.trim() !== '' && found?.length === 0 && (
-        <Text variant="small" tone="muted">
-          No match. You can add it in Settings, under Species list.
-        </Text>
+        <Hint>No match. You can add it in Settings, under Species list.</Hint>
       )}
     </View>
   );
