@@ -6,6 +6,7 @@ import { aScenario, resultsFor } from '../testing/results';
 import { collisionsOf } from './estimate';
 import { monthlyChart } from './present/charts';
 import { avoidanceRow, cautionsOf, headlineOf, periodTable, sideBySideTable } from './present/estimate';
+import { workingOf } from './present/working';
 
 const KITE = { key: null, scientificName: 'Milvus milvus', commonName: 'Red Kite' };
 const RAVEN = { key: null, scientificName: 'Corvus corax', commonName: 'Raven' };
@@ -47,7 +48,7 @@ async function estimateFor(given, { bird, ...project } = {}) {
   );
   const [species] = results.collisions;
   const [estimate] = species.estimates;
-  return { species, estimate, step: estimate.years?.[0].seasons[0].step };
+  return { results, species, estimate, step: estimate.years?.[0].seasons[0].step };
 }
 
 test('gives the worked example', async () => {
@@ -119,6 +120,21 @@ test('takes the mean of each season over the years that surveyed it, and keeps a
     (winter.step.count[0] + nextWinter.step.count[0]) / 2 + summer.step.count[0],
     9,
   );
+});
+
+test('works the headline out from the seasons', async () => {
+  const surveys = ['2026-05-10', '2026-10-10', '2027-05-10'].map((date) => watch(date));
+  const { results, species, estimate } = await estimateFor({
+    surveys,
+    flights: [10, 50, 30].map((seconds, index) => inRotor(surveys[index], seconds)),
+  });
+  const [[, total, sum], , [, collisions]] = workingOf(results, species, estimate)
+    .at(-1)
+    .rows.map(({ cells }) => cells.map((cell) => cell.replaceAll(',', '')));
+  const [, first, second, winter] = /^\((.+) \+ (.+)\) ÷ 2 \+ (.+)$/.exec(sum).map(Number);
+  expect(second / first).toBeCloseTo(3, 5);
+  expect((first + second) / 2 + winter).toBeCloseTo(Number(total), 2);
+  expect(Number(collisions).toPrecision(2)).toBe(headlineOf(species, estimate).figure);
 });
 
 test('clips birds and area to the same ground', async () => {

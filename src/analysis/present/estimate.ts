@@ -116,7 +116,7 @@ export function periodTable({ bird }: SpeciesEstimates, estimate: Estimate): Tab
     ],
     note: bird.density
       ? undefined
-      : `A season pools its watches over all its months, so it is not the sum of the rows above it. An interval needs ${MIN_HITS} watches that had the species at rotor height, and covers sampling only.`,
+      : `A season pools its watches over all its months, so it is not the sum of the rows above it.${years.length > 1 ? ' The mean year adds up the seasons, each as the mean of the years that surveyed it.' : ''} An interval needs ${MIN_HITS} watches that had the species at rotor height, and covers sampling only.`,
   };
 }
 

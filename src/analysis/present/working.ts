@@ -1,4 +1,6 @@
 import { formatRange, rotorSweep } from '../../domain/bands';
+import { groupBy } from '../../domain/collections';
+import type { BirdInputs } from '../../domain/modelInputs';
 import { byName } from '../../domain/names';
 import { countOf, sumOf } from '../../domain/numbers';
 import { formatMonths } from '../../domain/seasons';
@@ -14,7 +16,7 @@ import type { Sample } from '../density';
 import { rotorOverlap } from '../heights';
 import type { Range } from '../interval';
 import type { Results } from '../results';
-import type { Step } from '../transits';
+import type { Step, Transits } from '../transits';
 import { formatEnds, NONE, significant, type Table } from './table';
 
 type Line = [what: string, value: string, how: string];
@@ -117,13 +119,34 @@ function sampleLines(sample: Sample, { rotorShare }: Step, { scenario }: Estimat
   ];
 }
 
+function collisionLines({ conduct }: BirdInputs, estimate: Estimate, transits: Transits): Line[] {
+  const lines: Line[] = [
+    [
+      'Collisions before avoidance',
+      exactEnds(collisionsOf(estimate, transits.count, 0)),
+      `Transits × P × ${estimate.scenario.operatingPercent}% operating`,
+    ],
+  ];
+  if (!conduct) return lines;
+  const avoided = (range: Range): string =>
+    exactEnds(collisionsOf(estimate, range, conduct.avoidancePercent));
+  lines.push(['Estimated collisions', avoided(transits.count), 'The line above × (1 − A)']);
+  if (transits.interval)
+    lines.push([
+      '95% interval',
+      avoided(transits.interval),
+      `÷ and × exp(t √variance ÷ estimate), from the spread between watches; ${transits.hitCount} had it at rotor height`,
+    ]);
+  return lines;
+}
+
 function seasonLines(
   { bird }: SpeciesEstimates,
   estimate: Estimate,
   { months }: SeasonEstimate,
   step: Step,
 ): Line[] {
-  const { unit, scenario } = estimate;
+  const { unit } = estimate;
   const [day = 0, night = 0] = [unit.dayHours, unit.nightHours].map((hours) =>
     sumOf(months, (month) => hours[month % 12] ?? 0),
   );
@@ -132,7 +155,7 @@ function seasonLines(
     ['Density D', `${exact(step.perKm2)} per km²`, `Typed in: ${density?.source}`],
     ['Share at rotor height Q', exactEnds(step.rotorShare ?? [0, 0]), `Typed in: ${density?.source}`],
   ];
-  const lines: Line[] = [
+  return [
     ...(step.sample ? sampleLines(step.sample, step, estimate) : typed),
     [
       'Hours active H',
@@ -140,23 +163,28 @@ function seasonLines(
       `${exact(day)} of day + n × ${exact(night)} of night (Forsythe and others 1995)`,
     ],
     ['Transits', exactEnds(step.count), 'v × D ÷ 10⁶ ÷ 2R × T π R² × 3,600 H × Q'],
-    [
-      'Collisions before avoidance',
-      exactEnds(collisionsOf(estimate, step.count, 0)),
-      `Transits × P × ${scenario.operatingPercent}% operating`,
-    ],
+    ...collisionLines(bird, estimate, step),
   ];
-  if (!conduct) return lines;
-  const avoided = (range: Range): string =>
-    exactEnds(collisionsOf(estimate, range, conduct.avoidancePercent));
-  lines.push(['Estimated collisions', avoided(step.count), 'The line above × (1 − A)']);
-  if (step.interval)
-    lines.push([
-      '95% interval',
-      avoided(step.interval),
-      `÷ and × exp(t √variance ÷ estimate), from the spread between watches; ${step.hitCount} had it at rotor height`,
-    ]);
-  return lines;
+}
+
+/** From the seasons to the headline. One season alone is the headline already. */
+function totalTables({ bird }: SpeciesEstimates, estimate: Estimate): Table[] {
+  const { transits } = estimate.mean;
+  const surveyed = seasonsOf(estimate).flatMap(({ seasonId, step }) => (step ? { seasonId, step } : []));
+  if (!transits || surveyed.length < 2) return [];
+  const sumAt = (end: 0 | 1): string =>
+    [...groupBy(surveyed, ({ seasonId }) => seasonId).values()]
+      .map((years) => {
+        const sum = years.map(({ step }) => exact(step.count[end])).join(' + ');
+        return years.length > 1 ? `(${sum}) ÷ ${years.length}` : sum;
+      })
+      .join(' + ');
+  return [
+    tableOf('The seasons together', STEPS, [
+      ['Transits', exactEnds(transits.count), [...new Set([sumAt(0), sumAt(1)])].join(' to ')],
+      ...collisionLines(bird, estimate, transits),
+    ]),
+  ];
 }
 
 /** Every input with its source, then each step. Each table has three columns: what, its value, and from where. */
@@ -173,5 +201,6 @@ export function workingOf(results: Results, species: SpeciesEstimates, estimate:
           )
         : [],
     ),
+    ...totalTables(species, estimate),
   ];
 }
