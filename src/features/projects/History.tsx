@@ -82,7 +82,10 @@ const SurveyCard = memo(function SurveyCard({
           unfinishedCount > 0 && `${unfinishedCount} unfinished`,
         ]
       : [countOf(pointCount, 'point'), lengthM > 0 && formatLength(lengthM)];
-  const totals = figures.filter(Boolean).join(' · ');
+  const { exclusions } = survey;
+  const excluded =
+    exclusions.length > 0 && (exclusions.every((each) => each.span) ? 'partly excluded' : 'excluded');
+  const totals = [...figures, excluded].filter(Boolean).join(' · ');
   const outline =
     point && isArc(point.viewshed)
       ? [positionsOf(viewshedOf(point))]

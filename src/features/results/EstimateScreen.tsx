@@ -120,7 +120,7 @@ function Working({ results, updating, frame, asked }: ResultsProps): ReactElemen
             <Notice
               message={LACKS[estimate]}
               action={{
-                label: estimate === 'scenario' ? 'Add scenario' : 'Give it',
+                label: estimate === 'scenario' ? 'Add scenario' : 'Fill in',
                 onPress: () => setInput(inputFor(species, estimate, scenarios[index])),
               }}
             />

@@ -25,6 +25,7 @@ export function EstimateSummary({ species, estimate, withRates }: Props): ReactE
   const styles = useStyles();
   if (!estimate.mean.transits)
     return <Text>Not surveyed: no watch that was timing it sees the analysis area.</Text>;
+  const [low, high] = estimate.mean.transits.count;
   const headline = headlineOf(species, estimate);
   return (
     <>
@@ -42,7 +43,7 @@ export function EstimateSummary({ species, estimate, withRates }: Props): ReactE
           <Text variant="small">{`Estimated collisions ${coverageOf(estimate)}, by avoidance rate`}</Text>
           <View style={styles.rates}>
             {avoidanceRow(species, estimate).map(({ rate, figure, own }) => (
-              <View key={rate} style={[styles.rate, own && styles.own]}>
+              <View key={rate} style={[styles.rate, low < high && styles.range, own && styles.own]}>
                 <Text variant="caption" tone={own ? 'onAction' : 'muted'}>
                   {rate}
                 </Text>
@@ -69,5 +70,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: radius.control,
     backgroundColor: theme.paper,
   },
+  range: { flexBasis: '30%' },
   own: { backgroundColor: theme.action },
 }));

@@ -93,6 +93,19 @@ test('a typed length is the one shown, on the transect and in the history', asyn
   expect(await screen.findByText('0 points · 3.2 km', {}, PATIENT)).toBeOnTheScreen();
 });
 
+test.each([
+  ['excluded', null],
+  ['partly excluded', [T0, T0 + 1000]],
+])('the history marks a survey that is %s', async (mark, span) => {
+  const exclusions = [{ span, reason: 'Fog' }];
+  await seedSurvey(
+    db,
+    aSurvey({ id: 'foggy', key: 2, status: 'finished', finishedAt: T0 + 60_000, exclusions }),
+  );
+  await renderApp('/project/project');
+  expect(await screen.findByText(`0 points · ${mark}`, {}, PATIENT)).toBeOnTheScreen();
+});
+
 test('R14: pointing the phone gives a bearing from true north', async () => {
   await describeKite();
   await press('button', 'Place bird');
