@@ -22,5 +22,7 @@ test.each([true, false])('Python finds every checksum right, with compression %s
   expect(quietly('/usr/bin/python3', '-m', 'zipfile', '-t', `${folder}/a.zip`)).toBe('Done testing\n');
   const zip = readFileSync(`${folder}/a.zip`);
   expect(Buffer.compare(unzipSync(zip).uneven, BYTES)).toBe(0);
+  // The system that the first entry of the directory says it was made on.
+  expect(zip[zip.indexOf('PK\x01\x02') + 5]).toBe(3);
   expect(zip.length < BYTES.length).toBe(compress);
 });

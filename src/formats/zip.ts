@@ -11,6 +11,8 @@ export interface ZipEntry {
 /** As much as a phone deflates between two frames or so, and no more than an uncompressed block holds. */
 const SLICE_BYTES = 65_532;
 const DEFLATED = 8;
+/** Without this mark, `unzip` reads a name with accents in a code page of MS-DOS. */
+const UNIX_FILE = { os: 3, attrs: 0o644 << 16 };
 
 /**
  * Deflate's uncompressed blocks: a mark for the last, the length, its complement, and the bytes. fflate's level 0 copies
@@ -37,7 +39,7 @@ export async function* writeZip(
     ready.push(bytes as Bytes);
   });
   for (const { path, chunks } of entries) {
-    const file: ZipInputFile = { filename: path, size: 0, crc: 0, compression: DEFLATED };
+    const file: ZipInputFile = { filename: path, size: 0, crc: 0, compression: DEFLATED, ...UNIX_FILE };
     zip.add(file);
     const emit: FlateStreamHandler = (bytes, final) => file.ondata?.(null, bytes, final);
     const deflate = compress ? new Deflate({ level: 1 }, emit) : uncompressed(emit);
