@@ -1,6 +1,6 @@
 import type { Bytes } from './chunks';
 
-const FILLED_BYTES = 500_000;
+const FILLED_BYTES = 150_000;
 /** Text is encoded while it is short, since a long chain of joined strings is slow to collect. */
 const HELD_CHARACTERS = 8000;
 

@@ -93,7 +93,11 @@ export function useRecorder(surveyId: string, askedId?: string, standpoint?: Pos
       ? () => begin({ ...repeatValues(last.observation, last.bands), ...atCurrentFix() })
       : null,
     resume,
-    edit: (observation) => resume(draftToEdit(observation)),
+    edit: (observation) =>
+      resume(
+        stored?.find(({ id, parked, editing }) => parked && editing && id === observation.id) ??
+          draftToEdit(observation),
+      ),
     close: () => setChosen(null),
   };
 }

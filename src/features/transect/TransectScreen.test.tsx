@@ -2,10 +2,12 @@ import * as Location from 'expo-location';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 
+import { draftToEdit } from '../../domain/recordForm';
 import { database } from '../../platform/database';
-import { loadObservations } from '../../store/observations';
+import { saveDraft } from '../../store/drafts';
+import { addObservation, loadObservations } from '../../store/observations';
 import { loadTrack } from '../../store/tracks';
-import { aSurvey, seedSurvey, T0 } from '../../testing/fixtures';
+import { anObservation, aSurvey, seedSurvey, T0 } from '../../testing/fixtures';
 import { fillDisk, testDatabase } from '../../testing/nodeDatabase';
 import { PATIENT, press, renderApp } from '../../testing/renderApp';
 import '../location/receiveFixes';
@@ -76,6 +78,15 @@ test('a full disk shows the banner and keeps the form, which then saves', async 
   await act(freeSpace);
   await press('button', 'Save');
   await screen.findByText('Red Kite ×1 saved');
+});
+
+test('Edit goes on with a correction that was parked', async () => {
+  await addObservation(db, anObservation());
+  await saveDraft(db, { ...draftToEdit(anObservation({ notes: 'Half typed' })), parked: true });
+  await renderApp('/transect/survey?open=kite');
+  await screen.findByText(/^Parked/, { includeHiddenElements: true }, PATIENT);
+  await press('button', 'Edit');
+  expect(await screen.findByLabelText('Notes', {}, PATIENT)).toHaveDisplayValue('Half typed');
 });
 
 test('a typed length is the one shown, on the transect and in the history', async () => {
