@@ -49,7 +49,7 @@ export async function* writeCsvTable(
   const write = rowWriters(textOf)(fields);
   out.add(header);
   for await (const batch of rows()) {
-    batch.forEach((row) => out.add(write(row)));
+    out.add(batch.reduce((text, row) => text + write(row), ''));
     yield* out.takeFilled();
   }
   yield out.takeAll();
@@ -63,7 +63,7 @@ export async function* writeCsv(data: FieldData, dialect: CsvDialect): AsyncGene
   for (const survey of data.surveys) {
     const lead = rowText(textOf, fields.slice(0, -POINT_CELLS), sharedCells(data, survey));
     for await (const rows of data.points(survey)) {
-      rows.forEach((row) => out.add(lead + write(row)));
+      out.add(rows.reduce((text, row) => text + lead + write(row), ''));
       yield* out.takeFilled();
     }
   }

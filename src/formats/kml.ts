@@ -51,18 +51,23 @@ function leadOf(schemaId: string, shared: readonly Heading[] = [], cells: Cell[]
 
 const END = '</Placemark>\n';
 
-/** Writes a placemark as far as its geometry. Its name must not be blank. */
+/** A placemark's name must not be blank. */
 function placemarkWriter(
+  out: Blocks,
   columns: readonly Heading[],
   writerOf = rowWriters(textOf),
-): (name: string, zone: Zone | null, lead: Lead, cells: readonly Cell[]) => string {
+): (name: string, zone: Zone | null, lead: Lead, cells: readonly Cell[], geometry: string) => void {
   const lookWriter = rowWriters(textOf);
   const title = lookWriter([{ index: 0, before: '<Placemark><name>', after: '</name>' }]);
   const style = lookWriter([{ index: 1, before: ']]></description><styleUrl>#', after: '</styleUrl>' }]);
   const [description, attributes] = [writerOf(descriptionOf(columns)), writerOf(attributesOf(columns))];
-  return (name, zone, lead, cells) => {
+  return (name, zone, lead, cells, geometry) => {
     const looks = [name, zone ?? 'none'];
-    return `${title(looks)}${lead[0]}${description(cells)}${style(looks)}${lead[1]}${attributes(cells)}</SchemaData></ExtendedData>`;
+    // Apart, since its × would make the encoder take twice as long over the rest.
+    out.add(title(looks));
+    out.add(
+      `${lead[0]}${description(cells)}${style(looks)}${lead[1]}${attributes(cells)}</SchemaData></ExtendedData>${geometry}${END}`,
+    );
   };
 }
 
@@ -71,10 +76,10 @@ const lineString = (line: readonly Position[]): string =>
 
 async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Bytes> {
   const writerOf = rowWriters(textOf);
-  const placemark = placemarkWriter(COLUMNS.slice(-POINT_CELLS), writerOf);
+  const placemark = placemarkWriter(out, COLUMNS.slice(-POINT_CELLS), writerOf);
   const place = writerOf([
     { index: POINT.lon, before: '<Point><coordinates>' },
-    { index: POINT.lat, before: ',', after: `</coordinates></Point>${END}` },
+    { index: POINT.lat, before: ',', after: '</coordinates></Point>' },
   ]);
   for (const survey of data.surveys) {
     if (survey.kind === 'watch' && survey.pointCount === 0) continue;
@@ -86,7 +91,7 @@ async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Byte
         count: row[POINT.count],
       };
       const band = { bandMinM: row[POINT.bandMinM], bandMaxM: row[POINT.bandMaxM] };
-      out.add(placemark(titleOf(bird), zoneOfRecord(band, data.project), lead, row) + place(row));
+      placemark(titleOf(bird), zoneOfRecord(band, data.project), lead, row, place(row));
     };
     out.add(`<Folder><name>${escape(survey.name)}</name>\n`);
     for await (const rows of data.points(survey)) {
@@ -104,19 +109,17 @@ async function* surveyFolders(out: Blocks, data: FieldData): AsyncGenerator<Byte
 
 async function* flightFolder(out: Blocks, data: FieldData, columns: Column<Flight>[]): AsyncGenerator<Bytes> {
   const [cellsOf, lead] = [cellReader(columns), leadOf('flights')];
-  const placemark = placemarkWriter(headingsOf(columns));
+  const placemark = placemarkWriter(out, headingsOf(columns));
   out.add('<Folder><name>Flights</name>\n');
   for await (const flights of data.flights()) {
     for (const flight of flights) {
-      out.add(
-        placemark(
-          flight.speciesId ? titleOf(flight) : 'Flight',
-          zoneOfFlight(flight, data.project),
-          lead,
-          cellsOf(flight),
-        ),
+      placemark(
+        flight.speciesId ? titleOf(flight) : 'Flight',
+        zoneOfFlight(flight, data.project),
+        lead,
+        cellsOf(flight),
+        flight.line.length > 1 ? lineString(flight.line) : '',
       );
-      out.add((flight.line.length > 1 ? lineString(flight.line) : '') + END);
     }
     yield* out.takeFilled();
   }
