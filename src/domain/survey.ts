@@ -59,6 +59,22 @@ export interface Survey extends Timing {
   updatedAt: number;
 }
 
+/** What a survey has until it is given more. */
+export const BLANK_SURVEY = {
+  route: '',
+  travel: 'walked',
+  weather: '',
+  windDirDeg: null,
+  windSpeedMs: null,
+  typedLengthM: null,
+  exclusions: [],
+  acceptedChecks: [],
+  vantagePointId: null,
+  plannedMin: null,
+  endGuessed: false,
+  targetSpecies: [],
+} satisfies Partial<Survey>;
+
 export function effortMs(periods: readonly Period[], nowMs: number): number {
   return sumOf(periods, ({ startedAt, endedAt }) => Math.max(0, (endedAt ?? nowMs) - startedAt));
 }

@@ -6,7 +6,7 @@ import { defaultBands } from '../domain/bands';
 import type { Observation } from '../domain/observation';
 import type { Project } from '../domain/project';
 import { DEFAULT_SEASONS, DEFAULT_TARGET_HOURS } from '../domain/seasons';
-import type { Survey } from '../domain/survey';
+import { BLANK_SURVEY, type Survey } from '../domain/survey';
 import type { Database } from '../store/database';
 import { projects, surveys, vantagePoints } from '../store/schema';
 
@@ -52,18 +52,7 @@ export function aSurvey(changes: Partial<Survey> = {}): Survey {
     status: 'active',
     name: 'Transect 1',
     observer: '',
-    route: '',
-    travel: 'walked',
-    weather: '',
-    windDirDeg: null,
-    windSpeedMs: null,
-    typedLengthM: null,
-    exclusions: [],
-    acceptedChecks: [],
-    vantagePointId: null,
-    plannedMin: null,
-    endGuessed: false,
-    targetSpecies: [],
+    ...BLANK_SURVEY,
     periods: [
       { startedAt, startOffsetMin: offsetMin, endedAt: finishedAt, endOffsetMin: finishedAt && offsetMin },
     ],

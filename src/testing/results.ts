@@ -1,5 +1,5 @@
 import type { Evidence } from '../analysis/evidence';
-import { buildLedger } from '../analysis/ledger';
+import { buildLedger, type Ledger } from '../analysis/ledger';
 import { resultsOf, summarise, type Results } from '../analysis/results';
 import { watchedSinceOf } from '../analysis/targets';
 import type { Scenario } from '../domain/modelInputs';
@@ -12,6 +12,9 @@ import { loadLedger } from '../transfer/evidence';
 import { aProject, aVantagePoint } from './fixtures';
 
 type Given = Partial<Omit<Evidence, 'site' | 'surveys'> & Site> & { surveys?: Survey[] };
+
+const resultsFrom = (ledger: Ledger, project: Project): Results =>
+  resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
 
 /** The results of just these rows, with no store. */
 export async function resultsFor(given: Given, changes: Partial<Project> = {}): Promise<Results> {
@@ -28,7 +31,7 @@ export async function resultsFor(given: Given, changes: Partial<Project> = {}): 
     ...records,
   };
   const ledger = await buildLedger(evidence, project.analysisArea);
-  return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+  return resultsFrom(ledger, project);
 }
 
 /** That of the worked example in the manual. */
@@ -49,5 +52,5 @@ export function aScenario(changes: Partial<Scenario> = {}): Scenario {
 
 export async function loadResults(db: Database, project: Project, progress?: Progress): Promise<Results> {
   const ledger = await loadLedger(db, project, undefined, progress);
-  return resultsOf(summarise(ledger, project.seasons, watchedSinceOf(project.birds)), project);
+  return resultsFrom(ledger, project);
 }

@@ -28,11 +28,11 @@ import { writeFile, writeGeoPackageFile } from './writeFile';
 export interface PackRequest extends Omit<ExportRequest, 'surveyId' | 'formats'> {
   /** With the positions, lines and notes of sensitive species. */
   confidential?: boolean;
-  /** True on a phone, whose engine deflates at about 3 MB a second. */
+  /** True on a phone, whose engine has no JIT and so deflates slowly. */
   slowEngine: boolean;
 }
 
-/** The weight of records and tracks whose pack such an engine deflates in about three seconds. */
+/** The weight of records and tracks whose pack `node --jitless` deflates in about three seconds. */
 const SLOW_DEFLATE_WEIGHT = 3000;
 const READ_BYTES = 1 << 20;
 /** The share of the progress that reading and analysing takes. */

@@ -2,7 +2,7 @@ import { bandForHeight } from '../../domain/bands';
 import type { ChosenBand } from '../../domain/draft';
 import type { Project } from '../../domain/project';
 import { bandChoices } from '../../domain/recordForm';
-import { finishedTiming, type Period, type Survey } from '../../domain/survey';
+import { BLANK_SURVEY, finishedTiming, type Period, type Survey } from '../../domain/survey';
 import { MINUTE_MS } from '../../domain/time';
 
 const SUMMER_TIME_ENDS = Date.UTC(2025, 9, 26);
@@ -30,18 +30,7 @@ export function aVisit(
   return {
     projectId: project.id,
     status: 'finished',
-    route: '',
-    travel: 'walked',
-    weather: '',
-    windDirDeg: null,
-    windSpeedMs: null,
-    typedLengthM: null,
-    exclusions: [],
-    acceptedChecks: [],
-    vantagePointId: null,
-    plannedMin: null,
-    targetSpecies: [],
-    endGuessed: false,
+    ...BLANK_SURVEY,
     updatedAt: project.updatedAt,
     ...finishedTiming(periods),
     ...details,
